@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { javaVersionSchema } from "./javaVersion";
+
+export const MAX_PROJECT_NAME_LENGTH = 60;
+export const MAX_FILE_BYTES = 512 * 1024;
+export const MAX_PROJECT_BYTES = 4 * 1024 * 1024;
+export const MAX_PROJECT_FILE_COUNT = 300;
+export const MAX_STDIN_BYTES = 64 * 1024;
+
+export const projectSchema = z.object({
+  id: z.string(),
+  /** Only the kind "project" is listed, counted against the free limit and synced. */
+  kind: z.enum(["project", "quickRun", "sample", "exercise"]),
+  name: z.string(),
+  javaVersion: javaVersionSchema,
+  /** Path of the file that holds the main class. Empty when none is set. */
+  mainFile: z.string(),
+  /** Stored here so that the project list needs no source file. */
+  fileCount: z.number().int(),
+  /** Directories that the user added. They exist even when they hold no file. */
+  directories: z.array(z.string()),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  syncState: z.enum(["local", "synced", "conflict"]),
+});
+
+export type Project = z.infer<typeof projectSchema>;
+
+export const sourceFileSchema = z.object({
+  id: z.string(),
+  projectId: z.string(),
+  path: z.string(),
+  /** Always LF and without a BOM. `lineEnding` and `hasBom` restore the original on export. */
+  content: z.string(),
+  lineEnding: z.enum(["lf", "crlf"]),
+  hasBom: z.boolean(),
+  updatedAt: z.iso.datetime(),
+});
+
+export type SourceFile = z.infer<typeof sourceFileSchema>;
+
+/** A file that belongs to no project yet: part of a template, a sample or a run request. */
+export type FileContent = Pick<SourceFile, "path" | "content">;
+
+export const runConfigSchema = z.object({
+  projectId: z.string(),
+  args: z.string(),
+  stdin: z.string(),
+});
+
+export type RunConfig = z.infer<typeof runConfigSchema>;
