@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from demitasse.body_limit import BodyLimitMiddleware
+from demitasse.database import create_database_engine
+from demitasse.errors import add_error_handlers
+from demitasse.health.endpoints import router as health_router
+from demitasse.logs import AccessLogMiddleware
+from demitasse.rate_limiter import RateLimiter
+from demitasse.redis_client import create_redis_client
+from demitasse.runs.endpoints import router as runs_router
+from demitasse.schemas import ErrorResponse
+from demitasse.settings import Settings
+
+ROUTERS: list[APIRouter] = [
+    health_router,
+    runs_router,
+]
+
+
+def create_routed_app() -> FastAPI:
+    """Returns the routes and error handlers without any resource; enough to describe the API."""
+    app = FastAPI(
+        title="Demitasse",
+        version="1",
+        openapi_url=None,
+        lifespan=_close_resources,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(AccessLogMiddleware)
+    return app
+
+
+def create_app(settings: Settings) -> FastAPI:
+    """Takes each outside service as an argument, so that an entry point can hand in a stand-in."""
+    app = create_routed_app()
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings.database_url)
+    app.state.session_factory = async_sessionmaker(app.state.engine, expire_on_commit=False)
+    app.state.redis = create_redis_client(settings.redis_url)
+    app.state.rate_limiter = RateLimiter(app.state.redis, settings.redis_key_prefix)
+    return app
+
+
+@asynccontextmanager
+async def _close_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.redis.aclose()
+    await app.state.engine.dispose()

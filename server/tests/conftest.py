@@ -1,0 +1,6 @@
+from hypothesis import settings
+
+pytest_plugins = ["tests.fixtures.services", "tests.fixtures.api"]
+
+settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+settings.load_profile("seeded")

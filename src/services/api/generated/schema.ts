@@ -1,0 +1,406 @@
+// Generated from server/openapi.json by scripts/generate/apiTypes.ts.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Health
+         * @description Answers while the process is alive.
+         */
+        get: operations["check_health"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Check Readiness
+         * @description Answers 503 unless PostgreSQL and Redis respond.
+         */
+        get: operations["check_readiness"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runs": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Run */
+        post: operations["create_run"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runs/{runId}/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Stream Run Events */
+        get: operations["stream_run_events"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/runs/{runId}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel Run */
+        post: operations["cancel_run"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** Diagnostic */
+        Diagnostic: {
+            /**
+             * File
+             * @description Project-relative path; empty without a source position.
+             */
+            file: string;
+            /**
+             * Line
+             * @description Counts from 1; 0 without a source position.
+             */
+            line: number;
+            /**
+             * Column
+             * @description Counts UTF-16 code units from 1; a tab is one column.
+             */
+            column: number;
+            /**
+             * Severity
+             * @enum {string}
+             */
+            severity: "error" | "warning";
+            /** Message */
+            message: string;
+            /**
+             * Diagnosticcode
+             * @description javac's key, such as "compiler.err.expected", or a "demitasse.err." key.
+             */
+            diagnosticCode: string;
+            /** Suggestedjavaversion */
+            suggestedJavaVersion: ("8" | "11" | "17" | "21" | "25") | null;
+        };
+        /** DiagnosticEvent */
+        DiagnosticEvent: {
+            /**
+             * Event
+             * @constant
+             */
+            event: "diagnostic";
+            data: components["schemas"]["Diagnostic"];
+        };
+        /** DoneEvent */
+        DoneEvent: {
+            /**
+             * Event
+             * @constant
+             */
+            event: "done";
+            data: components["schemas"]["DonePayload"];
+        };
+        /** DonePayload */
+        DonePayload: {
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "succeeded" | "compileError" | "runtimeError" | "timedOut" | "cancelled" | "failed";
+            /**
+             * Exitcode
+             * @description Null unless the program exited by itself.
+             */
+            exitCode: number | null;
+            /**
+             * Durationms
+             * @description From the start of compilation to the end of the run.
+             */
+            durationMs: number;
+            /** Outputtruncated */
+            outputTruncated: boolean;
+        };
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+        };
+        /** OutputEvent */
+        OutputEvent: {
+            /**
+             * Event
+             * @enum {string}
+             */
+            event: "stdout" | "stderr";
+            data: components["schemas"]["OutputPayload"];
+        };
+        /** OutputPayload */
+        OutputPayload: {
+            /** Text */
+            text: string;
+        };
+        /** PhaseEvent */
+        PhaseEvent: {
+            /**
+             * Event
+             * @constant
+             */
+            event: "phase";
+            data: components["schemas"]["PhasePayload"];
+        };
+        /** PhasePayload */
+        PhasePayload: {
+            /**
+             * Phase
+             * @enum {string}
+             */
+            phase: "queued" | "compiling" | "running";
+        };
+        /** RunCreated */
+        RunCreated: {
+            /** Runid */
+            runId: string;
+        };
+        /**
+         * RunEvent
+         * @description A server-sent event: `event` is its name and `data` its JSON payload.
+         */
+        RunEvent: components["schemas"]["PhaseEvent"] | components["schemas"]["OutputEvent"] | components["schemas"]["DiagnosticEvent"] | components["schemas"]["DoneEvent"];
+        /** RunFile */
+        RunFile: {
+            /** Path */
+            path: string;
+            /** Content */
+            content: string;
+        };
+        /** RunRequest */
+        RunRequest: {
+            /**
+             * Javaversion
+             * @enum {string}
+             */
+            javaVersion: "8" | "11" | "17" | "21" | "25";
+            /** Files */
+            files: components["schemas"]["RunFile"][];
+            /**
+             * Mainfile
+             * @description Path of the .java file that holds the main class.
+             */
+            mainFile: string;
+            /**
+             * Args
+             * @description The arguments line, split like a POSIX shell does.
+             * @default
+             */
+            args?: string;
+            /**
+             * Stdin
+             * @default
+             */
+            stdin?: string;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    check_health: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    check_readiness: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_run: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RunRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RunCreated"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    stream_run_events: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                runId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": components["schemas"]["RunEvent"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancel_run: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                runId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}
