@@ -1,0 +1,22 @@
+import { observable, ObservableHint, type OpaqueObject } from "@legendapp/state";
+import { AccessibilityInfo } from "react-native";
+
+type ToastOptions = { isError?: boolean; action?: { label: string; onPress: () => void } };
+
+export type Toast = ToastOptions & { message: string };
+
+export const toast$ = observable<OpaqueObject<Toast> | null>(null);
+
+/** Shows a short message, replacing the one on screen. */
+export function showToast(message: string, options: ToastOptions = {}): void {
+  toast$.set(ObservableHint.opaque({ message, ...options }));
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** Runs a user's action. If it rejects, shows `failureMessage` and logs the cause. */
+export function runAction(failureMessage: string, action: () => Promise<unknown>): void {
+  action().catch((error: unknown) => {
+    console.warn(failureMessage, error);
+    showToast(failureMessage, { isError: true });
+  });
+}
