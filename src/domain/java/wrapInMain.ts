@@ -1,0 +1,96 @@
+import { hasMainMethod } from "./mainMethod";
+import { maskCommentsAndLiterals } from "./mask";
+import {
+  getDeclaredType,
+  isPackageOrImport,
+  listOutlineEntries,
+  type OutlineEntry,
+} from "./outline";
+import { getNodeText, hasSyntaxError, parseMembers } from "./parser";
+
+const INDENT = "  ";
+
+type Section = "preamble" | "members" | "statements";
+
+/** Returns the offset after the modifiers of the method that `entry` declares, if any. */
+function findMethodStart(entry: OutlineEntry): { offset: number; isStatic: boolean } | null {
+  if (!entry.body || /^(?:else|do)\b/.test(entry.header)) return null;
+  const header = `${entry.header}{}`;
+  const method = parseMembers(header).getChild("MethodDeclaration");
+  if (!method || hasSyntaxError(method)) return null;
+  const modifiers = method.getChild("Modifiers");
+  return {
+    offset: entry.from + (modifiers?.nextSibling?.from ?? 0),
+    isStatic: modifiers !== null && /\bstatic\b/.test(getNodeText(modifiers, header)),
+  };
+}
+
+function getSection(entry: OutlineEntry): Section {
+  if (isPackageOrImport(entry)) return "preamble";
+  const isMember =
+    /^(?:public|protected|private|static)\b/.test(entry.header) ||
+    getDeclaredType(entry) !== null ||
+    findMethodStart(entry) !== null;
+  return isMember ? "members" : "statements";
+}
+
+/** Returns the offset at which a member needs `static` so that `main` can use it, if it does. */
+function findStaticOffset(entry: OutlineEntry): number | null {
+  const method = findMethodStart(entry);
+  if (method) return method.isStatic ? null : method.offset;
+  if (/\bstatic\b/.test(entry.header)) return null;
+  const type = getDeclaredType(entry);
+  if (type && type.kind !== "class") return null;
+  return entry.from + (/^(?:public|protected|private)\s+/.exec(entry.header)?.[0].length ?? 0);
+}
+
+function indentBlock(text: string, depth: number): string {
+  return text
+    .replace(/^\s*\n/, "")
+    .trimEnd()
+    .replace(/^(?=.)/gm, INDENT.repeat(depth));
+}
+
+/** Reports whether `source` is a snippet of bare statements without a main method. */
+export function needsMainWrapper(source: string): boolean {
+  return (
+    !hasMainMethod(source) &&
+    listOutlineEntries(maskCommentsAndLiterals(source)).some(
+      (entry) => getSection(entry) === "statements",
+    )
+  );
+}
+
+/**
+ * Moves bare statements into `Main.main`. Imports stay above the class; methods and types become
+ * its static members.
+ */
+export function wrapInMain(source: string): string {
+  const sections: Record<Section, string> = { preamble: "", members: "", statements: "" };
+  const entries = listOutlineEntries(maskCommentsAndLiterals(source));
+  let offset = 0;
+  for (const entry of entries) {
+    const section = getSection(entry);
+    const trailingComment = /^[ \t]*\/\/.*/.exec(source.slice(entry.to))?.[0] ?? "";
+    const end = entry.to + trailingComment.length;
+    const staticOffset = section === "members" ? findStaticOffset(entry) : null;
+    sections[section] +=
+      staticOffset === null
+        ? source.slice(offset, end)
+        : `${source.slice(offset, staticOffset)}static ${source.slice(staticOffset, end)}`;
+    offset = end;
+  }
+  sections.statements += source.slice(offset);
+
+  const preamble = sections.preamble.trim();
+  const members = indentBlock(sections.members, 1);
+  return [
+    ...(preamble ? [preamble, ""] : []),
+    "public class Main {",
+    `${INDENT}public static void main(String[] args) throws Exception {`,
+    indentBlock(sections.statements, 2),
+    `${INDENT}}`,
+    ...(members ? ["", members] : []),
+    "}\n",
+  ].join("\n");
+}
