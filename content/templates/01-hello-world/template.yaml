@@ -1,0 +1,3 @@
+name: Hello World
+description: The smallest complete program.
+output: Hello, World!

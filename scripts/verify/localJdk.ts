@@ -1,0 +1,79 @@
+import { execFile, spawnSync } from "node:child_process";
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import type { Program } from "../../src/domain/content/types";
+import type { ProgramResult } from "./verifications";
+
+const TIMEOUT_MS = 60_000;
+const JVM_OPTIONS = ["-XX:+UseSerialGC", "-XX:TieredStopAtLevel=1", "-Xmx256m"];
+
+interface Jdk {
+  home: string;
+  majorVersion: number;
+}
+
+/** Returns the JDKs of `JAVA_HOMES`, or else of `JAVA_HOME`, oldest first. */
+export function findJdks(): Jdk[] {
+  const homes = process.env.JAVA_HOMES ?? process.env.JAVA_HOME;
+  if (!homes) throw new Error("Set JAVA_HOMES or JAVA_HOME to the directory of a JDK.");
+  return homes
+    .split(path.delimiter)
+    .map((home) => {
+      const { stderr, error } = spawnSync(path.join(home, "bin/java"), ["-version"]);
+      if (error) throw error;
+      return { home, majorVersion: Number(/version "(?:1\.)?(\d+)/.exec(String(stderr))?.[1]) };
+    })
+    .sort((first, second) => first.majorVersion - second.majorVersion);
+}
+
+/** Compiles with the newest JDK and runs on the oldest that fits, as the runner does. */
+export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<ProgramResult> {
+  const compiler = jdks.at(-1);
+  const runtime = jdks.find((jdk) => jdk.majorVersion >= Number(program.javaVersion));
+  if (!compiler || !runtime) throw new Error(`No JDK supports Java ${program.javaVersion}.`);
+
+  const directory = mkdtempSync(path.join(tmpdir(), "verify-content-"));
+  try {
+    for (const file of program.files) {
+      mkdirSync(path.join(directory, path.dirname(file.path)), { recursive: true });
+      writeFileSync(path.join(directory, file.path), file.content);
+    }
+    const compilation = await runCommand(path.join(compiler.home, "bin/javac"), directory, "", [
+      ...JVM_OPTIONS.map((option) => `-J${option}`),
+      ...[
+        "--release",
+        program.javaVersion,
+        "-g",
+        "-proc:none",
+        "-Xlint:-options",
+        "-d",
+        ".classes",
+      ],
+      ...program.files.map((file) => file.path).filter((name) => name.endsWith(".java")),
+    ]);
+    if (compilation.exitCode !== 0) return { ...compilation, compileErrors: [compilation.stderr] };
+
+    const mainClass = program.mainFile.replace(/\.java$/, "").replaceAll("/", ".");
+    return await runCommand(path.join(runtime.home, "bin/java"), directory, program.stdin, [
+      ...JVM_OPTIONS,
+      ...["-cp", ".classes", mainClass],
+      ...program.args.split(" ").filter((argument) => argument !== ""),
+    ]);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
+}
+
+function runCommand(command: string, directory: string, stdin: string, args: string[]) {
+  return new Promise<ProgramResult>((resolve, reject) => {
+    const env = { ...process.env, LANG: "C.UTF-8", LC_ALL: "C.UTF-8" };
+    const options = { cwd: directory, timeout: TIMEOUT_MS, env };
+    const child = execFile(command, args, options, (_, stdout, stderr) =>
+      resolve({ compileErrors: [], stdout, stderr, exitCode: child.exitCode }),
+    );
+    child.on("error", reject);
+    child.stdin?.end(stdin);
+  });
+}
