@@ -1,0 +1,55 @@
+import fc from "fast-check";
+
+import {
+  createFileAttachment,
+  createSelectionAttachment,
+  MAX_ATTACHMENT_BYTES,
+  truncateUtf8,
+} from "./attachment";
+
+describe("truncateUtf8", () => {
+  it("returns the longest whole-character prefix within the limit", () => {
+    fc.assert(
+      fc.property(fc.string({ unit: "binary" }), fc.nat(40), (text, maxBytes) => {
+        const characters = [...text];
+        while (Buffer.byteLength(characters.join("")) > maxBytes) characters.pop();
+
+        expect(truncateUtf8(text, maxBytes)).toBe(characters.join(""));
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe("createFileAttachment", () => {
+  it("keeps a file of exactly 16 KB whole", () => {
+    const content = "x".repeat(MAX_ATTACHMENT_BYTES);
+
+    expect(createFileAttachment({ path: "app/Main.java", content })).toEqual({
+      label: "Main.java",
+      code: content,
+      isTrimmed: false,
+    });
+  });
+
+  it("measures the limit in UTF-8 bytes", () => {
+    const attachment = createFileAttachment({ path: "Main.java", content: "数".repeat(6000) });
+
+    expect(attachment).toMatchObject({ code: "数".repeat(5461), isTrimmed: true });
+  });
+});
+
+describe("createSelectionAttachment", () => {
+  const file = { path: "Login.java", content: "one\ntwo\nthree\nfour" };
+
+  it("labels the selection with its line range", () => {
+    expect(createSelectionAttachment(file, { from: 5, to: 10 })).toMatchObject({
+      label: "Login.java · 2–3",
+      code: "wo\nth",
+    });
+  });
+
+  it("does not count the line after a selected line break", () => {
+    expect(createSelectionAttachment(file, { from: 4, to: 8 }).label).toBe("Login.java · 2");
+  });
+});

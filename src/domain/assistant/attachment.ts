@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+import type { FileContent } from "../project";
+
+export const MAX_ATTACHMENT_BYTES = 16 * 1024;
+
+export const attachmentSchema = z.object({
+  /** Names the origin, such as "Login.java · 12–18". It stays on the device. */
+  label: z.string(),
+  code: z.string(),
+  isTrimmed: z.boolean(),
+});
+
+export type Attachment = z.infer<typeof attachmentSchema>;
+
+/** UTF-16 offsets into a file's content; `to` is exclusive. */
+type TextRange = { from: number; to: number };
+
+/** Returns the longest prefix of `text` that has at most `maxBytes` of UTF-8 and splits no character. */
+export function truncateUtf8(text: string, maxBytes: number): string {
+  return text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(maxBytes)).read);
+}
+
+export function createAttachment(label: string, text: string): Attachment {
+  const code = truncateUtf8(text, MAX_ATTACHMENT_BYTES);
+  return { label, code, isTrimmed: code.length < text.length };
+}
+
+export function createFileAttachment(file: FileContent): Attachment {
+  return createAttachment(getFileName(file.path), file.content);
+}
+
+export function createSelectionAttachment(file: FileContent, { from, to }: TextRange): Attachment {
+  const firstLine = getLineNumber(file.content, from);
+  const lastLine = getLineNumber(file.content, Math.max(from, to - 1));
+  const lineRange = firstLine === lastLine ? `${firstLine}` : `${firstLine}–${lastLine}`;
+  return createAttachment(`${getFileName(file.path)} · ${lineRange}`, file.content.slice(from, to));
+}
+
+export function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf("/") + 1);
+}
+
+function getLineNumber(content: string, offset: number): number {
+  return content.slice(0, offset).split("\n").length;
+}

@@ -1,0 +1,12 @@
+/** Each step reveals this share of the hidden text, so a burst spreads out but never lags far. */
+const REVEAL_FRACTION = 0.2;
+const MAX_WORD_LENGTH = 16;
+
+/** Returns how many UTF-16 code units of a streamed `text` to show after `visibleLength`. */
+export function getNextVisibleLength(text: string, visibleLength: number): number {
+  const minimumLength = visibleLength + Math.ceil((text.length - visibleLength) * REVEAL_FRACTION);
+  const wordRemainder = text.slice(minimumLength, minimumLength + MAX_WORD_LENGTH).search(/\s|$/);
+  const nextLength = minimumLength + wordRemainder;
+  const splitsSurrogatePair = (text.codePointAt(nextLength - 1) ?? 0) > 0xffff;
+  return splitsSurrogatePair ? nextLength + 1 : nextLength;
+}

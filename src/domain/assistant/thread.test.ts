@@ -1,0 +1,36 @@
+import fc from "fast-check";
+
+import { createPreview, createThreadTitle, validateThreadTitle } from "./thread";
+
+describe("createThreadTitle", () => {
+  it("puts the question on one line", () => {
+    expect(createThreadTitle("  Why is\n\nthis null? ")).toBe("Why is this null?");
+  });
+
+  it("gives a valid title for any question", () => {
+    const questions = fc.string({ unit: "binary", size: "medium" }).filter((text) => !!text.trim());
+
+    fc.assert(
+      fc.property(questions, (text) => validateThreadTitle(createThreadTitle(text)) === null),
+      { seed: 1 },
+    );
+  });
+});
+
+describe("createPreview", () => {
+  it("drops code blocks and Markdown marks", () => {
+    expect(createPreview("## Fix\n\nUse **`equals`**:\n\n```java\na.equals(b)\n```\n- Done")).toBe(
+      "Fix Use equals: Done",
+    );
+  });
+});
+
+describe("validateThreadTitle", () => {
+  it("rejects a blank title", () => {
+    expect(validateThreadTitle("  ")).toBe("Enter a name.");
+  });
+
+  it("rejects a title of 61 characters", () => {
+    expect(validateThreadTitle("x".repeat(61))).toBe("Use at most 60 characters.");
+  });
+});
