@@ -1,0 +1,91 @@
+const EXCERPT_LENGTH = 120;
+const EXCERPT_CONTEXT_LENGTH = 30;
+
+/** An item with its text lowercased once, so that a keystroke costs only substring searches. */
+export interface SearchEntry<Item> {
+  item: Item;
+  body: string;
+  lowercaseTitle: string;
+  lowercaseBody: string;
+}
+
+export interface TextSpan {
+  text: string;
+  isMatch: boolean;
+}
+
+export function createSearchEntry<Item>(
+  item: Item,
+  title: string,
+  body: string,
+): SearchEntry<Item> {
+  const singleLineBody = body.replace(/\s+/g, " ").trim();
+  return {
+    item,
+    body: singleLineBody,
+    lowercaseTitle: convertToLowercase(title),
+    lowercaseBody: convertToLowercase(singleLineBody),
+  };
+}
+
+export function parseSearchTerms(query: string): string[] {
+  return convertToLowercase(query).match(/\S+/g) ?? [];
+}
+
+/**
+ * Returns the entries that contain every term. Those with more terms in the title come first; the
+ * rest keep their order.
+ */
+export function searchEntries<Item>(
+  entries: SearchEntry<Item>[],
+  terms: string[],
+): SearchEntry<Item>[] {
+  const matchesByRank: SearchEntry<Item>[][] = [...terms, ""].map(() => []);
+  for (const entry of entries) {
+    const termsOutsideTitle = terms.filter((term) => !entry.lowercaseTitle.includes(term));
+    if (termsOutsideTitle.every((term) => entry.lowercaseBody.includes(term))) {
+      matchesByRank[termsOutsideTitle.length]?.push(entry);
+    }
+  }
+  return matchesByRank.flat();
+}
+
+/** Returns the part of the body around the first term that it contains, or else its start. */
+export function getExcerpt(entry: SearchEntry<unknown>, terms: string[]): string {
+  const { body, lowercaseBody } = entry;
+  const matchIndex = terms.map((term) => lowercaseBody.indexOf(term)).find((index) => index >= 0);
+  if (matchIndex === undefined || matchIndex <= EXCERPT_CONTEXT_LENGTH) {
+    return truncateText(body);
+  }
+  const wordIndex = body.indexOf(" ", matchIndex - EXCERPT_CONTEXT_LENGTH) + 1;
+  return `…${truncateText(body.slice(wordIndex > 0 ? Math.min(wordIndex, matchIndex) : matchIndex))}`;
+}
+
+/** Splits `text` into the spans that match a term and the spans between them. */
+export function splitByTerms(text: string, terms: string[]): TextSpan[] {
+  if (terms.length === 0) return [{ text, isMatch: false }];
+  const alternatives = terms.map((term) => term.replace(/[.*+?^${}()|[\]\\]/g, "\\$&"));
+  return text
+    .split(new RegExp(`(${alternatives.join("|")})`, "i"))
+    .map((spanText, index) => ({ text: spanText, isMatch: index % 2 === 1 }))
+    .filter((span) => span.text !== "");
+}
+
+/** Removes the Markdown markers that would clutter an excerpt. */
+export function stripMarkdown(markdown: string): string {
+  return markdown
+    .replace(/^(```.*|!\[.*\)|\|[-|: ]+)$/gm, "")
+    .replace(/^(#+|[-*>]|\d+\.) /gm, "")
+    .replace(/`|\*\*/g, "");
+}
+
+function truncateText(text: string): string {
+  if (text.length <= EXCERPT_LENGTH) return text;
+  // Dropping a trailing high surrogate avoids half a character.
+  return `${text.slice(0, EXCERPT_LENGTH).replace(/[\uD800-\uDBFF]$/, "")}…`;
+}
+
+/** Keeps every offset: U+0130 is the one character whose lowercase form is longer. */
+function convertToLowercase(text: string): string {
+  return text.replaceAll("\u0130", "i").toLowerCase();
+}
