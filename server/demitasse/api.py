@@ -1,6 +1,7 @@
 """Production entry of the API: python -m demitasse.api"""
 
 from demitasse.app import create_app
+from demitasse.entitlements.stores import create_store_verifiers
 from demitasse.serving import parse_listen_address, serve_app
 from demitasse.settings import Settings
 
@@ -8,7 +9,8 @@ from demitasse.settings import Settings
 def main() -> None:
     host, port = parse_listen_address()
     settings = Settings()
-    serve_app(create_app(settings), host, port)
+    app = create_app(settings, purchase_verifiers=create_store_verifiers())
+    serve_app(app, host, port)
 
 
 if __name__ == "__main__":

@@ -6,6 +6,8 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 
 from demitasse.body_limit import BodyLimitMiddleware
 from demitasse.database import create_database_engine
+from demitasse.entitlements.endpoints import router as entitlements_router
+from demitasse.entitlements.verifier import PurchaseVerifiers
 from demitasse.errors import add_error_handlers
 from demitasse.health.endpoints import router as health_router
 from demitasse.logs import AccessLogMiddleware
@@ -16,6 +18,7 @@ from demitasse.schemas import ErrorResponse
 from demitasse.settings import Settings
 
 ROUTERS: list[APIRouter] = [
+    entitlements_router,
     health_router,
     runs_router,
 ]
@@ -39,7 +42,7 @@ def create_routed_app() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, *, purchase_verifiers: PurchaseVerifiers) -> FastAPI:
     """Takes each outside service as an argument, so that an entry point can hand in a stand-in."""
     app = create_routed_app()
     app.state.settings = settings
@@ -47,6 +50,7 @@ def create_app(settings: Settings) -> FastAPI:
     app.state.session_factory = async_sessionmaker(app.state.engine, expire_on_commit=False)
     app.state.redis = create_redis_client(settings.redis_url)
     app.state.rate_limiter = RateLimiter(app.state.redis, settings.redis_key_prefix)
+    app.state.purchase_verifiers = purchase_verifiers
     return app
 
 

@@ -7,11 +7,12 @@ from demitasse.app import create_app
 from demitasse.serving import parse_listen_address, serve_app
 from demitasse.settings import Settings
 from dev.environment import apply_local_defaults
+from dev.fake_purchase_verifier import FAKE_PURCHASE_VERIFIERS
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
     """Returns the app with a stand-in for each outside service."""
-    app = create_app(settings)
+    app = create_app(settings, purchase_verifiers=FAKE_PURCHASE_VERIFIERS)
     # Only the browser preview is subject to CORS. Other sites may not reach the local runner.
     app.add_middleware(
         CORSMiddleware,

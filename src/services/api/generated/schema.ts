@@ -1,6 +1,26 @@
 // Generated from server/openapi.json by scripts/generate/apiTypes.ts.
 
 export interface paths {
+    "/entitlement/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Verify Entitlement
+         * @description Returns the purchase's current state in its store, and links it to the calling install.
+         */
+        post: operations["verify_entitlement"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -247,6 +267,38 @@ export interface components {
              */
             stdin?: string;
         };
+        /** VerificationRequest */
+        VerificationRequest: {
+            /**
+             * Store
+             * @enum {string}
+             */
+            store: "apple" | "google";
+            /** Receipt */
+            receipt: string;
+        };
+        /** VerifiedPurchase */
+        VerifiedPurchase: {
+            /**
+             * Purchaseid
+             * Format: uuid
+             */
+            purchaseId: string;
+            /**
+             * Plan
+             * @enum {string}
+             */
+            plan: "monthly" | "yearly" | "lifetime";
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "active" | "gracePeriod" | "pending" | "onHold" | "expired" | "revoked";
+            /** Expiresat */
+            expiresAt: string | null;
+            /** Willrenew */
+            willRenew: boolean;
+        };
     };
     responses: never;
     parameters: never;
@@ -256,6 +308,39 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    verify_entitlement: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["VerificationRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VerifiedPurchase"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     check_health: {
         parameters: {
             query?: never;
