@@ -16,6 +16,7 @@ function createPlatformProject(platform) {
     modulePathIgnorePatterns: ["<rootDir>/server/"],
     testMatch: ["<rootDir>/(src|dev|modules)/**/*.test.ts?(x)"],
     testPathIgnorePatterns: ["<rootDir>/src/domain/"],
+    setupFiles: ["<rootDir>/src/testing/setupJest.ts"],
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join("|")}))`],
   };
 }

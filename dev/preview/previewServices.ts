@@ -1,0 +1,16 @@
+import type { Services } from "../../src/services/services";
+import { getDevApiBaseUrl } from "../apiAddress";
+import { indexedDbFileStore } from "./indexedDbFileStore";
+import { installNativeApiShims } from "./nativeApiShims";
+import { PreviewTabNavigator } from "./PreviewTabNavigator";
+
+export function createPreviewServices(): Services {
+  installNativeApiShims();
+  // The test harness names its own API in the page that it serves.
+  const harnessApiUrl = document.querySelector<HTMLMetaElement>("meta[name=api-url]")?.content;
+  return {
+    apiBaseUrl: harnessApiUrl ?? getDevApiBaseUrl(location.hostname),
+    fileStore: indexedDbFileStore,
+    TabNavigator: PreviewTabNavigator,
+  };
+}

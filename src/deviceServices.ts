@@ -1,0 +1,11 @@
+import "./ui/unistyles";
+
+import { NativeTabNavigator } from "./screens/root/NativeTabNavigator";
+import type { Services } from "./services/services";
+import { deviceFileStore } from "./services/storage/deviceFileStore";
+
+/** The real implementations for a phone or tablet, shared by the production and dev entries. */
+export const deviceServices = {
+  fileStore: deviceFileStore,
+  TabNavigator: NativeTabNavigator,
+} satisfies Partial<Services>;

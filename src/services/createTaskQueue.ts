@@ -1,0 +1,12 @@
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. */
+export function createTaskQueue(): EnqueueTask {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    // A rejection reaches the caller of that task and does not stop the next one.
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}

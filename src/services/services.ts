@@ -1,0 +1,21 @@
+import type { ComponentType } from "react";
+
+import type { FileStore } from "./storage/fileStore";
+
+/** Everything that depends on the device. An entry point hands it to `registerApp`. */
+export type Services = {
+  apiBaseUrl: string;
+  fileStore: FileStore;
+  TabNavigator: ComponentType;
+};
+
+let registeredServices: Services | undefined;
+
+export function setServices(services: Services): void {
+  registeredServices = services;
+}
+
+export function getServices(): Services {
+  if (!registeredServices) throw new Error("getServices() was called before registerApp()");
+  return registeredServices;
+}

@@ -1,0 +1,114 @@
+import { z } from "zod";
+
+import { DEFAULT_JAVA_VERSION } from "../../domain/javaVersion";
+import {
+  type Project,
+  projectSchema,
+  runConfigSchema,
+  type SourceFile,
+  sourceFileSchema,
+} from "../../domain/project";
+import { createUniqueProjectName } from "../../domain/projectName";
+import { getServices } from "../services";
+import { createRecordStore, type RecordStore } from "./recordStore";
+
+const SOURCE_FILES_DIRECTORY = "source-files";
+
+const projectStore = createRecordStore({
+  directory: "projects",
+  schema: projectSchema,
+  label: "project",
+});
+
+// Ids of projects that are being created. Start-up discards any that it finds here.
+const incompleteProjectStore = createRecordStore({
+  directory: "incomplete-projects",
+  schema: z.string(),
+  label: "project",
+});
+
+export const runConfigStore = createRecordStore({
+  directory: "run-configs",
+  schema: runConfigSchema,
+  label: "run setting",
+});
+
+function getSourceFileStore(projectId: string): RecordStore<SourceFile> {
+  return createRecordStore({
+    directory: `${SOURCE_FILES_DIRECTORY}/${projectId}`,
+    schema: sourceFileSchema,
+    label: "source file",
+  });
+}
+
+export function readSourceFiles(projectId: string): Promise<SourceFile[]> {
+  return getSourceFileStore(projectId).loadAll();
+}
+
+/** Writes only the files whose object is not in `storedFiles`, and removes those that are gone. */
+export async function writeProject(
+  project: Project,
+  files: SourceFile[],
+  storedFiles: SourceFile[],
+): Promise<void> {
+  const sourceFileStore = getSourceFileStore(project.id);
+  const unchangedFiles = new Set(storedFiles);
+  for (const file of files) {
+    if (!unchangedFiles.has(file)) await sourceFileStore.save(file.id, file);
+  }
+  const fileIds = new Set(files.map((file) => file.id));
+  for (const file of storedFiles) {
+    if (!fileIds.has(file.id)) await sourceFileStore.remove(file.id);
+  }
+  await projectStore.save(project.id, project);
+}
+
+/** Stores all of the project or, after a failure or an interruption, none of it. */
+export async function writeNewProject(project: Project, files: SourceFile[]): Promise<void> {
+  await incompleteProjectStore.save(project.id, project.id);
+  try {
+    await writeProject(project, files, []);
+  } catch (error) {
+    await discardProject(project.id);
+    throw error;
+  }
+  await incompleteProjectStore.remove(project.id);
+}
+
+/** Writes nothing, so that it works on a full disk. */
+export async function discardProject(projectId: string): Promise<void> {
+  await getSourceFileStore(projectId).removeAll();
+  await runConfigStore.remove(projectId);
+  await projectStore.remove(projectId);
+  await incompleteProjectStore.remove(projectId);
+}
+
+/** Reads the project records, without source files unless a record must be rebuilt from them. */
+export async function readProjects(): Promise<Project[]> {
+  for (const projectId of await incompleteProjectStore.loadAll()) await discardProject(projectId);
+  const projects = await projectStore.loadAll();
+  const projectIds = new Set(projects.map((project) => project.id));
+  for (const projectId of await getServices().fileStore.listEntries(SOURCE_FILES_DIRECTORY)) {
+    if (projectIds.has(projectId)) continue;
+    const files = await readSourceFiles(projectId);
+    if (files.length > 0) projects.push(createRecoveredProject(projectId, files, projects));
+  }
+  return projects;
+}
+
+/** Makes the files of a project whose own record is unreadable reachable again. */
+function createRecoveredProject(id: string, files: SourceFile[], others: Project[]): Project {
+  const now = new Date().toISOString();
+  return {
+    id,
+    kind: "project",
+    name: createUniqueProjectName("Recovered project", others.map((project) => project.name)),
+    javaVersion: DEFAULT_JAVA_VERSION,
+    mainFile: "",
+    fileCount: files.length,
+    directories: [],
+    createdAt: now,
+    updatedAt: now,
+    syncState: "local",
+  };
+}

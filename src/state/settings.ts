@@ -1,0 +1,13 @@
+import { DEFAULT_SETTINGS, settingsSchema } from "../domain/settings";
+import { createPreference } from "./createPreference";
+
+export const {
+  value$: settings$,
+  load: loadSettings,
+  update: updateSettings,
+} = createPreference({
+  key: "settings",
+  schema: settingsSchema,
+  defaultValue: DEFAULT_SETTINGS,
+  label: "setting",
+});
