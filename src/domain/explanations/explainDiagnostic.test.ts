@@ -1,0 +1,87 @@
+import { createDiagnosticFixture } from "../run/testing/runFixtures";
+import { applyTextEdits } from "../textEdit";
+import { explainDiagnostic } from "./explainDiagnostic";
+
+// e2e/explanations.spec.ts checks every explanation against the runner. These tests cover what
+// happens between a run and the tap on a fix.
+
+function explain(diagnostic, content, overrides = {}) {
+  const files = [{ path: "Main.java", content }];
+  return explainDiagnostic({
+    diagnostic,
+    diagnostics: [diagnostic],
+    files,
+    javaVersion: "21",
+    ...overrides,
+  });
+}
+
+it("applies a fix to its line after edits above have moved it", () => {
+  const content = "import java.util.List;\n\nint total = 1";
+
+  const { fix } = explain(createDiagnosticFixture(), content);
+
+  expect(applyTextEdits(content, fix.edits)).toBe(`${content};`);
+});
+
+it("withdraws a fix once its line has changed", () => {
+  expect(explain(createDiagnosticFixture(), "int total = 1;").fix).toBeUndefined();
+});
+
+it("withdraws a fix when the moved line cannot be told from another", () => {
+  expect(explain(createDiagnosticFixture(), "\nint total = 1\nint total = 1").fix).toBeUndefined();
+});
+
+it("withdraws an import fix once the class is imported", () => {
+  const diagnostic = createDiagnosticFixture({
+    diagnosticCode: "compiler.err.cant.resolve.location",
+    message: "cannot find symbol\n  symbol:   class List\n  location: class Main",
+    sourceLine: "List names;",
+    column: 1,
+  });
+
+  expect(explain(diagnostic, "import java.util.*;\nList names;").fix).toBeUndefined();
+});
+
+it("withdraws a version switch once the project has that version", () => {
+  const diagnostic = createDiagnosticFixture({ suggestedJavaVersion: "11" });
+
+  expect(explain(diagnostic, "", { javaVersion: "11" }).fix).toBeUndefined();
+});
+
+it("offers no semicolon on a line that has another error", () => {
+  const diagnostic = createDiagnosticFixture();
+  const diagnostics = [createDiagnosticFixture({ message: "not a statement" }), diagnostic];
+
+  expect(explain(diagnostic, "int total = 1", { diagnostics }).fix).toBeUndefined();
+});
+
+it("offers no rename onto an existing file", () => {
+  const diagnostic = createDiagnosticFixture({
+    diagnosticCode: "compiler.err.class.public.should.be.in.file",
+    message: "class Cart is public, should be declared in a file named Cart.java",
+  });
+  const files = [
+    { path: "Main.java", content: "public class Cart { }" },
+    { path: "Cart.java", content: "" },
+  ];
+
+  expect(explain(diagnostic, "", { files }).fix).toBeUndefined();
+});
+
+it("keeps curly quotes that are inside valid strings and comments", () => {
+  const content = 'a = “it’s”;\nb = "say “hi”"; // “note”';
+  const diagnostic = createDiagnosticFixture({
+    diagnosticCode: "compiler.err.illegal.char",
+    sourceLine: "a = “it’s”;",
+    column: 5,
+  });
+
+  const { fix } = explain(diagnostic, content);
+
+  expect(applyTextEdits(content, fix.edits)).toBe('a = "it’s";\nb = "say “hi”"; // “note”');
+});
+
+it("returns null for an unknown diagnostic code", () => {
+  expect(explain(createDiagnosticFixture({ diagnosticCode: "compiler.err.other" }), "")).toBeNull();
+});

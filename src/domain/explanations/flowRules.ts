@@ -1,0 +1,102 @@
+import type { ExplanationRule } from "./rules";
+
+export const FLOW_RULES: ExplanationRule[] = [
+  {
+    keys: ["var.might.not.have.been.initialized"],
+    messagePattern: /^variable (?<name>\S+)/,
+    title: "{name} has no value yet",
+    body: "On at least one path, Java gets here before `{name}` is set. Give it a starting value where you declare it.",
+    lessonId: "variables",
+  },
+  {
+    keys: ["missing.ret.stmt"],
+    title: "A return is missing",
+    body: "This method must return a value on every path, also when no `if` matches or a loop never runs. Add a `return` at its end.",
+    lessonId: "methods",
+  },
+  {
+    keys: ["unreachable.stmt"],
+    title: "This line can never run",
+    body: "It comes after a `return`, `break`, `continue`, `throw` or an endless loop. Move it up or remove it.",
+    lessonId: "methods",
+  },
+  {
+    keys: ["cant.assign.val.to.var"],
+    messagePattern: /variable (?<name>\S+)/,
+    title: "{name} cannot change",
+    body: "`{name}` is `final`, so it keeps its first value. Remove `final`, or use another variable.",
+    lessonId: "static-members",
+  },
+  {
+    keys: ["var.might.already.be.assigned"],
+    messagePattern: /^variable (?<name>\S+)/,
+    title: "{name} may be set twice",
+    body: "`{name}` is `final`, so it can be set only once on each path.",
+    lessonId: "static-members",
+  },
+  {
+    keys: ["var.not.initialized.in.default.constructor"],
+    messagePattern: /^variable (?<name>\S+)/,
+    title: "{name} is never set",
+    body: "A `final` field needs a value. Set `{name}` where you declare it, or in a constructor.",
+    lessonId: "constructors",
+  },
+  {
+    keys: ["break.outside.switch.loop"],
+    title: "This break is outside a loop",
+    body: "`break` leaves a loop or a `switch`. To leave a method, use `return`.",
+    lessonId: "while-loops",
+  },
+  {
+    keys: ["cont.outside.loop"],
+    title: "This continue is outside a loop",
+    body: "`continue` skips to the next round of a loop. Check the braces, and look for a `;` straight after the loop's header.",
+    lessonId: "while-loops",
+  },
+  {
+    keys: ["duplicate.case.label"],
+    title: "Two cases have the same value",
+    body: "Each value can appear only once in a `switch`. Change or remove this one.",
+    lessonId: "switch",
+  },
+  {
+    keys: ["const.expr.req"],
+    title: "This case needs a constant",
+    body: "A `case` takes a fixed value, such as `3` or a `final` constant. To compare with a variable, use `if`.",
+    lessonId: "switch",
+  },
+  {
+    keys: ["not.exhaustive", "not.exhaustive.statement"],
+    title: "This switch misses some values",
+    body: "This `switch` must handle every possible value. Add the missing cases or a `default`.",
+    lessonId: "switch",
+  },
+  {
+    keys: ["cant.ref.non.effectively.final.var"],
+    sourcePattern: /^(?<name>[\w$]+)/,
+    title: "{name} changes, so it cannot be used here",
+    body: "A lambda or inner class can use only local variables that are set once. Copy `{name}` into a new variable first, or make it a field.",
+    lessonId: "lambdas",
+  },
+  {
+    keys: ["unreported.exception.need.to.catch.or.throw"],
+    messagePattern: /exception (?<type>[^;]+);/,
+    title: "{type} must be handled",
+    body: "This can throw `{type}`. Put it in a `try` with a `catch`, or add `throws {type}` to the method.",
+    lessonId: "checked-exceptions",
+  },
+  {
+    keys: ["except.never.thrown.in.try"],
+    messagePattern: /^exception (?<type>\S+)/,
+    title: "{type} cannot happen here",
+    body: "Nothing in the `try` block throws `{type}`. Remove this `catch`, or move the risky call into the `try`.",
+    lessonId: "checked-exceptions",
+  },
+  {
+    keys: ["except.already.caught"],
+    messagePattern: /^exception (?<type>\S+)/,
+    title: "{type} is already caught",
+    body: "An earlier `catch` covers `{type}`. Put the more specific exception first.",
+    lessonId: "try-catch",
+  },
+];

@@ -1,0 +1,28 @@
+import standardLibrary from "../java/generated/standardLibrary.json";
+import type { SymbolKind } from "./declaredNames";
+
+export interface LibraryMember {
+  name: string;
+  kind: SymbolKind;
+  isStatic: boolean;
+}
+
+const ENCODED_TYPES: Record<string, string> = standardLibrary;
+
+/**
+ * Lists the declared and inherited members of a standard-library type, in any Java version.
+ * `typeName` is qualified unless it is in java.lang; its type arguments are ignored.
+ */
+export function listLibraryMembers(typeName: string): LibraryMember[] {
+  const [rawName] = typeName.split("<");
+  const encodedType =
+    ENCODED_TYPES[`java.lang.${rawName}`] ??
+    (rawName?.includes(".") ? ENCODED_TYPES[rawName] : undefined);
+  return (encodedType?.split("\n") ?? []).flatMap((row): LibraryMember[] => {
+    const [tag = "", name = "", flags = "", , supertypesOrParameters] = row.split("|");
+    if (tag.endsWith("T"))
+      return (supertypesOrParameters ?? "").split(";").flatMap(listLibraryMembers);
+    const kind = supertypesOrParameters === undefined ? "variable" : "method";
+    return [{ name, kind, isStatic: flags.includes("s") }];
+  });
+}

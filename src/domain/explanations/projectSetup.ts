@@ -1,0 +1,45 @@
+import { isJavaVersionAtLeast } from "../javaVersion";
+import { listDeclaredNames } from "./declaredNames";
+import type { DiagnosticContext, Explanation } from "./explanation";
+
+export function explainVersionMismatch(context: DiagnosticContext): Explanation | null {
+  const { suggestedJavaVersion } = context.diagnostic;
+  if (suggestedJavaVersion === null) return null;
+  const explanation = {
+    title: `This needs Java ${suggestedJavaVersion}`,
+    body: `This line uses something that the selected Java version does not have yet. It works in Java ${suggestedJavaVersion} and later.`,
+    lessonId: "compiler-errors",
+  };
+  if (isJavaVersionAtLeast(context.javaVersion, suggestedJavaVersion)) return explanation;
+  const label = `Switch to Java ${suggestedJavaVersion}`;
+  return {
+    ...explanation,
+    fix: { kind: "switchVersion", label, javaVersion: suggestedJavaVersion },
+  };
+}
+
+export function explainFileNameMismatch({
+  diagnostic,
+  files,
+}: DiagnosticContext): Explanation | null {
+  const typeName = /named (.+)\.java$/.exec(diagnostic.message)?.[1];
+  if (typeName === undefined) return null;
+  const explanation = {
+    title: `${typeName} belongs in ${typeName}.java`,
+    body: `A public class and its file must have exactly the same name. Rename one of them, or remove \`public\` from \`${typeName}\`.`,
+    lessonId: "hello-world",
+  };
+
+  const path = diagnostic.file;
+  const directoryPrefix = path.slice(0, path.lastIndexOf("/") + 1);
+  const newPath = `${directoryPrefix}${typeName}.java`;
+  const content = files.find((file) => file.path === path)?.content ?? "";
+  const declaredNames = listDeclaredNames(content, "class");
+  const canRename =
+    declaredNames.includes(typeName) &&
+    !declaredNames.includes(path.slice(directoryPrefix.length, -".java".length)) &&
+    !files.some((file) => file.path === newPath);
+  if (!canRename) return explanation;
+  const label = `Rename file to ${typeName}.java`;
+  return { ...explanation, fix: { kind: "renameFile", label, path, newPath } };
+}
