@@ -17,6 +17,8 @@ function createPlatformProject(platform) {
     testMatch: ["<rootDir>/(src|dev|modules)/**/*.test.ts?(x)"],
     testPathIgnorePatterns: ["<rootDir>/src/domain/"],
     setupFiles: ["<rootDir>/src/testing/setupJest.ts"],
+    // remend exports only an "import" condition, which Jest does not resolve.
+    moduleNameMapper: { "^remend$": "<rootDir>/node_modules/remend/dist/index.js" },
     transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join("|")}))`],
   };
 }
