@@ -23,6 +23,8 @@ export const projectSchema = z.object({
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
   syncState: z.enum(["local", "synced", "conflict"]),
+  /** Set on an "(other device)" copy: the id of the project that it conflicts with. */
+  conflictSourceId: z.string().optional(),
 });
 
 export type Project = z.infer<typeof projectSchema>;

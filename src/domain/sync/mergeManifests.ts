@@ -1,0 +1,123 @@
+import isEqual from "fast-deep-equal";
+
+import { type FileEntry, getLiveFiles, type Manifest, type ProjectEntry } from "./manifest";
+
+type Side = "local" | "remote";
+
+/** The two sides of a three-way merge and their common ancestor, if one is known. */
+type MergeInput<T> = { base: T | undefined; local: T; remote: T };
+
+export type MergeResult = {
+  merged: Manifest;
+  /** Set when the sides' file contents clash. `merged` has the local content and this the remote. */
+  conflictCopy: Manifest | null;
+};
+
+/** Takes the side that changed `key`, or `winner` if both did. */
+function mergeField<T, K extends keyof T>(input: MergeInput<T>, key: K, winner: Side): T[K] {
+  const { base, local, remote } = input;
+  if (base && local[key] === base[key]) return remote[key];
+  if (base && remote[key] === base[key]) return local[key];
+  return input[winner][key];
+}
+
+function mergeDirectories({ base, local, remote }: MergeInput<ProjectEntry>): string[] {
+  if (isEqual(local.directories, base?.directories)) return remote.directories;
+  const removedPaths = new Set(
+    base?.directories.filter(
+      (path) => !local.directories.includes(path) || !remote.directories.includes(path),
+    ),
+  );
+  const paths = new Set([...local.directories, ...remote.directories]);
+  return [...paths].filter((path) => !removedPaths.has(path));
+}
+
+function mergeProjectEntry(input: MergeInput<ProjectEntry>, lastWriter: Side): ProjectEntry {
+  return {
+    name: mergeField(input, "name", lastWriter),
+    javaVersion: mergeField(input, "javaVersion", lastWriter),
+    mainFile: mergeField(input, "mainFile", lastWriter),
+    conflictSourceId: mergeField(input, "conflictSourceId", lastWriter),
+    createdAt: mergeField(input, "createdAt", lastWriter),
+    updatedAt: mergeField(input, "updatedAt", lastWriter),
+    directories: mergeDirectories(input),
+  };
+}
+
+function mergeFileEntry(
+  { base, local, remote }: MergeInput<FileEntry | null | undefined>,
+  lastWriter: Side,
+  contentWinner: Side,
+): FileEntry | null {
+  // A side that does not list the file has not deleted it.
+  if (local === undefined || remote === undefined) return local ?? remote ?? null;
+  if (isEqual(local, base)) return remote;
+  if (isEqual(remote, base)) return local;
+  // Both sides changed the file. An edit beats a deletion.
+  if (local === null || remote === null) return local ?? remote;
+  const input = { base: base ?? undefined, local, remote };
+  return {
+    path: mergeField(input, "path", lastWriter),
+    lineEnding: mergeField(input, "lineEnding", lastWriter),
+    hasBom: mergeField(input, "hasBom", lastWriter),
+    updatedAt: mergeField(input, "updatedAt", contentWinner),
+    contentHash: mergeField(input, "contentHash", contentWinner),
+  };
+}
+
+function mergeFiles(
+  input: MergeInput<Manifest>,
+  lastWriter: Side,
+  contentWinner: Side,
+): Manifest["files"] {
+  const { base, local, remote } = input;
+  const files: Manifest["files"] = {};
+  for (const id of Object.keys({ ...local.files, ...remote.files })) {
+    const entries = { base: base?.files[id], local: local.files[id], remote: remote.files[id] };
+    files[id] = mergeFileEntry(entries, lastWriter, contentWinner);
+  }
+
+  const hashesByPath = new Map<string, string>();
+  for (const [id, { path, contentHash }] of getLiveFiles(files)) {
+    const otherHash = hashesByPath.get(path.toLowerCase());
+    if (otherHash === contentHash) files[id] = null;
+    // The sides put different files at one path, so they cannot be combined.
+    else if (otherHash) return { ...createTombstones(files), ...input[contentWinner].files };
+    hashesByPath.set(path.toLowerCase(), contentHash);
+  }
+  return files;
+}
+
+function createTombstones(files: Manifest["files"]): Manifest["files"] {
+  return Object.fromEntries(Object.keys(files).map((id) => [id, null]));
+}
+
+function getHashesByPath(files: Manifest["files"]): Record<string, string> {
+  return Object.fromEntries(getLiveFiles(files).map(([, file]) => [file.path, file.contentHash]));
+}
+
+/**
+ * Merges two states of a project. Timestamps decide only between two changes to the same name or
+ * setting, so a wrong clock cannot discard file content.
+ */
+export function mergeManifests(input: MergeInput<Manifest>): MergeResult {
+  const { base, local, remote } = input;
+  if (local.project === null || remote.project === null) {
+    const [deleted, other] = local.project === null ? [local, remote] : [remote, local];
+    // Any change to a project beats a concurrent deletion of it.
+    return { merged: isEqual(other, base) ? deleted : other, conflictCopy: null };
+  }
+
+  const lastWriter = remote.project.updatedAt > local.project.updatedAt ? "remote" : "local";
+  const project = mergeProjectEntry(
+    { base: base?.project ?? undefined, local: local.project, remote: remote.project },
+    lastWriter,
+  );
+  const files = mergeFiles(input, lastWriter, "local");
+  const copyFiles = mergeFiles(input, lastWriter, "remote");
+  const hasConflict = !isEqual(getHashesByPath(files), getHashesByPath(copyFiles));
+  return {
+    merged: { project, files },
+    conflictCopy: hasConflict ? { project, files: copyFiles } : null,
+  };
+}

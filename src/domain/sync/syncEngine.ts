@@ -1,0 +1,137 @@
+import type { Project } from "../project";
+import { resolveDuplicateNames } from "./conflicts";
+import { getServerCommit, isUploaded, type ServerCommit } from "./ledger";
+import { type ContentMap, MissingContentError } from "./manifest";
+import { reconcileProject } from "./reconcileProject";
+import {
+  type Cursor,
+  INITIAL_CURSOR,
+  type SyncContext,
+  type SyncStore,
+  type Upload,
+} from "./syncContext";
+
+const MAX_ATTEMPT_COUNT = 3;
+
+type Changes = { cursor: Cursor; commits: Map<string, ServerCommit>; contents: ContentMap };
+
+/** Reads every page: a project's commit and its files are consistent only after the last one. */
+async function pullChanges(context: SyncContext, startCursor: Cursor): Promise<Changes> {
+  const commits = new Map<string, ServerCommit>();
+  const contents = new Map<string, string>();
+  let cursor = startCursor;
+  let hasMore = true;
+  while (hasMore) {
+    const page = await context.server.fetchChanges(cursor);
+    const { epoch } = page.cursor;
+    if (epoch !== cursor.epoch) commits.clear();
+    for (const { id, revision, commit } of page.projects) {
+      if (epoch !== null) commits.set(id, { ...commit, epoch, revision });
+    }
+    await Promise.all(
+      page.fileContents.map(async (content) => {
+        contents.set(await context.hashContent(content), content);
+      }),
+    );
+    ({ cursor, hasMore } = page);
+  }
+  return { cursor, commits, contents };
+}
+
+/** Decides from metadata alone whether the server holds the project's current state. */
+export function isProjectSynced(store: SyncStore, project: Project): boolean {
+  const ledger = store.getLedgers().get(project.id);
+  return (
+    ledger !== undefined &&
+    isUploaded(ledger, store.getCursor().epoch) &&
+    ledger.head.manifest.project?.updatedAt === project.updatedAt &&
+    store.getDeletedIds(project.id).length === 0
+  );
+}
+
+function findUnsyncedProjectIds({ projects, store }: SyncContext): string[] {
+  const localProjects = projects.listProjects();
+  const localIds = new Set(localProjects.map((project) => project.id));
+  const absentLedgers = [...store.getLedgers().values()].filter(
+    (ledger) =>
+      !localIds.has(ledger.id) &&
+      (ledger.head.manifest.project !== null || !isUploaded(ledger, store.getCursor().epoch)),
+  );
+  const changedProjects = localProjects.filter((project) => !isProjectSynced(store, project));
+  return [...changedProjects, ...absentLedgers].map(({ id }) => id);
+}
+
+/**
+ * Deletions go first because they free quota. New projects precede updates so that a conflict copy
+ * is on the server before the content that it preserves is overwritten there.
+ */
+function getUploadPriority({ commit, baseRevision }: Upload): number {
+  if (commit.manifest.project === null) return 0;
+  return baseRevision === 0 ? 1 : 2;
+}
+
+async function pushUpload({ server, store }: SyncContext, upload: Upload): Promise<boolean> {
+  const cursor = store.getCursor();
+  const receipt = await server.uploadProject(cursor.epoch, upload);
+  if (!receipt) return false;
+  const { epoch, revision } = receipt;
+  const { projectId, commit } = upload;
+  await store.saveLedger({
+    id: projectId,
+    head: commit,
+    history: [],
+    server: { ...commit, epoch, revision },
+  });
+  // With no other write in between, the next pull need not download this one.
+  if (receipt.previousRevision === cursor.revision) await store.saveCursor({ epoch, revision });
+  return true;
+}
+
+/** Pulls, merges and pushes once. Returns false if an edit or another device's write got in the way. */
+async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<boolean> {
+  const { projects, store } = context;
+  const { cursor, commits, contents } = await pullChanges(context, startCursor);
+
+  let isMergeComplete = true;
+  for (const [projectId, commit] of commits) {
+    const result = await reconcileProject(context, projectId, commit, contents);
+    if (result.status === "interrupted") isMergeComplete = false;
+  }
+  if (!isMergeComplete) return false;
+  await store.saveCursor(cursor);
+
+  for (const { id, name } of resolveDuplicateNames(projects.listProjects())) {
+    await projects.renameProject(id, name);
+  }
+
+  const uploads: Upload[] = [];
+  for (const projectId of findUnsyncedProjectIds(context)) {
+    const commit = getServerCommit(store.getLedgers().get(projectId), cursor.epoch);
+    const result = await reconcileProject(context, projectId, commit, contents);
+    if (result.status === "interrupted") return false;
+    if (result.status === "needsUpload") uploads.push(result.upload);
+  }
+
+  uploads.sort((first, second) => getUploadPriority(first) - getUploadPriority(second));
+  for (const upload of uploads) {
+    if (!(await pushUpload(context, upload))) return false;
+  }
+  return true;
+}
+
+/**
+ * Brings the device and the server to the same state. Returns false if concurrent changes
+ * interrupted every attempt. Calls must not overlap. A rejection at any step is safe to retry.
+ */
+export async function syncProjects(context: SyncContext): Promise<boolean> {
+  for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
+    try {
+      if (await attemptSync(context, context.store.getCursor())) return true;
+    } catch (error) {
+      if (!(error instanceof MissingContentError)) throw error;
+      // A file that was deleted or lost on this device is needed again, and predates the cursor.
+      if (await attemptSync(context, INITIAL_CURSOR)) return true;
+    }
+  }
+  return false;
+}

@@ -1,0 +1,156 @@
+import { createHash } from "node:crypto";
+
+import { INITIAL_CURSOR } from "../syncContext";
+import { syncProjects } from "../syncEngine";
+import { createVersionIncrementer } from "../versionVector";
+
+/** A device with in-memory storage, the actions of a user and its own clock. */
+export class TestDevice {
+  /** Added to every timestamp that the device writes. */
+  clockSkewMs = 0;
+  snapshots = new Map();
+  ledgers = new Map();
+  /** Called before each step that does I/O. Tests use it to interleave edits and to inject faults. */
+  beforeStep = async (_stepName) => {};
+
+  private name;
+  private server;
+  private cursor = INITIAL_CURSOR;
+  private deletedIds = new Map();
+  private idCount = 0;
+  private timeMs = Date.UTC(2026, 0, 1);
+  private incrementVersion;
+
+  constructor(name, server) {
+    this.name = name;
+    this.server = server;
+    this.restart();
+  }
+
+  restart() {
+    this.incrementVersion = createVersionIncrementer(this.createId());
+  }
+
+  createProject(name, contentsByPath) {
+    const id = this.createId();
+    const createdAt = this.getTimestamp();
+    const project = { id, kind: "project", name, javaVersion: "21", mainFile: "Main.java" };
+    this.snapshots.set(id, { project: { ...project, directories: [], createdAt }, files: [] });
+    this.updateProject(id, {});
+    for (const [path, content] of Object.entries(contentsByPath)) this.writeFile(id, path, content);
+    return id;
+  }
+
+  updateProject(projectId, changes, files = this.snapshots.get(projectId).files) {
+    const { project } = this.snapshots.get(projectId);
+    const updatedAt = this.getTimestamp(project.updatedAt);
+    this.snapshots.set(projectId, { project: { ...project, ...changes, updatedAt }, files });
+  }
+
+  deleteProject(projectId) {
+    this.snapshots.delete(projectId);
+    this.recordDeletion(projectId, projectId);
+  }
+
+  writeFile(projectId, path, content) {
+    const id = this.findFile(projectId, path)?.id ?? this.createId();
+    const updatedAt = this.getTimestamp();
+    const file = { id, projectId, path, content, lineEnding: "lf", hasBom: false, updatedAt };
+    this.updateProject(projectId, {}, [...this.getOtherFiles(projectId, path), file]);
+  }
+
+  renameFile(projectId, path, newPath) {
+    const file = { ...this.findFile(projectId, path), path: newPath };
+    this.updateProject(projectId, {}, [...this.getOtherFiles(projectId, path), file]);
+  }
+
+  deleteFile(projectId, path) {
+    this.recordDeletion(projectId, this.findFile(projectId, path).id);
+    this.loseFile(projectId, path);
+  }
+
+  /** Removes a file as a storage fault does, without recording a deletion. */
+  loseFile(projectId, path) {
+    this.updateProject(projectId, {}, this.getOtherFiles(projectId, path));
+  }
+
+  findFile(projectId, path) {
+    return this.snapshots.get(projectId).files.find((file) => file.path === path);
+  }
+
+  /** Returns `{ [project name]: { [path]: content } }`. */
+  getContents() {
+    return Object.fromEntries(
+      [...this.snapshots.values()].map(({ project, files }) => [
+        project.name,
+        Object.fromEntries(files.map((file) => [file.path, file.content])),
+      ]),
+    );
+  }
+
+  sync() {
+    const createStep =
+      (stepName, run) =>
+      async (...args) => {
+        await this.beforeStep(stepName);
+        return run(...args);
+      };
+    return syncProjects({
+      server: {
+        fetchChanges: createStep("fetchChanges", (cursor) => this.server.fetchChanges(cursor)),
+        uploadProject: createStep("uploadProject", async (epoch, upload) => {
+          const receipt = await this.server.uploadProject(epoch, upload);
+          await this.beforeStep("uploadResponse");
+          return receipt;
+        }),
+      },
+      projects: {
+        listProjects: () => [...this.snapshots.values()].map(({ project }) => project),
+        loadSnapshot: createStep("loadSnapshot", (id) => this.snapshots.get(id) ?? null),
+        applyUpdate: createStep("applyUpdate", (update) => this.applyUpdate(update)),
+        renameProject: async (id, name) => this.updateProject(id, { name }),
+      },
+      store: {
+        getCursor: () => this.cursor,
+        saveCursor: createStep("saveCursor", (cursor) => (this.cursor = cursor)),
+        getLedgers: () => this.ledgers,
+        saveLedger: createStep("saveLedger", (ledger) => this.ledgers.set(ledger.id, ledger)),
+        getDeletedIds: (projectId) => this.deletedIds.get(projectId) ?? [],
+        removeDeletedIds: createStep("removeDeletedIds", (projectId, ids) => {
+          const remainingIds = this.deletedIds.get(projectId).filter((id) => !ids.includes(id));
+          this.deletedIds.set(projectId, remainingIds);
+        }),
+      },
+      hashContent: async (content) => createHash("sha256").update(content).digest("hex"),
+      createId: () => this.createId(),
+      incrementVersion: this.incrementVersion,
+    });
+  }
+
+  private applyUpdate({ projectId, expected, merged, conflictCopy }) {
+    if ((this.snapshots.get(projectId) ?? null) !== expected) return false;
+    if (conflictCopy) this.snapshots.set(conflictCopy.project.id, conflictCopy);
+    if (merged) this.snapshots.set(projectId, merged);
+    else this.snapshots.delete(projectId);
+    return true;
+  }
+
+  private getOtherFiles(projectId, path) {
+    return this.snapshots.get(projectId).files.filter((file) => file.path !== path);
+  }
+
+  private recordDeletion(projectId, id) {
+    this.deletedIds.set(projectId, [...(this.deletedIds.get(projectId) ?? []), id]);
+  }
+
+  private createId() {
+    this.idCount += 1;
+    return `${this.name}-${this.idCount}`;
+  }
+
+  private getTimestamp(previousTimestamp?) {
+    this.timeMs += 1;
+    const timestamp = new Date(this.timeMs + this.clockSkewMs).toISOString();
+    return timestamp === previousTimestamp ? this.getTimestamp() : timestamp;
+  }
+}
