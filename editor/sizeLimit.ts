@@ -1,0 +1,34 @@
+import { EditorState, type Extension, StateField, type Text } from "@codemirror/state";
+
+const encoder = new TextEncoder();
+
+function countBytes(text: Text): number {
+  return encoder.encode(text.toString()).length;
+}
+
+/** The UTF-8 size of the document, updated from the changed ranges only. */
+const byteCount = StateField.define<number>({
+  create: (state) => countBytes(state.doc),
+  update(count, transaction) {
+    let newCount = count;
+    transaction.changes.iterChanges((from, to, _newFrom, _newTo, inserted) => {
+      newCount += countBytes(inserted) - countBytes(transaction.startState.doc.slice(from, to));
+    });
+    return newCount;
+  },
+});
+
+/** Refuses, as a whole, a change that grows the document past `maxBytes`. */
+export function limitDocumentSize(maxBytes: number, onRefused: () => void): Extension {
+  const filter = EditorState.transactionFilter.of((transaction) => {
+    if (!transaction.docChanged) return transaction;
+    const limit = Math.max(maxBytes, transaction.startState.field(byteCount));
+    const { length } = transaction.newDoc;
+    // A UTF-16 code unit takes one to three bytes, which settles most changes without encoding.
+    const fits = length * 3 <= limit || (length <= limit && transaction.state.field(byteCount) <= limit);
+    if (fits) return transaction;
+    onRefused();
+    return [];
+  });
+  return [byteCount, filter];
+}
