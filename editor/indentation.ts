@@ -27,9 +27,13 @@ export const javaIndentation = indentNodeProp.add({
     delimitedIndent({ closing: ")", align: false, units: 2 }),
   SwitchBlock: indentSwitchBlock,
   IfStatement: continuedIndent({ except: /^\s*(?:\{|else\b)/ }),
-  "TryStatement TryWithResourcesStatement": continuedIndent({ except: /^\s*(?:\{|catch\b|finally\b)/ }),
+  "TryStatement TryWithResourcesStatement": continuedIndent({
+    except: /^\s*(?:\{|catch\b|finally\b)/,
+  }),
   DoStatement: continuedIndent({ except: /^\s*(?:\{|while\b)/ }),
-  "ForStatement EnhancedForStatement WhileStatement SwitchRule": continuedIndent({ except: /^\s*\{/ }),
+  "ForStatement EnhancedForStatement WhileStatement SwitchRule": continuedIndent({
+    except: /^\s*\{/,
+  }),
   "ExpressionStatement ReturnStatement ThrowStatement YieldStatement VariableDeclarator":
     continuedIndent({ units: 2, except: /^\s*\{/ }),
   LabeledStatement: flatIndent,

@@ -14,7 +14,10 @@ class SeverityMarker extends GutterMarker {
 }
 
 const SEVERITY_STYLES = {
-  error: { line: Decoration.line({ class: "line-error" }), gutter: new SeverityMarker("line-error") },
+  error: {
+    line: Decoration.line({ class: "line-error" }),
+    gutter: new SeverityMarker("line-error"),
+  },
   warning: {
     line: Decoration.line({ class: "line-warning" }),
     gutter: new SeverityMarker("line-warning"),
@@ -59,10 +62,16 @@ export const lineMarkers = [
   markerField,
   EditorView.decorations.compute([markerField], (state) => {
     const lines = listMarkedLines(state.field(markerField), state.doc);
-    return RangeSet.of(lines.map(([from, severity]) => SEVERITY_STYLES[severity].line.range(from)), true);
+    return RangeSet.of(
+      lines.map(([from, severity]) => SEVERITY_STYLES[severity].line.range(from)),
+      true,
+    );
   }),
   gutterLineClass.compute([markerField], (state) => {
     const lines = listMarkedLines(state.field(markerField), state.doc);
-    return RangeSet.of(lines.map(([from, severity]) => SEVERITY_STYLES[severity].gutter.range(from)), true);
+    return RangeSet.of(
+      lines.map(([from, severity]) => SEVERITY_STYLES[severity].gutter.range(from)),
+      true,
+    );
   }),
 ];

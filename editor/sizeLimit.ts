@@ -25,7 +25,8 @@ export function limitDocumentSize(maxBytes: number, onRefused: () => void): Exte
     const limit = Math.max(maxBytes, transaction.startState.field(byteCount));
     const { length } = transaction.newDoc;
     // A UTF-16 code unit takes one to three bytes, which settles most changes without encoding.
-    const fits = length * 3 <= limit || (length <= limit && transaction.state.field(byteCount) <= limit);
+    const fits =
+      length * 3 <= limit || (length <= limit && transaction.state.field(byteCount) <= limit);
     if (fits) return transaction;
     onRefused();
     return [];

@@ -2,7 +2,13 @@ import { insertBracket } from "@codemirror/autocomplete";
 import { isolateHistory } from "@codemirror/commands";
 import { EditorView } from "@codemirror/view";
 
-const STRAIGHT_QUOTES: Record<string, string> = { "“": '"', "”": '"', "„": '"', "‘": "'", "’": "'" };
+const STRAIGHT_QUOTES: Record<string, string> = {
+  "“": '"',
+  "”": '"',
+  "„": '"',
+  "‘": "'",
+  "’": "'",
+};
 
 function typeCharacter(view: EditorView, character: string): void {
   const { state } = view;

@@ -1,5 +1,6 @@
 import "./ui/unistyles";
 
+import { WebViewEditorHost } from "./components/CodeEditor/WebViewEditorHost";
 import { NativeTabNavigator } from "./screens/root/NativeTabNavigator";
 import type { Services } from "./services/services";
 import { deviceFileStore } from "./services/storage/deviceFileStore";
@@ -7,5 +8,6 @@ import { deviceFileStore } from "./services/storage/deviceFileStore";
 /** The real implementations for a phone or tablet, shared by the production and dev entries. */
 export const deviceServices = {
   fileStore: deviceFileStore,
+  EditorHost: WebViewEditorHost,
   TabNavigator: NativeTabNavigator,
 } satisfies Partial<Services>;

@@ -1,4 +1,11 @@
-import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from "react";
+import {
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 
 import type { EditorHostProps } from "../../src/services/editorHost";
 
@@ -22,7 +29,8 @@ export function IframeEditorHost({ ref, html, onLoad, onMessage }: EditorHostPro
 
     // On a phone, only a text field takes focus from the WebView; a button does not.
     function keepEditorFocus(event: MouseEvent): void {
-      const isTextField = event.target instanceof Element && event.target.matches("input, textarea");
+      const isTextField =
+        event.target instanceof Element && event.target.matches("input, textarea");
       if (document.activeElement === iframeRef.current && !isTextField) event.preventDefault();
     }
     document.addEventListener("mousedown", keepEditorFocus, { capture: true, signal });

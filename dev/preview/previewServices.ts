@@ -1,5 +1,6 @@
 import type { Services } from "../../src/services/services";
 import { getDevApiBaseUrl } from "../apiAddress";
+import { IframeEditorHost } from "./IframeEditorHost";
 import { indexedDbFileStore } from "./indexedDbFileStore";
 import { installNativeApiShims } from "./nativeApiShims";
 import { PreviewTabNavigator } from "./PreviewTabNavigator";
@@ -11,6 +12,7 @@ export function createPreviewServices(): Services {
   return {
     apiBaseUrl: harnessApiUrl ?? getDevApiBaseUrl(location.hostname),
     fileStore: indexedDbFileStore,
+    EditorHost: IframeEditorHost,
     TabNavigator: PreviewTabNavigator,
   };
 }

@@ -5,7 +5,10 @@ import path from "node:path";
 import { buildSync } from "esbuild";
 
 const ROOT_DIRECTORY = path.join(__dirname, "../..");
-const OUTPUT_PATH = path.join(ROOT_DIRECTORY, "src/components/CodeEditor/generated/editorPage.json");
+const OUTPUT_PATH = path.join(
+  ROOT_DIRECTORY,
+  "src/components/CodeEditor/generated/editorPage.json",
+);
 
 function bundleScript(): string {
   const { outputFiles } = buildSync({

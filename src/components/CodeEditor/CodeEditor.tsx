@@ -77,7 +77,13 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
 
   useLayoutEffect(() => {
     const { isDark, colors, syntax } = theme;
-    const settings = { theme: { isDark, colors, syntax }, fontSize, isWordWrapEnabled, javaVersion, maxFileBytes: MAX_FILE_BYTES };
+    const settings = {
+      theme: { isDark, colors, syntax },
+      fontSize,
+      isWordWrapEnabled,
+      javaVersion,
+      maxFileBytes: MAX_FILE_BYTES,
+    };
     session.update({ files, activeFileId, diagnostics, settings });
   }, [session, files, activeFileId, diagnostics, theme, fontSize, isWordWrapEnabled, javaVersion]);
 

@@ -139,5 +139,8 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     borderColor: "transparent",
   },
-  checkedTarget: { borderColor: theme.colors.accentBorder, backgroundColor: theme.colors.accentSoft },
+  checkedTarget: {
+    borderColor: theme.colors.accentBorder,
+    backgroundColor: theme.colors.accentSoft,
+  },
 }));

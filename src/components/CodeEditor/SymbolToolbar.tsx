@@ -59,7 +59,11 @@ function KeyButton({
 export function SymbolToolbar({ editorRef }: SymbolToolbarProps): ReactElement {
   return (
     <View role="toolbar" aria-label="Symbols" style={styles.toolbar}>
-      <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+      >
         <View style={styles.keys}>
           {SCROLLING_KEYS.map((key) => (
             <KeyButton key={key.label} symbolKey={key} editorRef={editorRef} />
