@@ -1,4 +1,4 @@
-const DEV_API_PORT = 8000;
+export const DEV_API_PORT = 8000;
 
 /** The dev API runs on the host that serves this bundle. */
 export function getDevApiBaseUrl(bundlerHostname: string): string {

@@ -12,7 +12,10 @@ const TAB_SCREEN_INSETS = { top: 0, right: 0, bottom: 78, left: 0 };
 function PreviewTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const activeRouteName = state.routes[state.index]?.name;
   return (
-    <View pointerEvents="box-none" style={{ position: "absolute", left: 16, right: 16, bottom: 16 }}>
+    <View
+      pointerEvents="box-none"
+      style={{ position: "absolute", left: 16, right: 16, bottom: 16 }}
+    >
       <FloatingBar role="tablist" label="Sections">
         {TABS.map(({ routeName, label, icon, selectedIcon }) => (
           <FloatingBarItem
@@ -34,7 +37,11 @@ function PreviewTabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 export function PreviewTabNavigator(): ReactElement {
   return (
     <SafeAreaInsetsContext value={TAB_SCREEN_INSETS}>
-      <Tabs detachInactiveScreens screenOptions={{ headerShown: false }} tabBar={(props) => <PreviewTabBar {...props} />}>
+      <Tabs
+        detachInactiveScreens
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <PreviewTabBar {...props} />}
+      >
         {TABS.map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />
         ))}

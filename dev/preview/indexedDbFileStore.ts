@@ -19,7 +19,11 @@ export const indexedDbFileStore: FileStore = {
     const paths = await store("readonly", (files) =>
       promisifyRequest(files.getAllKeys(createDirectoryRange(directory))),
     );
-    const names = paths.map((path) => String(path).slice(directory.length + 1).replace(/\/.*/, ""));
+    const names = paths.map((path) =>
+      String(path)
+        .slice(directory.length + 1)
+        .replace(/\/.*/, ""),
+    );
     return [...new Set(names)];
   },
   readText,

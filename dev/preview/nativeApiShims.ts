@@ -6,6 +6,7 @@ export function installNativeApiShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
   Appearance.setColorScheme = (colorScheme) => {
-    document.documentElement.style.colorScheme = colorScheme === "unspecified" ? "light dark" : colorScheme;
+    document.documentElement.style.colorScheme =
+      colorScheme === "unspecified" ? "light dark" : colorScheme;
   };
 }

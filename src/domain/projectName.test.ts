@@ -30,7 +30,9 @@ describe("createUniqueProjectName", () => {
   });
 
   it("always returns a valid name", () => {
-    const nonBlankName = fc.string({ unit: "grapheme", maxLength: 80, size: "max" }).filter((name) => name.trim() !== "");
+    const nonBlankName = fc
+      .string({ unit: "grapheme", maxLength: 80, size: "max" })
+      .filter((name) => name.trim() !== "");
     fc.assert(
       fc.property(nonBlankName, (name) => {
         const names = [];

@@ -31,7 +31,7 @@ export function createPreference<Value extends object>({
 }: PreferenceOptions<Value>): Preference<Value> {
   const value$ = observable<object>({ ...defaultValue });
   return {
-    value$: value$ as Observable<Value>,
+    value$: value$ as unknown as Observable<Value>,
     async load() {
       const text = await AsyncStorage.getItem(key);
       if (text === null) return;

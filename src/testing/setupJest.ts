@@ -7,8 +7,13 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/src/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
-jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
-jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...require("@gorhom/bottom-sheet/mock"),
@@ -21,6 +26,7 @@ jest.mock("expo-crypto", () => {
     ...jest.requireActual("expo-crypto"),
     randomUUID: () => crypto.randomUUID(),
     getRandomValues: (array) => crypto.randomFillSync(array),
-    digestStringAsync: async (_algorithm, text) => crypto.createHash("sha256").update(text).digest("hex"),
+    digestStringAsync: async (_algorithm, text) =>
+      crypto.createHash("sha256").update(text).digest("hex"),
   };
 });

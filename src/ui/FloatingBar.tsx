@@ -20,7 +20,12 @@ export function FloatingBar({ role, label, children }: FloatingBarProps): ReactE
 
 type FloatingBarItemProps = TouchableProps & { icon: IconName; label: string; isActive?: boolean };
 
-export function FloatingBarItem({ icon, label, isActive, ...props }: FloatingBarItemProps): ReactElement {
+export function FloatingBarItem({
+  icon,
+  label,
+  isActive,
+  ...props
+}: FloatingBarItemProps): ReactElement {
   const color = isActive ? "accent" : "textSecondary";
   return (
     <Touchable aria-label={label} {...props} style={[styles.item, isActive && styles.activeItem]}>

@@ -9,7 +9,11 @@ export function NotFoundScreen(): ReactElement {
   return (
     <Screen>
       <ScreenScrollView>
-        <EmptyState icon="compass" title="Nothing here" message="This link does not lead to a page in Demitasse.">
+        <EmptyState
+          icon="compass"
+          title="Nothing here"
+          message="This link does not lead to a page in Demitasse."
+        >
           <Button label="Go to Projects" size="large" onPress={() => router.dismissTo("/")} />
         </EmptyState>
       </ScreenScrollView>

@@ -44,11 +44,18 @@ export async function callApi<Data>(
 
   const { data, error, response } = await sendRequest(client)
     .catch((cause: unknown) => {
-      throw new NetworkError(controller.signal.aborted ? "request aborted" : "request failed", cause);
+      throw new NetworkError(
+        controller.signal.aborted ? "request aborted" : "request failed",
+        cause,
+      );
     })
     .finally(() => clearTimeout(timer));
 
   if (response.ok) return data as Data;
   const body = errorBodySchema.safeParse(error).data;
-  throw new ApiError(response.status, body?.code ?? "unknown", body?.message ?? `HTTP ${response.status}`);
+  throw new ApiError(
+    response.status,
+    body?.code ?? "unknown",
+    body?.message ?? `HTTP ${response.status}`,
+  );
 }

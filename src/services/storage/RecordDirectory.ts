@@ -86,7 +86,10 @@ export class RecordDirectory {
       const [, id, generation] = FILE_NAME_PATTERN.exec(fileName) ?? [];
       if (id === undefined) continue;
       const generations = [...(index.get(id) ?? []), Number(generation)];
-      index.set(id, generations.sort((first, second) => second - first));
+      index.set(
+        id,
+        generations.sort((first, second) => second - first),
+      );
     }
     this.index = index;
     return index;

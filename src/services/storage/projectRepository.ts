@@ -102,7 +102,10 @@ function createRecoveredProject(id: string, files: SourceFile[], others: Project
   return {
     id,
     kind: "project",
-    name: createUniqueProjectName("Recovered project", others.map((project) => project.name)),
+    name: createUniqueProjectName(
+      "Recovered project",
+      others.map((project) => project.name),
+    ),
     javaVersion: DEFAULT_JAVA_VERSION,
     mainFile: "",
     fileCount: files.length,

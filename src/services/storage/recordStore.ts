@@ -42,7 +42,10 @@ export function createRecordStore<Value>(options: RecordStoreOptions<Value>): Re
     return directory.enqueue(() => task(directory));
   }
 
-  async function readNewestValid(directory: RecordDirectory, id: string): Promise<Value | undefined> {
+  async function readNewestValid(
+    directory: RecordDirectory,
+    id: string,
+  ): Promise<Value | undefined> {
     const generations = await directory.listGenerations(id);
     for (const generation of generations) {
       try {

@@ -32,7 +32,8 @@ export function savePendingChanges(): Promise<boolean> {
   return enqueueProjectTask(async () => {
     const results: boolean[] = [];
     // A copy: a project that fails or changes during its write is added again.
-    for (const projectId of Array.from(unsavedProjectIds)) results.push(await saveProject(projectId));
+    for (const projectId of Array.from(unsavedProjectIds))
+      results.push(await saveProject(projectId));
     const isSaved = results.every(Boolean);
     if (!isSaved) saveStatus$.set("failed");
     else saveStatus$.set(unsavedProjectIds.size > 0 ? "pending" : "saved");

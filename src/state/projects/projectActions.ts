@@ -35,7 +35,14 @@ export function createSourceFile(projectId: string, file: NewFile): SourceFile {
 
 /** The project appears only once it is stored. Rejects, leaving nothing, if that fails. */
 export async function createProject(options: NewProject): Promise<Project> {
-  const { id = randomUUID(), kind = "project", directories = [], name, javaVersion, mainFile } = options;
+  const {
+    id = randomUUID(),
+    kind = "project",
+    directories = [],
+    name,
+    javaVersion,
+    mainFile,
+  } = options;
   const now = new Date().toISOString();
   const files = options.files.map((file) => createSourceFile(id, file));
   const project: Project = {
@@ -78,7 +85,11 @@ export function replaceProject(project: Project, files?: SourceFile[]): Promise<
 }
 
 /** Applies a user's change to the project and, if given, its file list, and saves at once. */
-export function updateProject(projectId: string, changes: ProjectChanges, files?: SourceFile[]): void {
+export function updateProject(
+  projectId: string,
+  changes: ProjectChanges,
+  files?: SourceFile[],
+): void {
   const project = getProject(projectId);
   const updatedAt = new Date().toISOString();
   const fileCount = files?.length ?? project.fileCount;

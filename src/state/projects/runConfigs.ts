@@ -18,7 +18,10 @@ export async function loadRunConfig(projectId: string): Promise<RunConfig> {
   return getRunConfig(projectId);
 }
 
-export function updateRunConfig(projectId: string, changes: Partial<Pick<RunConfig, "args" | "stdin">>): void {
+export function updateRunConfig(
+  projectId: string,
+  changes: Partial<Pick<RunConfig, "args" | "stdin">>,
+): void {
   const config = { ...getRunConfig(projectId), ...changes };
   runConfigs$[projectId]?.set(config);
   // The store reports a failed write to the user, and the value stays in memory.

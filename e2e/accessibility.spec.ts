@@ -1,0 +1,22 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect, test } from "@playwright/test";
+
+import { captureStableScreenshot, COLOR_SCHEMES, loadScenes } from "./support/scenes";
+
+const WCAG_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa", "wcag22aa"];
+
+for (const scene of loadScenes()) {
+  test(`${scene.name} has no accessibility violation in either theme`, async ({ page }) => {
+    await scene.open(page);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await captureStableScreenshot(page, colorScheme);
+      const { violations } = await new AxeBuilder({ page }).withTags(WCAG_TAGS).analyze();
+      const findings = violations.flatMap(({ id, nodes }) =>
+        nodes.map(
+          (node) => `${colorScheme} ${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`,
+        ),
+      );
+      expect(findings).toEqual([]);
+    }
+  });
+}

@@ -1,0 +1,21 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+import type { LaunchOptions } from "@playwright/test";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+function findChromium(): string {
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
+  const candidates = directories.flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath)
+    throw new Error("Chromium is not on PATH. Install it, or set CHROMIUM_PATH.");
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] };
+}
