@@ -1,6 +1,7 @@
 """Production entry of the API: python -m demitasse.api"""
 
 from demitasse.app import create_app
+from demitasse.assistant.services import create_assistant_services
 from demitasse.entitlements.stores import create_store_verifiers
 from demitasse.serving import parse_listen_address, serve_app
 from demitasse.settings import Settings
@@ -9,7 +10,11 @@ from demitasse.settings import Settings
 def main() -> None:
     host, port = parse_listen_address()
     settings = Settings()
-    app = create_app(settings, purchase_verifiers=create_store_verifiers())
+    app = create_app(
+        settings,
+        assistant_services=create_assistant_services(),
+        purchase_verifiers=create_store_verifiers(),
+    )
     serve_app(app, host, port)
 
 

@@ -4,6 +4,8 @@ from contextlib import asynccontextmanager
 from fastapi import APIRouter, FastAPI
 from sqlalchemy.ext.asyncio import async_sessionmaker
 
+from demitasse.assistant.endpoints import router as assistant_router
+from demitasse.assistant.services import AssistantServices
 from demitasse.body_limit import BodyLimitMiddleware
 from demitasse.database import create_database_engine
 from demitasse.entitlements.endpoints import router as entitlements_router
@@ -18,6 +20,7 @@ from demitasse.schemas import ErrorResponse
 from demitasse.settings import Settings
 
 ROUTERS: list[APIRouter] = [
+    assistant_router,
     entitlements_router,
     health_router,
     runs_router,
@@ -42,7 +45,12 @@ def create_routed_app() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, *, purchase_verifiers: PurchaseVerifiers) -> FastAPI:
+def create_app(
+    settings: Settings,
+    *,
+    assistant_services: AssistantServices,
+    purchase_verifiers: PurchaseVerifiers,
+) -> FastAPI:
     """Takes each outside service as an argument, so that an entry point can hand in a stand-in."""
     app = create_routed_app()
     app.state.settings = settings
@@ -50,6 +58,7 @@ def create_app(settings: Settings, *, purchase_verifiers: PurchaseVerifiers) -> 
     app.state.session_factory = async_sessionmaker(app.state.engine, expire_on_commit=False)
     app.state.redis = create_redis_client(settings.redis_url)
     app.state.rate_limiter = RateLimiter(app.state.redis, settings.redis_key_prefix)
+    app.state.assistant_services = assistant_services
     app.state.purchase_verifiers = purchase_verifiers
     return app
 
@@ -57,5 +66,6 @@ def create_app(settings: Settings, *, purchase_verifiers: PurchaseVerifiers) -> 
 @asynccontextmanager
 async def _close_resources(app: FastAPI) -> AsyncIterator[None]:
     yield
+    await app.state.assistant_services.model.close()
     await app.state.redis.aclose()
     await app.state.engine.dispose()

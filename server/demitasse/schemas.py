@@ -1,4 +1,4 @@
-from pydantic import BaseModel, ConfigDict
+from pydantic import AfterValidator, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
 
@@ -16,3 +16,13 @@ class Schema(BaseModel):
 class ErrorResponse(Schema):
     code: str
     message: str
+
+
+def limit_size(max_bytes: int) -> AfterValidator:
+    def validate_size(text: str) -> str:
+        size_bytes = len(text.encode())
+        if size_bytes > max_bytes:
+            raise ValueError(f"is {size_bytes} bytes; the limit is {max_bytes}")
+        return text
+
+    return AfterValidator(validate_size)

@@ -6,13 +6,18 @@ from fastapi.middleware.cors import CORSMiddleware
 from demitasse.app import create_app
 from demitasse.serving import parse_listen_address, serve_app
 from demitasse.settings import Settings
+from dev.assistant import create_dev_assistant_services
 from dev.environment import apply_local_defaults
 from dev.fake_purchase_verifier import FAKE_PURCHASE_VERIFIERS
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
     """Returns the app with a stand-in for each outside service."""
-    app = create_app(settings, purchase_verifiers=FAKE_PURCHASE_VERIFIERS)
+    app = create_app(
+        settings,
+        assistant_services=create_dev_assistant_services(),
+        purchase_verifiers=FAKE_PURCHASE_VERIFIERS,
+    )
     # Only the browser preview is subject to CORS. Other sites may not reach the local runner.
     app.add_middleware(
         CORSMiddleware,

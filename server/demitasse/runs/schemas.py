@@ -2,9 +2,9 @@ import shlex
 from pathlib import PurePosixPath
 from typing import Annotated, Literal, get_args
 
-from pydantic import AfterValidator, Field, RootModel, ValidationInfo, field_validator
+from pydantic import Field, RootModel, ValidationInfo, field_validator
 
-from demitasse.schemas import Schema
+from demitasse.schemas import Schema, limit_size
 
 JavaVersion = Literal["8", "11", "17", "21", "25"]
 JAVA_VERSIONS: tuple[JavaVersion, ...] = get_args(JavaVersion)
@@ -18,19 +18,9 @@ MAX_PATH_BYTES = 1024
 MAX_PATH_SEGMENT_BYTES = 255
 
 
-def _limit_size(max_bytes: int) -> AfterValidator:
-    def validate_size(text: str) -> str:
-        size_bytes = len(text.encode())
-        if size_bytes > max_bytes:
-            raise ValueError(f"is {size_bytes} bytes; the limit is {max_bytes}")
-        return text
-
-    return AfterValidator(validate_size)
-
-
 class RunFile(Schema):
-    path: Annotated[str, _limit_size(MAX_PATH_BYTES)]
-    content: Annotated[str, _limit_size(MAX_FILE_BYTES)]
+    path: Annotated[str, limit_size(MAX_PATH_BYTES)]
+    content: Annotated[str, limit_size(MAX_FILE_BYTES)]
 
     @field_validator("path")
     @classmethod
@@ -55,10 +45,10 @@ class RunRequest(Schema):
     java_version: JavaVersion
     files: list[RunFile] = Field(min_length=1, max_length=MAX_FILE_COUNT)
     main_file: str = Field(description="Path of the .java file that holds the main class.")
-    args: Annotated[str, _limit_size(MAX_ARGS_BYTES)] = Field(
+    args: Annotated[str, limit_size(MAX_ARGS_BYTES)] = Field(
         default="", description="The arguments line, split like a POSIX shell does."
     )
-    stdin: Annotated[str, _limit_size(MAX_STDIN_BYTES)] = ""
+    stdin: Annotated[str, limit_size(MAX_STDIN_BYTES)] = ""
 
     @field_validator("files")
     @classmethod

@@ -1,6 +1,46 @@
 // Generated from server/openapi.json by scripts/generate/apiTypes.ts.
 
 export interface paths {
+    "/assistant": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Ask Assistant
+         * @description Streams a Markdown answer. 402 and 429 mean that the install's daily quota is spent.
+         */
+        post: operations["ask_assistant"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/assistant/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Report Answer
+         * @description Mails the report to the operator. Nothing is stored.
+         */
+        post: operations["report_answer"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/entitlement/verify": {
         parameters: {
             query?: never;
@@ -116,6 +156,96 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        /** AnswerDeltaEvent */
+        AnswerDeltaEvent: {
+            /**
+             * Event
+             * @constant
+             */
+            event: "delta";
+            data: components["schemas"]["AnswerDeltaPayload"];
+        };
+        /** AnswerDeltaPayload */
+        AnswerDeltaPayload: {
+            /** Text */
+            text: string;
+        };
+        /** AnswerDoneEvent */
+        AnswerDoneEvent: {
+            /**
+             * Event
+             * @constant
+             */
+            event: "done";
+            data: components["schemas"]["AnswerDonePayload"];
+        };
+        /** AnswerDonePayload */
+        AnswerDonePayload: {
+            /** Modelname */
+            modelName: string;
+            /**
+             * Istruncated
+             * @description The answer was cut off at the output limit.
+             */
+            isTruncated: boolean;
+        };
+        /** AnswerErrorEvent */
+        AnswerErrorEvent: {
+            /**
+             * Event
+             * @constant
+             */
+            event: "error";
+            data: components["schemas"]["AnswerErrorPayload"];
+        };
+        /** AnswerErrorPayload */
+        AnswerErrorPayload: {
+            /**
+             * Code
+             * @constant
+             */
+            code: "model_failed";
+            /** Message */
+            message: string;
+        };
+        /**
+         * AnswerEvent
+         * @description Any number of `delta` events, then `done` or `error`. `data` is the JSON payload.
+         */
+        AnswerEvent: components["schemas"]["AnswerDeltaEvent"] | components["schemas"]["AnswerDoneEvent"] | components["schemas"]["AnswerErrorEvent"];
+        /** AnswerReport */
+        AnswerReport: {
+            /**
+             * Reason
+             * @enum {string}
+             */
+            reason: "incorrect" | "offensive" | "unsafe" | "other";
+            /**
+             * Modelname
+             * @description From the answer's `done` event. Defaults to the configured model.
+             */
+            modelName?: string | null;
+            /**
+             * Answertext
+             * @description Only with the user's permission.
+             */
+            answerText?: string | null;
+        };
+        /** ChatMessage */
+        ChatMessage: {
+            /**
+             * Role
+             * @enum {string}
+             */
+            role: "user" | "assistant";
+            /** Text */
+            text: string;
+            /**
+             * Contextcode
+             * @description Code that was attached to an earlier question.
+             */
+            contextCode?: string | null;
+        };
         /** Diagnostic */
         Diagnostic: {
             /**
@@ -224,6 +354,36 @@ export interface components {
              */
             phase: "queued" | "compiling" | "running";
         };
+        /** QuestionRequest */
+        QuestionRequest: {
+            /**
+             * Messages
+             * @description Oldest first. The last one is the question.
+             */
+            messages: components["schemas"]["ChatMessage"][];
+            /**
+             * Contextcode
+             * @description Code attached to the question; at most 16 KB of UTF-8.
+             */
+            contextCode?: string | null;
+            /**
+             * Javaversion
+             * @default 21
+             * @enum {string}
+             */
+            javaVersion?: "8" | "11" | "17" | "21" | "25";
+            /**
+             * Locale
+             * @default en
+             */
+            locale?: string;
+            /**
+             * Utcoffsetminutes
+             * @description Minutes that the device is ahead of UTC.
+             * @default 0
+             */
+            utcOffsetMinutes?: number;
+        };
         /** RunCreated */
         RunCreated: {
             /** Runid */
@@ -308,6 +468,70 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    ask_assistant: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuestionRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": components["schemas"]["AnswerEvent"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "text/event-stream": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    report_answer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AnswerReport"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
     verify_entitlement: {
         parameters: {
             query?: never;
