@@ -18,12 +18,14 @@ from demitasse.redis_client import create_redis_client
 from demitasse.runs.endpoints import router as runs_router
 from demitasse.schemas import ErrorResponse
 from demitasse.settings import Settings
+from demitasse.sync.endpoints import router as sync_router
 
 ROUTERS: list[APIRouter] = [
     assistant_router,
     entitlements_router,
     health_router,
     runs_router,
+    sync_router,
 ]
 
 

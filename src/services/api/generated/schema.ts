@@ -152,6 +152,41 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sync/{key}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Read Sync Changes */
+        get: operations["read_sync_changes"];
+        put?: never;
+        post?: never;
+        /** Delete Sync Copy */
+        delete: operations["delete_sync_copy"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync/{key}/files": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Write Sync Files */
+        put: operations["write_sync_files"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -427,6 +462,96 @@ export interface components {
              */
             stdin?: string;
         };
+        /** SyncChanges */
+        SyncChanges: {
+            /**
+             * Epoch
+             * @description Null if the server holds no copy for this key.
+             */
+            epoch: string | null;
+            /**
+             * Revision
+             * @description The `since` of the next request.
+             */
+            revision: number;
+            /** Hasmore */
+            hasMore: boolean;
+            /** Projects */
+            projects: components["schemas"]["SyncRecordChange"][];
+            /** Files */
+            files: components["schemas"]["SyncRecordChange"][];
+        };
+        /** SyncReceipt */
+        SyncReceipt: {
+            /**
+             * Epoch
+             * Format: uuid
+             */
+            epoch: string;
+            /**
+             * Previousrevision
+             * @description The key's revision before this write.
+             */
+            previousRevision: number;
+            /**
+             * Revision
+             * @description The new revision of both the project and the key.
+             */
+            revision: number;
+        };
+        /** SyncRecordChange */
+        SyncRecordChange: {
+            /** Id */
+            id: string;
+            /** Revision */
+            revision: number;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Ciphertext
+             * @description Base64.
+             */
+            ciphertext: string;
+        };
+        /** SyncRecordWrite */
+        SyncRecordWrite: {
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /**
+             * Ciphertext
+             * Format: base64
+             */
+            ciphertext: string;
+        };
+        /**
+         * SyncWrite
+         * @description One project's changes, which are stored together or not at all.
+         */
+        SyncWrite: {
+            /**
+             * Epoch
+             * @description From the last response; null if no copy existed.
+             */
+            epoch: string | null;
+            /**
+             * Baserevision
+             * @description The project revision being replaced; 0 if new.
+             */
+            baseRevision: number;
+            project: components["schemas"]["SyncRecordWrite"];
+            /** Files */
+            files: components["schemas"]["SyncRecordWrite"][];
+            /** Deletedfileids */
+            deletedFileIds: string[];
+        };
         /** VerificationRequest */
         VerificationRequest: {
             /**
@@ -700,6 +825,105 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    read_sync_changes: {
+        parameters: {
+            query?: {
+                since?: number;
+                /** @description The epoch that `since` belongs to. */
+                epoch?: string | null;
+            };
+            header?: never;
+            path: {
+                key: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncChanges"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    delete_sync_copy: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                key: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    write_sync_files: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                key: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["SyncWrite"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncReceipt"];
+                };
             };
             /** @description Error */
             default: {
