@@ -18,6 +18,8 @@ const POLL_INTERVAL_MS = 200;
 // Tests and benchmarks create many installs and runs from one address.
 const RAISED_LIMITS: Environment = {
   RUNS_PER_MINUTE_PER_INSTALL: "100000",
+  ASSISTANT_NEW_INSTALLS_PER_DAY_PER_ADDRESS: "100000",
+  ASSISTANT_REPORTS_PER_HOUR_PER_ADDRESS: "100000",
 };
 
 export type RunningServer = { url: string; stop: () => Promise<void> };

@@ -20,6 +20,9 @@ export const projectSaves = createEmitter<string>();
 /** Emits a project after its deletion. `deleteProject` waits for the listeners. */
 export const projectDeletions = createEmitter<Project>();
 
+/** Emits the files that the user deleted from a project that still exists. */
+export const fileDeletions = createEmitter<SourceFile[]>();
+
 /** Orders all reads and writes of projects, so that none sees another half done. */
 export const enqueueProjectTask = createTaskQueue();
 

@@ -1,0 +1,84 @@
+import { useValue } from "@legendapp/state/react";
+import { useFocusEffect } from "expo-router";
+import { type ReactElement, type ReactNode, type RefObject, useCallback, useState } from "react";
+
+import type { Diagnostic } from "../../domain/diagnostic";
+import { DEFAULT_JAVA_VERSION } from "../../domain/javaVersion";
+import { savePendingChanges } from "../../state/projects/autosave";
+import { editFileContent } from "../../state/projects/projectActions";
+import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
+import { settings$ } from "../../state/settings";
+import { CodeEditor, type CodeEditorHandle, type EditorSelection } from "../CodeEditor/CodeEditor";
+import { SymbolToolbar } from "../CodeEditor/SymbolToolbar";
+import { useActiveEditor } from "./useActiveEditor";
+
+type ProjectEditorProps = {
+  editorRef: RefObject<CodeEditorHandle | null>;
+  /** A project whose files are loaded. */
+  projectId: string;
+  activeFileId: string;
+  diagnostics: readonly Diagnostic[];
+  /** Height in points of whatever covers the bottom of the editor, such as a sheet. */
+  bottomInset?: number;
+  onRun: () => void;
+  onFocus?: () => void;
+  renderSelectionBar?: (selection: EditorSelection) => ReactNode;
+  /** Shown under the code while the keyboard is down. The symbol toolbar replaces it. */
+  children?: ReactNode;
+};
+
+/** The code editor, connected to a project's files, autosave and the user's settings. */
+export function ProjectEditor({
+  projectId,
+  editorRef,
+  onRun,
+  onFocus,
+  renderSelectionBar,
+  children,
+  ...props
+}: ProjectEditorProps): ReactElement {
+  const { activeFileId } = props;
+  // Only this component subscribes to file contents, so typing re-renders nothing around it.
+  const files = useValue(() => findLoadedFiles(projectId)) ?? [];
+  const javaVersion = useValue(() => findProject(projectId)?.javaVersion) ?? DEFAULT_JAVA_VERSION;
+  const fontSize = useValue(settings$.editorFontSize);
+  const isWordWrapEnabled = useValue(settings$.isWordWrapEnabled);
+  const [isFocused, setIsFocused] = useState(false);
+  const [lastSelection, setLastSelection] = useState<EditorSelection | null>(null);
+  const selection = lastSelection?.fileId === activeFileId ? lastSelection : null;
+  useActiveEditor(editorRef, projectId, activeFileId, selection);
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        editorRef.current?.blur();
+        void savePendingChanges();
+      },
+      [editorRef],
+    ),
+  );
+
+  function handleFocusChange(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    if (hasFocus) onFocus?.();
+  }
+
+  return (
+    <>
+      <CodeEditor
+        {...props}
+        ref={editorRef}
+        files={files}
+        javaVersion={javaVersion}
+        fontSize={fontSize}
+        isWordWrapEnabled={isWordWrapEnabled}
+        onChange={(fileId, content) => editFileContent(projectId, fileId, content)}
+        onSelectionChange={setLastSelection}
+        onFocusChange={handleFocusChange}
+        onShortcut={(shortcut) => (shortcut === "run" ? onRun() : void savePendingChanges())}
+      />
+      {selection && renderSelectionBar?.(selection)}
+      {isFocused ? <SymbolToolbar editorRef={editorRef} /> : children}
+    </>
+  );
+}
