@@ -6,8 +6,6 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 import { Text } from "./Text";
 import { fonts, radius } from "./theme";
 
-// On iOS, spellCheck={false} with autoCorrect={false} leaves smart quotes on; the ASCII keyboard
-// does not, but it also blocks other scripts. Callers therefore keep curly quotes out themselves.
 const LITERAL_INPUT_PROPS: TextInputProps = {
   autoCapitalize: "none",
   autoComplete: "off",
