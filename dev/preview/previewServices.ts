@@ -1,5 +1,6 @@
 import type { Services } from "../../src/services/services";
 import { getDevApiBaseUrl } from "../apiAddress";
+import { createFakeBillingClient } from "../billing.fake";
 import { IframeEditorHost } from "./IframeEditorHost";
 import { indexedDbFileStore } from "./indexedDbFileStore";
 import { installNativeApiShims } from "./nativeApiShims";
@@ -11,6 +12,7 @@ export function createPreviewServices(): Services {
   const harnessApiUrl = document.querySelector<HTMLMetaElement>("meta[name=api-url]")?.content;
   return {
     apiBaseUrl: harnessApiUrl ?? getDevApiBaseUrl(location.hostname),
+    billing: createFakeBillingClient(),
     fileStore: indexedDbFileStore,
     EditorHost: IframeEditorHost,
     TabNavigator: PreviewTabNavigator,

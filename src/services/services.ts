@@ -1,11 +1,13 @@
 import type { ComponentType } from "react";
 
+import type { BillingClient } from "./billing/billingClient";
 import type { EditorHostProps } from "./editorHost";
 import type { FileStore } from "./storage/fileStore";
 
 /** Everything that depends on the device. An entry point hands it to `registerApp`. */
 export type Services = {
   apiBaseUrl: string;
+  billing: BillingClient;
   fileStore: FileStore;
   EditorHost: ComponentType<EditorHostProps>;
   TabNavigator: ComponentType;

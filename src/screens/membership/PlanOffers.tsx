@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+
+import { type Entitlement, PAID_PLANS } from "../../domain/entitlement";
+import type { LimitReason } from "../../domain/limits";
+import { Notice } from "../../ui/Notice";
+import { BenefitList } from "./BenefitList";
+import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
+import { MembershipHero } from "./MembershipHero";
+import { describeInactiveEntitlement, FREE_PLAN_SUMMARY, LIMIT_MESSAGES } from "./membershipText";
+import { PlanPicker } from "./PlanPicker";
+import type { Checkout } from "./useCheckout";
+
+type PlanOffersProps = {
+  reason: LimitReason | undefined;
+  /** The user's latest purchase, which is no longer active. */
+  inactiveEntitlement: Entitlement | undefined;
+  checkout: Checkout;
+};
+
+/** What a free user sees. */
+export function PlanOffers({
+  reason,
+  inactiveEntitlement,
+  checkout,
+}: PlanOffersProps): ReactElement {
+  return (
+    <>
+      <MembershipHero
+        title={reason ? "Keep going" : "Membership"}
+        message={
+          reason ? LIMIT_MESSAGES[reason] : `You are on the free plan: ${FREE_PLAN_SUMMARY}.`
+        }
+      />
+      <BenefitList />
+      {inactiveEntitlement && (
+        <Notice tone="warning" icon="time" {...describeInactiveEntitlement(inactiveEntitlement)} />
+      )}
+      {inactiveEntitlement?.status === "onHold" && <ManageSubscriptionButton />}
+      <PlanPicker plans={PAID_PLANS} checkout={checkout} />
+    </>
+  );
+}
