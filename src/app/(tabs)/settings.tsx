@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../screens/root/NotFoundScreen";
+export { SettingsScreen as default } from "../../screens/settings/SettingsScreen";

@@ -1,0 +1,1 @@
+export { LicenseListScreen as default } from "../screens/about/LicenseListScreen";

@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { Screen, ScreenScrollView } from "../../ui/Screen";
+import { TabHeader } from "../../ui/TabHeader";
+import { AboutSection } from "./AboutSection";
+import { EditorSection } from "./EditorSection";
+import { JavaVersionSection } from "./JavaVersionSection";
+import { MembershipSection } from "./MembershipSection";
+import { ThemeSection } from "./ThemeSection";
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <TabHeader title="Settings" />
+      <ScreenScrollView gap={24}>
+        <MembershipSection />
+        <ThemeSection />
+        <EditorSection />
+        <JavaVersionSection />
+        <AboutSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
