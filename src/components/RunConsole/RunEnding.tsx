@@ -1,0 +1,85 @@
+import { setStringAsync } from "expo-clipboard";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import { getOutputText } from "../../domain/run/output";
+import { isRunActive, type RunRecord, type RunStatus } from "../../domain/run/runRecord";
+import { Button } from "../../ui/Button";
+import { runAction, showToast } from "../../ui/overlays/toasts";
+import { Spinner } from "../../ui/Spinner";
+import { Text } from "../../ui/Text";
+import { MIN_TOUCH_TARGET } from "../../ui/theme";
+import type { RunConsoleActions } from "./actions";
+import { ExceptionCard } from "./ExceptionCard";
+import { RunNotices } from "./RunNotices";
+
+const PROGRESS_LABELS: Partial<Record<RunStatus, string>> = {
+  queued: "Waiting for the server",
+  compiling: "Compiling your code",
+  running: "Your program is running",
+};
+
+type RunEndingProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
+
+/** What follows the output: progress while the run is active, then its outcome. */
+export function RunEnding({ record, paths, actions }: RunEndingProps): ReactElement {
+  if (isRunActive(record)) {
+    return (
+      <View style={styles.line}>
+        <Spinner label="Run in progress" />
+        <Text variant="caption" color="textTertiary" style={styles.label}>
+          {PROGRESS_LABELS[record.status]}
+        </Text>
+      </View>
+    );
+  }
+
+  const hasOutput = record.output.length > 0;
+  const exitLabel = formatExitLabel(record);
+
+  function copyOutput(): void {
+    runAction("Could not copy the output", async () => {
+      await setStringAsync(getOutputText(record.output));
+      showToast("Output copied");
+    });
+  }
+
+  return (
+    <View style={styles.ending}>
+      {(hasOutput || exitLabel !== "") && (
+        <View style={[styles.line, hasOutput && styles.separator]}>
+          <Text variant="caption" color="textSecondary" style={styles.label}>
+            {exitLabel}
+          </Text>
+          {hasOutput && (
+            <Button
+              label="Copy"
+              aria-label="Copy output"
+              icon="copy-outline"
+              variant="plain"
+              onPress={copyOutput}
+            />
+          )}
+        </View>
+      )}
+      <RunNotices record={record} onRetry={actions.onRun} />
+      <ExceptionCard output={record.output} paths={paths} actions={actions} />
+    </View>
+  );
+}
+
+function formatExitLabel({ status, exitCode, output }: RunRecord): string {
+  if (status === "cancelled") return "You stopped this run";
+  if (status === "compileError" || exitCode === null) return "";
+  return output.length > 0
+    ? `Exit code ${exitCode}`
+    : `Exit code ${exitCode} · Nothing was printed`;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  ending: { gap: 6 },
+  line: { minHeight: MIN_TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 8 },
+  separator: { marginTop: 10, borderTopWidth: 1, borderTopColor: theme.colors.border },
+  label: { flex: 1 },
+}));

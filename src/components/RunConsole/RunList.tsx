@@ -1,0 +1,88 @@
+import { LegendList } from "@legendapp/list/react-native";
+import { useValue } from "@legendapp/state/react";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import type { OutputBlock } from "../../domain/run/output";
+import type { RunDiagnostic, RunRecord } from "../../domain/run/runRecord";
+import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
+import { spacing } from "../../ui/theme";
+import type { RunConsoleActions } from "./actions";
+import { DiagnosticCard } from "./DiagnosticCard";
+import { OutputBlockView } from "./OutputBlockView";
+import { RunEnding } from "./RunEnding";
+
+const ESTIMATED_BLOCK_HEIGHT = 1000;
+const LIST_STYLE = { flex: 1 };
+const CONTENT_STYLE = { paddingHorizontal: spacing.screen, paddingBottom: 10 };
+
+type ListItem = RunDiagnostic | OutputBlock;
+
+type RunListProps = { record: RunRecord; actions: RunConsoleActions };
+
+/** The diagnostics and output of one run. It follows new output until the user scrolls up. */
+export function RunList({ record, actions }: RunListProps): ReactElement {
+  const { projectId, diagnostics, output } = record;
+  // A string, so that typing in a file does not redraw the output.
+  const joinedPaths = useValue(() =>
+    (findLoadedFiles(projectId) ?? []).map(({ path }) => path).join("\n"),
+  );
+  const paths = joinedPaths.split("\n");
+  const items: ListItem[] = [
+    ...diagnostics.filter(({ severity }) => severity === "error"),
+    ...diagnostics.filter(({ severity }) => severity === "warning"),
+    ...output,
+  ];
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if ("segments" in item)
+      return <OutputBlockView block={item} paths={paths} onJump={actions.onJump} />;
+    return (
+      <ProjectDiagnostic
+        projectId={projectId}
+        diagnostic={item}
+        diagnostics={diagnostics}
+        actions={actions}
+      />
+    );
+  }
+
+  return (
+    <LegendList
+      testID="console-list"
+      data={items}
+      extraData={renderItem}
+      renderItem={renderItem}
+      keyExtractor={(_item, index) => String(index)}
+      recycleItems={false}
+      estimatedItemSize={output.length > 0 ? ESTIMATED_BLOCK_HEIGHT : undefined}
+      maintainScrollAtEnd={record.phase === "running"}
+      ListFooterComponent={<RunEnding record={record} paths={paths} actions={actions} />}
+      tabIndex={0}
+      style={LIST_STYLE}
+      contentContainerStyle={CONTENT_STYLE}
+    />
+  );
+}
+
+type ProjectDiagnosticProps = {
+  projectId: string;
+  diagnostic: RunDiagnostic;
+  diagnostics: RunDiagnostic[];
+  actions: RunConsoleActions;
+};
+
+/** Follows the project's edits, which move or withdraw the card's fix. */
+function ProjectDiagnostic({ projectId, ...props }: ProjectDiagnosticProps): ReactElement | null {
+  const files = useValue(() => findLoadedFiles(projectId));
+  const javaVersion = useValue(() => findProject(projectId)?.javaVersion);
+  if (!files || !javaVersion) return null;
+  return (
+    <View style={styles.card}>
+      <DiagnosticCard {...props} files={files} javaVersion={javaVersion} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingBottom: 10 } });

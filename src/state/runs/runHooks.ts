@@ -1,0 +1,53 @@
+import { useValue } from "@legendapp/state/react";
+import { useEffect, useMemo } from "react";
+
+import { findCurrentPosition } from "../../domain/explanations/sourcePosition";
+import { isRunActive, type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
+import type { RunSummary } from "../../domain/run/runSummary";
+import { findLoadedFiles } from "../projects/projectStore";
+import { findRunRecord, loadRunRecord, runSummaries$ } from "./runStore";
+
+function useStoredRunLoading(projectId: string): void {
+  useEffect(() => {
+    loadRunRecord(projectId).catch((error: unknown) => {
+      console.warn(`the last run of project ${projectId} was not loaded`, error);
+    });
+  }, [projectId]);
+}
+
+/** The project's current or last run. The caller renders again whenever output arrives. */
+export function useRunRecord(projectId: string): RunRecord | undefined {
+  useStoredRunLoading(projectId);
+  return useValue(() => findRunRecord(projectId));
+}
+
+/**
+ * The last run's diagnostics for the editor's gutter, without those whose line was edited before
+ * the caller mounted. The array keeps its identity while the user types.
+ */
+export function useRunDiagnostics(projectId: string): RunDiagnostic[] {
+  useStoredRunLoading(projectId);
+  const diagnostics = useValue(() => findRunRecord(projectId)?.diagnostics);
+  const areFilesLoaded = useValue(() => findLoadedFiles(projectId) !== undefined);
+  return useMemo(() => {
+    if (!diagnostics || !areFilesLoaded) return [];
+    return diagnostics.flatMap((diagnostic) => {
+      const position = findCurrentPosition(diagnostic, findLoadedFiles(projectId) ?? []);
+      return position ? [{ ...diagnostic, line: position.line }] : [];
+    });
+  }, [diagnostics, areFilesLoaded, projectId]);
+}
+
+export function useLastRunSummary(projectId: string): RunSummary | undefined {
+  return useValue(() => {
+    const summary = runSummaries$[projectId]?.get();
+    return summary && { ...summary };
+  });
+}
+
+export function useIsRunActive(projectId: string): boolean {
+  return useValue(() => {
+    const record = findRunRecord(projectId);
+    return record !== undefined && isRunActive(record);
+  });
+}
