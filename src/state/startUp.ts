@@ -2,11 +2,20 @@ import { loadEntitlements, startEntitlementRefresh } from "./entitlements";
 import { loadUsage } from "./limits";
 import { saveOnBackground } from "./projects/autosave";
 import { loadProjects } from "./projects/projectStore";
+import { deleteRunsWithProjects } from "./runs/runActions";
+import { loadRunSummaries } from "./runs/runStore";
 import { loadSettings } from "./settings";
 
 /** Loads what the first screen needs, then starts the listeners. Rejects if storage is unusable. */
 export async function startUpApp(): Promise<void> {
-  await Promise.all([loadSettings(), loadProjects(), loadEntitlements(), loadUsage()]);
+  await Promise.all([
+    loadSettings(),
+    loadProjects(),
+    loadRunSummaries(),
+    loadEntitlements(),
+    loadUsage(),
+  ]);
   saveOnBackground();
+  deleteRunsWithProjects();
   startEntitlementRefresh();
 }
