@@ -1,11 +1,13 @@
 import { MAX_PROJECT_NAME_LENGTH } from "./project";
 
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name.normalize("NFC").toLowerCase();
 }
 
-function truncateName(name: string, maxLength: number): string {
-  return Array.from(name).slice(0, maxLength).join("").trimEnd();
+/** Shortens `name` as far as needed to keep the result within the length limit. */
+export function appendNameSuffix(name: string, suffix: string): string {
+  const maxLength = MAX_PROJECT_NAME_LENGTH - suffix.length;
+  return Array.from(name).slice(0, maxLength).join("").trimEnd() + suffix;
 }
 
 /** Returns the message for the user, or null when the trimmed `name` is valid. */
@@ -25,7 +27,7 @@ export function createUniqueProjectName(name: string, existingNames: string[]): 
   const usedNames = new Set(existingNames.map(normalizeName));
   for (let copyNumber = 1; ; copyNumber++) {
     const suffix = copyNumber === 1 ? "" : ` ${copyNumber}`;
-    const candidate = truncateName(name.trim(), MAX_PROJECT_NAME_LENGTH - suffix.length) + suffix;
+    const candidate = appendNameSuffix(name.trim(), suffix);
     if (!usedNames.has(normalizeName(candidate))) return candidate;
   }
 }

@@ -1,4 +1,5 @@
-import { MAX_PROJECT_NAME_LENGTH, type Project, type SourceFile } from "../project";
+import type { Project, SourceFile } from "../project";
+import { appendNameSuffix, createUniqueProjectName, normalizeName } from "../projectName";
 import type { ProjectSnapshot } from "./manifest";
 
 const CONFLICT_COPY_SUFFIX = " (other device)";
@@ -8,17 +9,13 @@ export type Conflict = { project: Project; copy: Project };
 /** A path whose content differs. A side is undefined if it has no file at `path`. */
 export type FileDifference = { path: string; content?: string; copyContent?: string };
 
-function appendSuffix(name: string, suffix: string): string {
-  return name.slice(0, MAX_PROJECT_NAME_LENGTH - suffix.length).trimEnd() + suffix;
-}
-
 /** Turns the remote side of a conflict into a separate project that refers to the original. */
 export function createConflictCopy(
   { project, files }: ProjectSnapshot,
   createId: () => string,
 ): ProjectSnapshot {
   const id = createId();
-  const name = appendSuffix(project.name, CONFLICT_COPY_SUFFIX);
+  const name = appendNameSuffix(project.name, CONFLICT_COPY_SUFFIX);
   return {
     project: { ...project, id, name, conflictSourceId: project.id, syncState: "conflict" },
     files: files.map((file) => ({ ...file, id: createId(), projectId: id })),
@@ -53,22 +50,19 @@ export function findFileDifferences(
 export function resolveDuplicateNames(
   projects: readonly Project[],
 ): Pick<Project, "id" | "name">[] {
-  const usedNames = new Set(projects.map((project) => project.name.toLowerCase()));
+  const usedNames = projects.map((project) => project.name);
   const keptNames = new Set<string>();
   const renames = [];
   const oldestFirst = [...projects].sort((first, second) =>
     first.createdAt + first.id < second.createdAt + second.id ? -1 : 1,
   );
   for (const { id, name } of oldestFirst) {
-    if (!keptNames.has(name.toLowerCase())) {
-      keptNames.add(name.toLowerCase());
-      continue;
+    if (keptNames.has(normalizeName(name))) {
+      const newName = createUniqueProjectName(name, usedNames);
+      usedNames.push(newName);
+      renames.push({ id, name: newName });
     }
-    let number = 2;
-    while (usedNames.has(appendSuffix(name, ` ${number}`).toLowerCase())) number += 1;
-    const newName = appendSuffix(name, ` ${number}`);
-    usedNames.add(newName.toLowerCase());
-    renames.push({ id, name: newName });
+    keptNames.add(normalizeName(name));
   }
   return renames;
 }

@@ -23,6 +23,7 @@ export type ReconcileResult =
 
 type LocalState = {
   snapshot: ProjectSnapshot | null;
+  deletedIds: readonly string[];
   /** Null if the device neither has the project nor deleted it. */
   commit: Commit | null;
   contents: ContentMap;
@@ -33,18 +34,20 @@ async function readLocalState(
   context: SyncContext,
   projectId: string,
   head: Commit | undefined,
-  deletedIds: readonly string[],
 ): Promise<LocalState> {
   const createCommit = (manifest: Manifest): Commit =>
     head && isEqual(manifest, head.manifest)
       ? head
       : { manifest, version: context.incrementVersion(head?.version ?? {}) };
 
-  const snapshot = await context.projects.loadSnapshot(projectId);
+  await context.projects.loadFiles(projectId);
+  // Read together, so that a deletion appears in both or in neither.
+  const snapshot = context.projects.getSnapshot(projectId);
+  const deletedIds = context.store.getDeletedIds()[projectId] ?? [];
   if (!snapshot) {
     const isDeleted = head && (head.manifest.project === null || deletedIds.includes(projectId));
     const commit = isDeleted ? createCommit(DELETED_MANIFEST) : null;
-    return { snapshot, commit, contents: new Map() };
+    return { snapshot, deletedIds, commit, contents: new Map() };
   }
 
   const headFiles = head?.manifest.files ?? {};
@@ -56,7 +59,7 @@ async function readLocalState(
     deletedFileIds,
     context.hashContent,
   );
-  return { snapshot, commit: createCommit(manifest), contents };
+  return { snapshot, deletedIds, commit: createCommit(manifest), contents };
 }
 
 function mergeCommits(
@@ -115,8 +118,7 @@ export async function reconcileProject(
 ): Promise<ReconcileResult> {
   const { projects, store } = context;
   const ledger = store.getLedgers().get(projectId);
-  const deletedIds = store.getDeletedIds(projectId);
-  const local = await readLocalState(context, projectId, ledger?.head, deletedIds);
+  const local = await readLocalState(context, projectId, ledger?.head);
   const contents = new Map([...downloadedContents, ...local.contents]);
 
   const { head, conflictCopy } =
@@ -126,7 +128,10 @@ export async function reconcileProject(
           head: local.commit ?? (remote && { version: remote.version, manifest: remote.manifest }),
           conflictCopy: null,
         };
-  if (!head) return { status: "upToDate" };
+  if (!head) {
+    await store.removeDeletedIds(projectId, local.deletedIds);
+    return { status: "upToDate" };
+  }
 
   if (conflictCopy || !isEqual(head.manifest, local.commit?.manifest)) {
     const copySnapshot = conflictCopy && createSnapshot(projectId, conflictCopy, contents);
@@ -142,7 +147,7 @@ export async function reconcileProject(
   // The ledger is saved after the project, so a crash in between only repeats the merge.
   const nextLedger = advanceLedger(projectId, ledger, head, remote);
   if (nextLedger !== ledger) await store.saveLedger(nextLedger);
-  if (deletedIds.length > 0) await store.removeDeletedIds(projectId, deletedIds);
+  await store.removeDeletedIds(projectId, local.deletedIds);
 
   if (isEqual(head.version, remote?.version)) return { status: "upToDate" };
   return { status: "needsUpload", upload: createUpload(projectId, head, remote, contents) };

@@ -48,7 +48,9 @@ export type ProjectUpdate = {
 export interface LocalProjects {
   /** Every change to a project or its files gives it a different `updatedAt`. */
   listProjects(): Project[];
-  loadSnapshot(projectId: string): Promise<ProjectSnapshot | null>;
+  loadFiles(projectId: string): Promise<void>;
+  /** Requires `loadFiles`. Returns null if the project does not exist. */
+  getSnapshot(projectId: string): ProjectSnapshot | null;
   /**
    * Applies `update` and resolves to true once it is saved. Resolves to false and changes nothing
    * if the project no longer equals `update.expected`.
@@ -63,8 +65,8 @@ export interface SyncStore {
   saveCursor(cursor: Cursor): Promise<void>;
   getLedgers(): ReadonlyMap<string, Ledger>;
   saveLedger(ledger: Ledger): Promise<void>;
-  /** Ids of the project and of its files that the user deleted since the ledger's head. */
-  getDeletedIds(projectId: string): readonly string[];
+  /** By project id, the ids of files, or of the project itself, deleted since the ledger's head. */
+  getDeletedIds(): Readonly<Record<string, readonly string[]>>;
   removeDeletedIds(projectId: string, ids: readonly string[]): Promise<void>;
 }
 

@@ -222,6 +222,12 @@ describe("faults", () => {
     await expectBothDevicesToHold({ Lab: { ...FILES, "Main.java": "edited" } });
   });
 
+  it("resumes after a ledger is lost", async () => {
+    phone.ledgers.clear();
+    phone.writeFile(projectId, "New.java", "new");
+    await expectBothDevicesToHold({ Lab: { ...FILES, "New.java": "new" } });
+  });
+
   it("keeps edits that a database restore removed from the server", async () => {
     const backup = server.createBackup();
     phone.writeFile(projectId, "Main.java", "after the backup");

@@ -45,20 +45,24 @@ export function isProjectSynced(store: SyncStore, project: Project): boolean {
     ledger !== undefined &&
     isUploaded(ledger, store.getCursor().epoch) &&
     ledger.head.manifest.project?.updatedAt === project.updatedAt &&
-    store.getDeletedIds(project.id).length === 0
+    !(project.id in store.getDeletedIds())
   );
 }
 
-function findUnsyncedProjectIds({ projects, store }: SyncContext): string[] {
-  const localProjects = projects.listProjects();
-  const localIds = new Set(localProjects.map((project) => project.id));
-  const absentLedgers = [...store.getLedgers().values()].filter(
-    (ledger) =>
-      !localIds.has(ledger.id) &&
-      (ledger.head.manifest.project !== null || !isUploaded(ledger, store.getCursor().epoch)),
-  );
-  const changedProjects = localProjects.filter((project) => !isProjectSynced(store, project));
-  return [...changedProjects, ...absentLedgers].map(({ id }) => id);
+export function findUnsyncedProjectIds(store: SyncStore, projects: readonly Project[]): string[] {
+  const { epoch } = store.getCursor();
+  const localIds = new Set(projects.map((project) => project.id));
+  const changedProjects = projects.filter((project) => !isProjectSynced(store, project));
+  // An absent project has a deletion to upload, or went missing and can be downloaded again.
+  const absentProjects = [...store.getLedgers().values()]
+    .filter((ledger) => !localIds.has(ledger.id))
+    .filter((ledger) =>
+      ledger.head.manifest.project === null
+        ? !isUploaded(ledger, epoch)
+        : getServerCommit(ledger, epoch) !== null,
+    );
+  const ids = [...changedProjects, ...absentProjects].map(({ id }) => id);
+  return [...new Set([...ids, ...Object.keys(store.getDeletedIds())])];
 }
 
 /**
@@ -105,7 +109,7 @@ async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<b
   }
 
   const uploads: Upload[] = [];
-  for (const projectId of findUnsyncedProjectIds(context)) {
+  for (const projectId of findUnsyncedProjectIds(store, projects.listProjects())) {
     const commit = getServerCommit(store.getLedgers().get(projectId), cursor.epoch);
     const result = await reconcileProject(context, projectId, commit, contents);
     if (result.status === "interrupted") return false;
@@ -125,8 +129,10 @@ async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<b
  */
 export async function syncProjects(context: SyncContext): Promise<boolean> {
   for (let attempt = 1; attempt <= MAX_ATTEMPT_COUNT; attempt += 1) {
+    // Uploads also fail if a ledger was lost, and only a full pull rebuilds it.
+    const cursor = attempt < MAX_ATTEMPT_COUNT ? context.store.getCursor() : INITIAL_CURSOR;
     try {
-      if (await attemptSync(context, context.store.getCursor())) return true;
+      if (await attemptSync(context, cursor)) return true;
     } catch (error) {
       if (!(error instanceof MissingContentError)) throw error;
       // A file that was deleted or lost on this device is needed again, and predates the cursor.

@@ -106,7 +106,8 @@ export class TestDevice {
       },
       projects: {
         listProjects: () => [...this.snapshots.values()].map(({ project }) => project),
-        loadSnapshot: createStep("loadSnapshot", (id) => this.snapshots.get(id) ?? null),
+        loadFiles: createStep("loadFiles", () => {}),
+        getSnapshot: (id) => this.snapshots.get(id) ?? null,
         applyUpdate: createStep("applyUpdate", (update) => this.applyUpdate(update)),
         renameProject: async (id, name) => this.updateProject(id, { name }),
       },
@@ -115,10 +116,11 @@ export class TestDevice {
         saveCursor: createStep("saveCursor", (cursor) => (this.cursor = cursor)),
         getLedgers: () => this.ledgers,
         saveLedger: createStep("saveLedger", (ledger) => this.ledgers.set(ledger.id, ledger)),
-        getDeletedIds: (projectId) => this.deletedIds.get(projectId) ?? [],
+        getDeletedIds: () => Object.fromEntries(this.deletedIds),
         removeDeletedIds: createStep("removeDeletedIds", (projectId, ids) => {
-          const remainingIds = this.deletedIds.get(projectId).filter((id) => !ids.includes(id));
-          this.deletedIds.set(projectId, remainingIds);
+          const remainingIds = this.deletedIds.get(projectId)?.filter((id) => !ids.includes(id));
+          if (remainingIds?.length) this.deletedIds.set(projectId, remainingIds);
+          else this.deletedIds.delete(projectId);
         }),
       },
       hashContent: async (content) => createHash("sha256").update(content).digest("hex"),
