@@ -1,4 +1,4 @@
-import type { Exercise, Lesson, Question, Template } from "../domain/content/types";
+import type { CategoryId, Exercise, Lesson, Question, Template } from "../domain/content/types";
 
 // Metro evaluates a module at its first require() and caches it, so start-up reads none of these.
 
@@ -29,4 +29,17 @@ export function findExercise(exerciseId: string): Exercise | undefined {
 
 export function findQuestion(questionId: string): Question | undefined {
   return getQuestions().find((question) => question.id === questionId);
+}
+
+export function findNextLesson(lessonId: string): Lesson | undefined {
+  const lessons = getLessons();
+  return lessons[lessons.findIndex((lesson) => lesson.id === lessonId) + 1];
+}
+
+export function getCategoryLessons(categoryId: CategoryId): Lesson[] {
+  return getLessons().filter((lesson) => lesson.category === categoryId);
+}
+
+export function getLessonExercises(lessonId: string): Exercise[] {
+  return getExercises().filter((exercise) => exercise.lessonId === lessonId);
 }

@@ -1,5 +1,6 @@
 import { loadEntitlements, startEntitlementRefresh } from "./entitlements";
 import { loadUsage } from "./limits";
+import { cleanLibraryOnProjectDeletion } from "./libraryCleanup";
 import { saveOnBackground } from "./projects/autosave";
 import { loadProjects } from "./projects/projectStore";
 import { deleteRunsWithProjects } from "./runs/runActions";
@@ -18,4 +19,5 @@ export async function startUpApp(): Promise<void> {
   saveOnBackground();
   deleteRunsWithProjects();
   startEntitlementRefresh();
+  cleanLibraryOnProjectDeletion();
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../screens/root/NotFoundScreen";
+export { LearnScreen as default } from "../../screens/learn/LearnScreen";

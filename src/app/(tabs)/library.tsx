@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../screens/root/NotFoundScreen";
+export { LibraryScreen as default } from "../../screens/library/LibraryScreen";

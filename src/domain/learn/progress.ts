@@ -25,10 +25,17 @@ export const exerciseProgressSchema = z.object({
 
 export type ExerciseProgress = z.infer<typeof exerciseProgressSchema>;
 
+export const INITIAL_EXERCISE_PROGRESS: Omit<ExerciseProgress, "id"> = {
+  isSolved: false,
+  revealedHintCount: 0,
+  isSolutionRevealed: false,
+};
+
 export const questionProgressSchema = z.object({
   /** The question's id. */
   id: z.string(),
   mark: z.enum(QUESTION_MARKS),
+  markedAt: z.iso.datetime(),
 });
 
 export type QuestionProgress = z.infer<typeof questionProgressSchema>;

@@ -1,8 +1,8 @@
 import {
   countMarks,
-  EMPTY_QUESTION_FILTER,
   filterQuestions,
-  orderForPractice,
+  questionFilterSchema,
+  selectSessionQuestions,
 } from "./questionFilter";
 
 const questions = [
@@ -21,7 +21,7 @@ it.each([
   [{ mark: "none" }, ["compact"]],
   [{ topic: "Strings", difficulty: "hard" }, ["strip"]],
 ])("filters by %j", (filter, expectedIds) => {
-  const matches = filterQuestions(questions, { ...EMPTY_QUESTION_FILTER, ...filter }, progress);
+  const matches = filterQuestions(questions, filter, progress);
   expect(matches.map(({ id }) => id)).toEqual(expectedIds);
 });
 
@@ -30,6 +30,29 @@ it("counts a question without progress as unmarked", () => {
 });
 
 it("orders unmarked questions first and known ones last", () => {
-  const ids = orderForPractice(questions, progress).map(({ id }) => id);
+  const ids = selectSessionQuestions(questions, progress).map(({ id }) => id);
   expect(ids).toEqual(["compact", "strip", "pool"]);
+});
+
+it("alternates topics in a session", () => {
+  const ids = selectSessionQuestions(questions, {}).map(({ id }) => id);
+  expect(ids).toEqual(["pool", "compact", "strip"]);
+});
+
+it("starts a review with the question that was marked longest ago", () => {
+  const marks = {
+    pool: { mark: "review", markedAt: "2025-01-02T00:00:00.000Z" },
+    strip: { mark: "review", markedAt: "2025-01-01T00:00:00.000Z" },
+  };
+  expect(selectSessionQuestions(questions.slice(0, 2), marks)[0].id).toBe("strip");
+});
+
+it("limits a session to 20 questions", () => {
+  const manyQuestions = Array.from({ length: 30 }, (_, id) => ({ id, topic: "Strings" }));
+  expect(selectSessionQuestions(manyQuestions, {})).toHaveLength(20);
+});
+
+it("drops an invalid field of a filter from a link", () => {
+  const filter = questionFilterSchema.parse({ difficulty: "extreme", mark: "review" });
+  expect(filter).toEqual({ mark: "review" });
 });

@@ -1,24 +1,28 @@
-import type { Difficulty, Question } from "../content/types";
-import { isJavaVersionAtLeast, type JavaVersion } from "../javaVersion";
-import type { ProgressById, QuestionMark, QuestionProgress } from "./progress";
+import { z } from "zod";
 
-/** Null accepts any value. */
-export interface QuestionFilter {
-  topic: string | null;
-  difficulty: Difficulty | null;
+import { DIFFICULTIES, type Question } from "../content/types";
+import { isJavaVersionAtLeast, javaVersionSchema } from "../javaVersion";
+import {
+  type ProgressById,
+  QUESTION_MARKS,
+  type QuestionMark,
+  type QuestionProgress,
+} from "./progress";
+
+const MAX_SESSION_QUESTION_COUNT = 20;
+
+/** An absent field accepts any value. The filter travels in a link, so an invalid field is dropped. */
+export const questionFilterSchema = z.object({
+  topic: z.string().optional().catch(undefined),
+  difficulty: z.enum(DIFFICULTIES).optional().catch(undefined),
   /** Leaves out the questions that need a newer version. */
-  javaVersion: JavaVersion | null;
-  mark: QuestionMark | null;
-}
+  javaVersion: javaVersionSchema.optional().catch(undefined),
+  mark: z.enum(QUESTION_MARKS).optional().catch(undefined),
+});
 
-export const EMPTY_QUESTION_FILTER: QuestionFilter = {
-  topic: null,
-  difficulty: null,
-  javaVersion: null,
-  mark: null,
-};
+export type QuestionFilter = z.infer<typeof questionFilterSchema>;
 
-export interface TopicGroup {
+interface TopicGroup {
   topic: string;
   questions: Question[];
 }
@@ -32,10 +36,10 @@ export function filterQuestions(
 ): Question[] {
   return questions.filter(
     (question) =>
-      (topic === null || question.topic === topic) &&
-      (difficulty === null || question.difficulty === difficulty) &&
-      (javaVersion === null || isJavaVersionAtLeast(javaVersion, question.javaVersion)) &&
-      (mark === null || getMark(question, progressById) === mark),
+      (topic === undefined || question.topic === topic) &&
+      (difficulty === undefined || question.difficulty === difficulty) &&
+      (javaVersion === undefined || isJavaVersionAtLeast(javaVersion, question.javaVersion)) &&
+      (mark === undefined || getMark(question, progressById) === mark),
   );
 }
 
@@ -56,14 +60,28 @@ export function groupByTopic(questions: Question[]): TopicGroup[] {
   }));
 }
 
-/** Puts unmarked questions first and known ones last, so that a new session continues the last. */
-export function orderForPractice(
+/**
+ * Takes unmarked questions first and known ones last, so that a session continues the previous one.
+ * Within a mark, the longest unpractised come first and topics alternate.
+ */
+export function selectSessionQuestions(
   questions: Question[],
   progressById: ProgressByQuestionId,
 ): Question[] {
-  return ["none", "review", "known"].flatMap((mark) =>
-    questions.filter((question) => getMark(question, progressById) === mark),
-  );
+  const getMarkedTime = ({ id }: Question) => Date.parse(progressById[id]?.markedAt ?? "") || 0;
+  const orderedQuestions = groupByTopic(questions)
+    .flatMap((group) => group.questions.map((question, index) => ({ question, index })))
+    .sort(
+      (first, second) =>
+        getMarkedTime(first.question) - getMarkedTime(second.question) ||
+        first.index - second.index,
+    )
+    .map(({ question }) => question);
+  return ["none", "review", "known"]
+    .flatMap((mark) =>
+      orderedQuestions.filter((question) => getMark(question, progressById) === mark),
+    )
+    .slice(0, MAX_SESSION_QUESTION_COUNT);
 }
 
 function getMark(question: Question, progressById: ProgressByQuestionId): QuestionMark {

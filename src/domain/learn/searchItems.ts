@@ -1,0 +1,43 @@
+import type { CategoryId, Content, Exercise, Lesson, Question } from "../content/types";
+import type { Note } from "../library/note";
+import { getNoteEntry } from "../library/noteSearch";
+import { createSearchEntry, type SearchEntry, stripMarkdown } from "../search";
+
+export type SearchItem = { id: string; title: string } & (
+  | { kind: "lesson"; category: CategoryId }
+  | { kind: "question"; topic: string }
+  | { kind: "exercise" | "note" }
+);
+
+type SearchSources = Omit<Content, "templates"> & { notes: Note[] };
+
+export function createSearchEntries(sources: SearchSources): SearchEntry<SearchItem>[] {
+  return [
+    ...sources.lessons.map(createLessonEntry),
+    ...sources.exercises.map(createExerciseEntry),
+    ...sources.notes.map(createNoteEntry),
+    ...sources.questions.map(createQuestionEntry),
+  ];
+}
+
+function createLessonEntry({ id, title, category, summary, bodyMd, samples }: Lesson) {
+  const texts = [summary, stripMarkdown(bodyMd), ...samples.map((sample) => sample.code)];
+  return createEntry({ kind: "lesson", id, title, category }, texts);
+}
+
+function createExerciseEntry({ id, title, taskMd }: Exercise) {
+  return createEntry({ kind: "exercise", id, title }, [stripMarkdown(taskMd)]);
+}
+
+function createNoteEntry(note: Note): SearchEntry<SearchItem> {
+  return { ...getNoteEntry(note), item: { kind: "note", id: note.id, title: note.title } };
+}
+
+function createQuestionEntry({ id, topic, prompt, detailMd, sample, answerMd }: Question) {
+  const texts = [stripMarkdown(detailMd), sample?.code ?? "", stripMarkdown(answerMd), topic];
+  return createEntry({ kind: "question", id, title: stripMarkdown(prompt), topic }, texts);
+}
+
+function createEntry(item: SearchItem, texts: string[]): SearchEntry<SearchItem> {
+  return createSearchEntry(item, item.title, texts.join(" "));
+}

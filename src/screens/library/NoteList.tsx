@@ -1,0 +1,71 @@
+import { useValue } from "@legendapp/state/react";
+import { format } from "date-fns";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { SearchResultCard } from "../../components/SearchResultCard";
+import { SearchResultList } from "../../components/SearchResultList";
+import { formatCount } from "../../domain/formatCount";
+import { NO_LINK, type Note } from "../../domain/library/note";
+import { getNoteEntry } from "../../domain/library/noteSearch";
+import { getExcerpt, parseSearchTerms, searchEntries, type SearchEntry } from "../../domain/search";
+import { useRecords } from "../../state/lazyStore";
+import { noteDraftStore, noteStore } from "../../state/notes";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { ScreenScrollView } from "../../ui/Screen";
+import { openNewNote } from "./libraryNavigation";
+import { getLinkLabel, LINK_ICONS } from "./noteLinks";
+
+type NoteListProps = { query: string; onClearQuery: () => void };
+
+export function NoteList({ query, onClearQuery }: NoteListProps): ReactElement {
+  const notesById = useRecords(noteStore);
+  const draftsById = useRecords(noteDraftStore);
+  const entries = Object.values({ ...notesById, ...draftsById })
+    .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1))
+    .map(getNoteEntry);
+  if (entries.length === 0) {
+    return (
+      <ScreenScrollView>
+        <EmptyState
+          icon="document-text"
+          title="No notes yet"
+          message="Write down what you learn, and link it to a lesson or to your code."
+        >
+          <Button label="Write a note" onPress={() => openNewNote(NO_LINK)} />
+        </EmptyState>
+      </ScreenScrollView>
+    );
+  }
+
+  const terms = parseSearchTerms(query);
+  const matches = searchEntries(entries, terms);
+  return (
+    <SearchResultList
+      entries={matches}
+      query={query}
+      title={formatCount(matches.length, "note")}
+      getKey={(note) => note.id}
+      onClearQuery={onClearQuery}
+      renderEntry={(entry) => <NoteCard entry={entry} terms={terms} />}
+    />
+  );
+}
+
+function NoteCard({ entry, terms }: { entry: SearchEntry<Note>; terms: string[] }): ReactElement {
+  const note = entry.item;
+  const isDraft = useValue(() => note.id in noteDraftStore.getRecords());
+  const linkLabel = useValue(() => getLinkLabel(note));
+  const status = isDraft ? "Draft" : format(note.updatedAt, "d MMM yyyy");
+  return (
+    <SearchResultCard
+      icon={LINK_ICONS[note.linkKind]}
+      caption={[status, linkLabel].filter(Boolean).join(" · ")}
+      title={note.title.trim() || "Untitled"}
+      excerpt={getExcerpt(entry, terms)}
+      terms={terms}
+      onPress={() => router.push(`/note/${note.id}`)}
+    />
+  );
+}

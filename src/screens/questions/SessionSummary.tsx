@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { QuestionMark } from "../../domain/learn/progress";
+import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
+import { navigateBack } from "../../ui/navigateBack";
+import { ScreenFooter, ScreenScrollView } from "../../ui/Screen";
+import { MarkCounts } from "./MarkCounts";
+
+export type QuestionResult = {
+  mark: QuestionMark;
+  /** Null when the user picked no choice. */
+  isCorrect: boolean | null;
+};
+
+type SessionSummaryProps = { results: QuestionResult[]; onRestart: () => void };
+
+export function SessionSummary({ results, onRestart }: SessionSummaryProps): ReactElement {
+  const countMark = (mark: QuestionMark) => results.filter((result) => result.mark === mark).length;
+  const scoredCount = results.filter(({ isCorrect }) => isCorrect !== null).length;
+  const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
+  const message =
+    scoredCount > 0
+      ? `Multiple choice: ${correctCount} of ${scoredCount} correct.`
+      : "Questions marked Review wait in your review session.";
+  return (
+    <>
+      <ScreenScrollView>
+        <View>
+          <EmptyState icon="trophy" title="Session complete" message={message} />
+        </View>
+        <MarkCounts
+          counts={{
+            known: countMark("known"),
+            review: countMark("review"),
+            none: countMark("none"),
+          }}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <Button size="large" label="Keep practising" onPress={onRestart} />
+        <Button size="large" variant="secondary" label="Done" onPress={navigateBack} />
+      </ScreenFooter>
+    </>
+  );
+}

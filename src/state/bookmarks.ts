@@ -1,0 +1,83 @@
+import { useValue } from "@legendapp/state/react";
+import { randomUUID } from "expo-crypto";
+
+import { type Bookmark, bookmarkSchema } from "../domain/library/bookmark";
+import { createTaskQueue } from "../services/createTaskQueue";
+import { createLazyStore } from "./lazyStore";
+
+export const bookmarkStore = createLazyStore({
+  directory: "bookmarks",
+  schema: bookmarkSchema,
+  label: "bookmark",
+});
+
+type BookmarkFields = Omit<Bookmark, "id" | "createdAt">;
+
+type CodeTarget = {
+  projectId: string;
+  fileId: string;
+  path: string;
+  selection: { text: string; startLine: number } | null;
+};
+
+// Keeps a double tap from adding the same bookmark twice.
+const enqueue = createTaskQueue();
+
+/** Bookmarks a file or a selection in it. Does nothing if that bookmark exists. */
+export function addCodeBookmark({ projectId, fileId, path, selection }: CodeTarget): Promise<void> {
+  const snippet = selection?.text ?? null;
+  const line = selection?.startLine ?? null;
+  const label = line === null ? path : `${path}, line ${line}`;
+  return enqueue(async () => {
+    await bookmarkStore.load();
+    const exists = listBookmarks().some(
+      (other) => other.refId === fileId && other.snippet === snippet && other.line === line,
+    );
+    if (!exists)
+      await addBookmark({ kind: "code", refId: fileId, projectId, snippet, line, label });
+  });
+}
+
+export function toggleContentBookmark(
+  kind: "lesson" | "question",
+  refId: string,
+  label: string,
+): Promise<void> {
+  return enqueue(async () => {
+    await bookmarkStore.load();
+    const bookmark = findBookmark(kind, refId);
+    if (bookmark) await removeBookmark(bookmark.id);
+    else await addBookmark({ kind, refId, label, projectId: null, snippet: null, line: null });
+  });
+}
+
+/** The caller's screen must load `bookmarkStore`. */
+export function useIsBookmarked(kind: Bookmark["kind"], refId: string): boolean {
+  return useValue(() => findBookmark(kind, refId) !== undefined);
+}
+
+export function saveBookmark(bookmark: Bookmark): Promise<void> {
+  return bookmarkStore.update(bookmark.id, () => bookmark);
+}
+
+export function removeBookmark(id: string): Promise<void> {
+  return bookmarkStore.update(id, () => undefined);
+}
+
+export async function removeProjectBookmarks(projectId: string): Promise<void> {
+  await bookmarkStore.load();
+  const bookmarks = listBookmarks().filter((bookmark) => bookmark.projectId === projectId);
+  await Promise.all(bookmarks.map(({ id }) => removeBookmark(id)));
+}
+
+function addBookmark(fields: BookmarkFields): Promise<void> {
+  return saveBookmark({ ...fields, id: randomUUID(), createdAt: new Date().toISOString() });
+}
+
+function listBookmarks(): Bookmark[] {
+  return Object.values(bookmarkStore.getRecords());
+}
+
+function findBookmark(kind: Bookmark["kind"], refId: string): Bookmark | undefined {
+  return listBookmarks().find((bookmark) => bookmark.kind === kind && bookmark.refId === refId);
+}

@@ -1,0 +1,54 @@
+import {
+  hasUnsavedChanges,
+  NO_LINK,
+  type Note,
+  noteSchema,
+  validateNoteTitle,
+} from "../domain/library/note";
+import { createLazyStore } from "./lazyStore";
+
+export const noteStore = createLazyStore({ directory: "notes", schema: noteSchema, label: "note" });
+
+export const noteDraftStore = createLazyStore({
+  directory: "note-drafts",
+  schema: noteSchema,
+  label: "note draft",
+});
+
+export const NOTE_STORES = [noteStore, noteDraftStore];
+
+/** Stores `draft`, or removes the stored one when `draft` equals its note. */
+export function saveNoteDraft(draft: Note): Promise<void> {
+  return noteDraftStore.update(draft.id, () =>
+    hasUnsavedChanges(draft, noteStore.getRecords()[draft.id]) ? draft : undefined,
+  );
+}
+
+export function discardNoteDraft(id: string): Promise<void> {
+  return noteDraftStore.update(id, () => undefined);
+}
+
+/** The draft is removed only after the note is stored. */
+export async function saveNote(note: Note): Promise<void> {
+  const titleError = validateNoteTitle(note.title);
+  if (titleError) throw new Error(`title of note ${note.id} is invalid: ${titleError}`);
+  const updatedAt = new Date().toISOString();
+  await noteStore.update(note.id, () => ({ ...note, title: note.title.trim(), updatedAt }));
+  await discardNoteDraft(note.id);
+}
+
+export async function deleteNote(id: string): Promise<void> {
+  await discardNoteDraft(id);
+  await noteStore.update(id, () => undefined);
+}
+
+/** Unlinks the notes and drafts that link to the project or to one of its files. */
+export async function unlinkProjectNotes(projectId: string): Promise<void> {
+  for (const store of NOTE_STORES) {
+    await store.load();
+    const notes = Object.values(store.getRecords());
+    for (const { id } of notes.filter((note) => note.linkProjectId === projectId)) {
+      await store.update(id, (note) => note && { ...note, ...NO_LINK });
+    }
+  }
+}
