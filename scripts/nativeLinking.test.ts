@@ -1,0 +1,60 @@
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+const REPOSITORY_ROOT = path.resolve(__dirname, "..");
+const PREBUILD_INPUTS = ["app.config.ts", "package.json", "assets", "modules", "src"];
+const PREBUILD_TIMEOUT_MS = 180_000;
+
+// Prebuild writes ios/ and android/ and edits package.json, so it runs on a copy.
+const projectDirectory = mkdtempSync(path.join(tmpdir(), "demitasse-prebuild-"));
+
+function runExpoBinary(name, args) {
+  const scriptPath = path.join(REPOSITORY_ROOT, "node_modules/expo/bin", name);
+  return execFileSync(process.execPath, [scriptPath, ...args], {
+    cwd: projectDirectory,
+    encoding: "utf8",
+    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", DEMITASSE_API_URL: "https://api.test" },
+  });
+}
+
+function resolveStoreBilling(platform) {
+  const output = runExpoBinary("autolinking", ["resolve", "--platform", platform, "--json"]);
+  return JSON.parse(output).modules.find(({ packageName }) => packageName === "store-billing");
+}
+
+beforeAll(() => {
+  for (const name of PREBUILD_INPUTS) {
+    cpSync(path.join(REPOSITORY_ROOT, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(REPOSITORY_ROOT, "node_modules"),
+    path.join(projectDirectory, "node_modules"),
+  );
+  runExpoBinary("cli", ["prebuild", "--no-install"]);
+}, PREBUILD_TIMEOUT_MS);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+it.each([
+  ["ios/Podfile", "use_expo_modules!"],
+  ["android/settings.gradle", "expoAutolinking.useExpoModules()"],
+])("prebuild enables autolinking in %s", (filePath, expectedCall) => {
+  expect(readFileSync(path.join(projectDirectory, filePath), "utf8")).toContain(expectedCall);
+});
+
+it("autolinking resolves the store-billing pod and its Swift module", () => {
+  expect(resolveStoreBilling("apple")).toMatchObject({
+    pods: [{ podName: "StoreBilling" }],
+    modules: [{ class: "StoreBillingModule" }],
+  });
+});
+
+it("autolinking resolves the store-billing Gradle project and its Kotlin module", () => {
+  expect(resolveStoreBilling("android")).toMatchObject({
+    projects: [{ modules: [{ classifier: "expo.modules.storebilling.StoreBillingModule" }] }],
+  });
+});
