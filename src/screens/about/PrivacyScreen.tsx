@@ -7,20 +7,20 @@ const PRIVACY_SECTIONS: DocumentSection[] = [
   {
     heading: "No account, no tracking",
     paragraphs: [
-      "Demitasse has no sign-in, ads or analytics. Your projects, notes, bookmarks, progress and conversations are stored on this device. Something leaves it only when you use one of the features below.",
+      "Demitasse has no sign-in, ads or analytics. Your projects, notes, bookmarks, progress and conversations are stored on this device, and in its own backups if you have turned those on. The app sends something only when you use one of the features below.",
     ],
   },
   {
     heading: "Running code",
     paragraphs: [
-      "When you run a program or check an exercise, its files, arguments and input go to our server. They and the output are held in memory for the run and are gone a few minutes after it. They are never logged.",
+      "When you run a program or check an exercise, its files, arguments and input go to our server. They and the output are held in memory for the run and are gone within a minute of its end. They are never logged.",
     ],
   },
   {
     heading: "The assistant",
     paragraphs: [
-      "When you ask a question, the conversation, your Java version and any code you attach go through our server to the AI provider that writes the answer. We ask before the first question, and you can withdraw your consent in Settings.",
-      "Our server neither stores nor logs questions or answers. It keeps a daily count of your questions and uses your time zone offset to reset it. The provider handles the text under its own terms, so leave out passwords and personal details.",
+      "When you ask a question, the conversation, your language and Java version, and any code you attach go through our server to the AI provider that writes the answer. We ask before the first question, and you can withdraw your consent in Settings.",
+      "Our server neither stores nor logs questions or answers. It keeps your question count for the last day you asked, and your time zone offset to reset that count. The provider handles the text under its own terms, so leave out passwords and personal details.",
     ],
   },
   {
@@ -45,7 +45,7 @@ const PRIVACY_SECTIONS: DocumentSection[] = [
   {
     heading: "Preventing abuse",
     paragraphs: [
-      "The app makes up a random token on first launch and sends it with each request. It says nothing about you or your device, and our server keeps only a hash of it. A hash of your network address is kept briefly to limit how fast requests arrive. Neither is logged.",
+      "The app makes up a random token on first launch and sends it with each request. It says nothing about you or your device, and our server keeps only a hash of it. A hash of your network address is kept for up to a day to limit how fast requests arrive. Neither is logged.",
     ],
   },
 ];
