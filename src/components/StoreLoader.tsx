@@ -8,6 +8,8 @@ import { EmptyState, LoadingState } from "../ui/EmptyState";
 type StoreLoaderProps = {
   /** Must keep its identity between renders. */
   stores: readonly LoadableStore[];
+  /** Shown until then, on a screen whose header is part of `children`. */
+  fallbackHeader?: ReactNode;
   children: ReactNode;
 };
 
@@ -15,7 +17,7 @@ type StoreLoaderProps = {
  * Renders `children` once `stores` are loaded. Loading starts on focus and not on mount, because
  * native tabs mount every tab at start-up.
  */
-export function StoreLoader({ stores, children }: StoreLoaderProps): ReactNode {
+export function StoreLoader({ stores, fallbackHeader, children }: StoreLoaderProps): ReactNode {
   const [status, setStatus] = useState<"loading" | "loaded" | "failed">(() =>
     stores.every((store) => store.isLoaded()) ? "loaded" : "loading",
   );
@@ -31,14 +33,20 @@ export function StoreLoader({ stores, children }: StoreLoaderProps): ReactNode {
   useFocusEffect(loadStores);
 
   if (status === "loaded") return children;
-  if (status === "loading") return <LoadingState />;
   return (
-    <EmptyState
-      icon="alert-circle"
-      title="Could not load this"
-      message="Your saved work could not be read from this device. Nothing was changed."
-    >
-      <Button label="Try again" onPress={loadStores} />
-    </EmptyState>
+    <>
+      {fallbackHeader}
+      {status === "loading" ? (
+        <LoadingState />
+      ) : (
+        <EmptyState
+          icon="alert-circle"
+          title="Could not load this"
+          message="Your saved work could not be read from this device. Nothing was changed."
+        >
+          <Button label="Try again" onPress={loadStores} />
+        </EmptyState>
+      )}
+    </>
   );
 }

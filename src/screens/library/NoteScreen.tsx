@@ -5,6 +5,7 @@ import { StoreLoader } from "../../components/StoreLoader";
 import { NO_LINK, noteLinkSchema } from "../../domain/library/note";
 import { NOTE_STORES } from "../../state/notes";
 import { Screen } from "../../ui/Screen";
+import { StackHeader } from "../../ui/StackHeader";
 import { MissingContentScreen } from "../learn/MissingContentScreen";
 import { NoteEditor } from "./NoteEditor";
 
@@ -17,7 +18,7 @@ export function NoteScreen(): ReactElement {
   const initialLink = noteLinkSchema.catch(NO_LINK).parse({ ...NO_LINK, ...params });
   return (
     <Screen>
-      <StoreLoader stores={NOTE_STORES}>
+      <StoreLoader stores={NOTE_STORES} fallbackHeader={<StackHeader title="Note" />}>
         <NoteEditor noteId={noteId} initialLink={initialLink} />
       </StoreLoader>
     </Screen>

@@ -28,7 +28,7 @@ export function PracticeScreen(): ReactElement {
   const filter = questionFilterSchema.parse(useLocalSearchParams());
   return (
     <Screen>
-      <StoreLoader stores={QUESTION_STORES}>
+      <StoreLoader stores={QUESTION_STORES} fallbackHeader={<StackHeader title="Question bank" />}>
         <Session filter={filter} />
       </StoreLoader>
     </Screen>

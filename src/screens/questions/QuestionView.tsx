@@ -73,7 +73,9 @@ export function QuestionView({ question, onFinish }: QuestionViewProps): ReactEl
             <InlineMarkdown source={question.prompt} />
           </Text>
           {question.detailMd !== "" && <Markdown source={question.detailMd} />}
-          {question.sample && <SampleBlock sample={question.sample} isResultVisible={isRevealed} />}
+          {question.sample && (
+            <SampleBlock isQuestion sample={question.sample} isResultVisible={isRevealed} />
+          )}
           {question.choices.length > 0 && (
             <ChoiceList
               choices={question.choices}

@@ -17,6 +17,8 @@ export type Sample = {
   mainFile: string;
   /** The sample opens with the user's default version unless that is older. */
   minimumJavaVersion?: JavaVersion;
+  /** For a sample whose result depends on the version. */
+  exactJavaVersion?: JavaVersion;
   args?: string;
   stdin?: string;
 };
@@ -36,6 +38,12 @@ export async function openQuickRun(): Promise<Project> {
   );
 }
 
+/** Returns the user's default version, or `minimumVersion` if that is newer. */
+export function chooseJavaVersion(minimumVersion: JavaVersion): JavaVersion {
+  const defaultVersion = settings$.defaultJavaVersion.peek();
+  return isJavaVersionAtLeast(defaultVersion, minimumVersion) ? defaultVersion : minimumVersion;
+}
+
 /** Returns an editable copy of `sample` that takes no project slot. Edits to it are kept. */
 export async function openSample(sample: Sample): Promise<Project> {
   const { name, files, mainFile, minimumJavaVersion = "8", args = "", stdin = "" } = sample;
@@ -44,10 +52,7 @@ export async function openSample(sample: Sample): Promise<Project> {
   const existingProject = findProject(id);
   if (existingProject) return existingProject;
 
-  const defaultVersion = settings$.defaultJavaVersion.peek();
-  const javaVersion = isJavaVersionAtLeast(defaultVersion, minimumJavaVersion)
-    ? defaultVersion
-    : minimumJavaVersion;
+  const javaVersion = sample.exactJavaVersion ?? chooseJavaVersion(minimumJavaVersion);
   const project = await createProject({ id, kind: "sample", name, javaVersion, mainFile, files });
   updateRunConfig(id, { args, stdin });
   return project;
