@@ -8,7 +8,7 @@ import { projects$, sourceFiles$ } from "./projects/projectStore";
 /** Offsets count UTF-16 code units; lines count from 1. */
 export type EditorSelection = { from: number; to: number; startLine: number; endLine: number };
 
-type ActiveEditor = { projectId: string; fileId: string; selection: EditorSelection | null };
+export type ActiveEditor = { projectId: string; fileId: string; selection: EditorSelection | null };
 
 /** The topmost mounted editor, also while another screen covers it. Null when there is none. */
 export const activeEditor$ = observable<ActiveEditor | null>(null);

@@ -1,30 +1,47 @@
-import { useFocusEffect } from "expo-router";
-import { type RefObject, useCallback, useEffect } from "react";
+import { type RefObject, useEffect } from "react";
 
-import { activeEditor$, type EditorSelection, insertionRequests } from "../../state/activeEditor";
+import {
+  type ActiveEditor,
+  activeEditor$,
+  type EditorSelection,
+  insertionRequests,
+} from "../../state/activeEditor";
+import { showToast } from "../../ui/overlays/toasts";
 import type { CodeEditorHandle } from "../CodeEditor/CodeEditor";
+
+type EditorRef = RefObject<CodeEditorHandle | null>;
+
+/** In mount order, so the last entry is the topmost editor of the navigation stack. */
+const mountedEditors = new Map<EditorRef, ActiveEditor>();
+
+function publishTopmostEditor(): void {
+  activeEditor$.set([...mountedEditors.values()].at(-1) ?? null);
+}
 
 /** Publishes this editor as the one that the assistant reads from and inserts into. */
 export function useActiveEditor(
-  editorRef: RefObject<CodeEditorHandle | null>,
+  editorRef: EditorRef,
   projectId: string,
   fileId: string,
   selection: EditorSelection | null,
 ): void {
-  useFocusEffect(
-    useCallback(() => {
-      activeEditor$.set({ projectId, fileId, selection });
-    }, [projectId, fileId, selection]),
-  );
+  useEffect(() => {
+    mountedEditors.set(editorRef, { projectId, fileId, selection });
+    publishTopmostEditor();
+  }, [editorRef, projectId, fileId, selection]);
 
   useEffect(() => {
-    const isActive = (): boolean => activeEditor$.peek()?.projectId === projectId;
     const unsubscribe = insertionRequests.subscribe((text) => {
-      if (isActive()) editorRef.current?.insertText(text);
+      if ([...mountedEditors.keys()].at(-1) !== editorRef) return;
+      editorRef.current?.insertText(text);
+      showToast("Code inserted", {
+        action: { label: "Undo", onPress: () => editorRef.current?.runCommand("undo") },
+      });
     });
     return () => {
       unsubscribe();
-      if (isActive()) activeEditor$.set(null);
+      mountedEditors.delete(editorRef);
+      publishTopmostEditor();
     };
-  }, [editorRef, projectId]);
+  }, [editorRef]);
 }

@@ -19,8 +19,8 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const { message, isError, action } = toast;
 
   useEffect(() => {
-    const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-    const timer = setTimeout(() => toast$.set(null), durationMs);
+    const defaultDurationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timer = setTimeout(() => toast$.set(null), toast.durationMs ?? defaultDurationMs);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -1,7 +1,11 @@
 import { observable, ObservableHint, type OpaqueObject } from "@legendapp/state";
 import { AccessibilityInfo } from "react-native";
 
-type ToastOptions = { isError?: boolean; action?: { label: string; onPress: () => void } };
+type ToastOptions = {
+  isError?: boolean;
+  action?: { label: string; onPress: () => void };
+  durationMs?: number;
+};
 
 export type Toast = ToastOptions & { message: string };
 
