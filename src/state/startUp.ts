@@ -1,3 +1,5 @@
+import { loadAssistantConsent } from "./assistant/consent";
+import { saveDraftsOnBackground } from "./assistant/drafts";
 import { loadEntitlements, startEntitlementRefresh } from "./entitlements";
 import { loadUsage } from "./limits";
 import { cleanLibraryOnProjectDeletion } from "./libraryCleanup";
@@ -15,8 +17,10 @@ export async function startUpApp(): Promise<void> {
     loadRunSummaries(),
     loadEntitlements(),
     loadUsage(),
+    loadAssistantConsent(),
   ]);
   saveOnBackground();
+  saveDraftsOnBackground();
   deleteRunsWithProjects();
   startEntitlementRefresh();
   cleanLibraryOnProjectDeletion();

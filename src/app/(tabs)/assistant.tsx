@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../screens/root/NotFoundScreen";
+export { AssistantScreen as default } from "../../screens/assistant/AssistantScreen";

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { getBaseName } from "../fileTree";
+import { type JavaVersion, javaVersionSchema } from "../javaVersion";
 import type { FileContent } from "../project";
 
 export const MAX_ATTACHMENT_BYTES = 16 * 1024;
@@ -9,6 +11,7 @@ export const attachmentSchema = z.object({
   label: z.string(),
   code: z.string(),
   isTrimmed: z.boolean(),
+  javaVersion: javaVersionSchema,
 });
 
 export type Attachment = z.infer<typeof attachmentSchema>;
@@ -21,24 +24,32 @@ export function truncateUtf8(text: string, maxBytes: number): string {
   return text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(maxBytes)).read);
 }
 
-export function createAttachment(label: string, text: string): Attachment {
+export function createAttachment(
+  label: string,
+  text: string,
+  javaVersion: JavaVersion,
+): Attachment {
   const code = truncateUtf8(text, MAX_ATTACHMENT_BYTES);
-  return { label, code, isTrimmed: code.length < text.length };
+  return { label, code, isTrimmed: code.length < text.length, javaVersion };
 }
 
-export function createFileAttachment(file: FileContent): Attachment {
-  return createAttachment(getFileName(file.path), file.content);
+export function createFileAttachment(file: FileContent, javaVersion: JavaVersion): Attachment {
+  return createAttachment(getBaseName(file.path), file.content, javaVersion);
 }
 
-export function createSelectionAttachment(file: FileContent, { from, to }: TextRange): Attachment {
+export function createSelectionAttachment(
+  file: FileContent,
+  { from, to }: TextRange,
+  javaVersion: JavaVersion,
+): Attachment {
   const firstLine = getLineNumber(file.content, from);
   const lastLine = getLineNumber(file.content, Math.max(from, to - 1));
   const lineRange = firstLine === lastLine ? `${firstLine}` : `${firstLine}–${lastLine}`;
-  return createAttachment(`${getFileName(file.path)} · ${lineRange}`, file.content.slice(from, to));
-}
-
-export function getFileName(path: string): string {
-  return path.slice(path.lastIndexOf("/") + 1);
+  return createAttachment(
+    `${getBaseName(file.path)} · ${lineRange}`,
+    file.content.slice(from, to),
+    javaVersion,
+  );
 }
 
 function getLineNumber(content: string, offset: number): number {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { stripMarkdown } from "../search";
 import { attachmentSchema } from "./attachment";
 
 export const MAX_QUESTION_LENGTH = 4000;
@@ -46,11 +47,12 @@ export const transcriptSchema = z.object({
   messages: z.array(z.discriminatedUnion("role", [questionSchema, answerSchema])),
 });
 
-/** A thread's unsent question, under the thread's id. */
+/** An unsent question, under its thread's id. The thread exists once a question is sent. */
 export const draftSchema = z.object({
   id: z.string(),
   text: z.string(),
   attachment: attachmentSchema.nullable(),
+  updatedAt: z.iso.datetime(),
 });
 
 export type Draft = z.infer<typeof draftSchema>;
@@ -61,11 +63,8 @@ export function createThreadTitle(questionText: string): string {
 
 /** Reduces Markdown to one short line of prose. */
 export function createPreview(markdown: string): string {
-  const prose = markdown
-    .slice(0, PREVIEW_LENGTH * 10)
-    .replace(/```[^]*?(```|$)/g, " ")
-    .replace(/^(#+|>|[-*]) |\*\*|`/gm, "");
-  return abbreviateText(prose, PREVIEW_LENGTH);
+  const prose = markdown.replace(/```[^]*?(```|$)/g, " ");
+  return abbreviateText(stripMarkdown(prose), PREVIEW_LENGTH);
 }
 
 /** Returns the message to show under the title field, or null when `title` is valid. */

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Screen, ScreenScrollView } from "../../ui/Screen";
 import { TabHeader } from "../../ui/TabHeader";
+import { AssistantSettingsSection } from "../assistant/AssistantSettingsSection";
 import { AboutSection } from "./AboutSection";
 import { EditorSection } from "./EditorSection";
 import { JavaVersionSection } from "./JavaVersionSection";
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
         <ThemeSection />
         <EditorSection />
         <JavaVersionSection />
+        <AssistantSettingsSection />
         <AboutSection />
       </ScreenScrollView>
     </Screen>

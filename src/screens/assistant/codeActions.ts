@@ -1,0 +1,77 @@
+import { when } from "@legendapp/state";
+import { setStringAsync } from "expo-clipboard";
+import { router } from "expo-router";
+
+import { getRequiredFileName, getRequiredPath } from "../../domain/java/sourceFile";
+import { activeEditor$, getActiveFile, insertionRequests } from "../../state/activeEditor";
+import { listProjects } from "../../state/projects/projectStore";
+import { openQuickRun, openSample } from "../../state/projects/scratchProjects";
+import { navigateBack } from "../../ui/navigateBack";
+import { type MenuAction, showMenu } from "../../ui/overlays/dialogs";
+import { runAction, showToast, toast$ } from "../../ui/overlays/toasts";
+
+const INSERTION_OFFER_DURATION_MS = 60_000;
+
+export function copyText(text: string): void {
+  runAction("Could not copy", async () => {
+    await setStringAsync(text);
+    showToast("Copied");
+  });
+}
+
+/** Opens a whole program as a sample, which takes no project slot. */
+export function openProgram(code: string): void {
+  runAction("Could not open the program", async () => {
+    const path = getRequiredPath(code);
+    const project = await openSample({
+      name: getRequiredFileName(code).replace(/\.java$/, ""),
+      files: [{ path, content: `${code}\n` }],
+      mainFile: path,
+    });
+    router.push(`/editor/${project.id}`);
+  });
+}
+
+/** Inserts into the editor under the thread, or asks which one to open. */
+export function insertCode(code: string): void {
+  if (getActiveFile()) {
+    navigateBack();
+    void insertionRequests.emit(code);
+    return;
+  }
+  const createAction = (
+    label: string,
+    icon: MenuAction["icon"],
+    getProject: () => Promise<{ id: string }>,
+  ): MenuAction => ({
+    label,
+    icon,
+    onPress: () =>
+      runAction("Could not open the editor", async () => {
+        await openAndInsert((await getProject()).id, code);
+      }),
+  });
+  showMenu("Insert into", [
+    createAction("Quick run", "flash-outline", openQuickRun),
+    ...listProjects().map((project) =>
+      createAction(project.name, "folder-outline", async () => project),
+    ),
+  ]);
+}
+
+async function openAndInsert(projectId: string, code: string): Promise<void> {
+  const isProjectOpen = (): boolean => activeEditor$.get()?.projectId === projectId;
+  const insert = (): void => void insertionRequests.emit(code);
+
+  router.push(`/editor/${projectId}`);
+  await when(isProjectOpen);
+  if (getActiveFile()?.file.content.trim() === "") return insert();
+
+  // A newly opened file has its cursor above the imports, where the code would not belong.
+  showToast("Tap where the code goes", {
+    action: { label: "Insert", onPress: insert },
+    durationMs: INSERTION_OFFER_DURATION_MS,
+  });
+  await when(() => !isProjectOpen());
+  if (toast$.peek()?.action?.onPress === insert) toast$.set(null);
+}

@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+import { createPreference } from "../createPreference";
+
+export const {
+  value$: assistantConsent$,
+  load: loadAssistantConsent,
+  update: updateAssistantConsent,
+} = createPreference({
+  key: "assistantConsent",
+  schema: z.object({ isGranted: z.boolean() }),
+  defaultValue: { isGranted: false },
+  label: "assistant permission",
+});

@@ -1,0 +1,53 @@
+import { createThreadTitle } from "../../domain/assistant/thread";
+import { pendingAnswers$, stopAllAnswers, stopAnswer } from "./answers";
+import { drafts$, loadDrafts, removeAllDrafts, removeDraft } from "./drafts";
+import { findThread, loadThreads, removeAllThreads, removeThread, threads$ } from "./threads";
+
+/** A row of the thread list: a thread, or a first question that was never sent. */
+export type HistoryEntry = {
+  id: string;
+  title: string;
+  /** Null for an unsent first question. */
+  preview: string | null;
+  updatedAt: string;
+};
+
+let historyPromise: Promise<unknown> | undefined;
+
+/** Reads thread titles and drafts on first use. After a failure, the next call reads them again. */
+export async function loadHistory(): Promise<void> {
+  historyPromise ??= Promise.all([loadThreads(), loadDrafts()]);
+  try {
+    await historyPromise;
+  } catch (error) {
+    historyPromise = undefined;
+    throw error;
+  }
+}
+
+/** Observable. Newest first. */
+export function listHistoryEntries(): HistoryEntry[] {
+  const unsentEntries = Object.values(drafts$.get())
+    .filter(({ id, text }) => text.trim() !== "" && !findThread(id))
+    .map(({ id, text, updatedAt }) => ({
+      id,
+      title: createThreadTitle(text),
+      preview: null,
+      updatedAt,
+    }));
+  return [...Object.values(threads$.get()), ...unsentEntries].sort(
+    (first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
+  );
+}
+
+export async function deleteThread(threadId: string): Promise<void> {
+  stopAnswer(threadId);
+  pendingAnswers$[threadId]?.delete();
+  await Promise.all([removeThread(threadId), removeDraft(threadId)]);
+}
+
+export async function clearHistory(): Promise<void> {
+  stopAllAnswers();
+  pendingAnswers$.set({});
+  await Promise.all([removeAllThreads(), removeAllDrafts()]);
+}

@@ -1,0 +1,100 @@
+import { batch, observable } from "@legendapp/state";
+
+import {
+  type ChatMessage,
+  type ChatThread,
+  createPreview,
+  createThreadTitle,
+  threadSchema,
+  transcriptSchema,
+} from "../../domain/assistant/thread";
+import { createRecordStore } from "../../services/storage/recordStore";
+
+const threadStore = createRecordStore({
+  directory: "threads",
+  schema: threadSchema,
+  label: "conversation",
+});
+const transcriptStore = createRecordStore({
+  directory: "transcripts",
+  schema: transcriptSchema,
+  label: "conversation",
+});
+
+export const threads$ = observable<Record<string, ChatThread>>({});
+
+/** The messages of each thread that has been opened, by thread id. */
+const transcripts$ = observable<Record<string, ChatMessage[]>>({});
+
+export function findThread(threadId: string): ChatThread | undefined {
+  return threads$[threadId]?.get();
+}
+
+/** Observable. Undefined until `loadTranscript` has read an existing thread. */
+export function findMessages(threadId: string): ChatMessage[] | undefined {
+  return transcripts$[threadId]?.get();
+}
+
+export async function loadThreads(): Promise<void> {
+  const threads = await threadStore.loadAll();
+  threads$.set(Object.fromEntries(threads.map((thread) => [thread.id, thread])));
+  transcripts$.set({});
+}
+
+export async function loadTranscript(threadId: string): Promise<void> {
+  if (!findThread(threadId) || findMessages(threadId)) return;
+  const transcript = await transcriptStore.load(threadId);
+  if (findThread(threadId) && !findMessages(threadId)) {
+    transcripts$[threadId]?.set(transcript?.messages ?? []);
+  }
+}
+
+/**
+ * Replaces a thread's messages in memory at once. The first message creates the thread, and
+ * removing the last one deletes it. A failed write is shown to the user by the record store.
+ */
+export function setMessages(threadId: string, messages: ChatMessage[]): void {
+  writeMessages(threadId, messages).catch((error: unknown) => {
+    console.warn(`thread ${threadId} was not saved`, error);
+  });
+}
+
+async function writeMessages(id: string, messages: ChatMessage[]): Promise<void> {
+  const lastMessage = messages.at(-1);
+  if (!lastMessage) return removeThread(id);
+
+  const { text, createdAt } = lastMessage;
+  const thread: ChatThread = {
+    ...(findThread(id) ?? { id, title: createThreadTitle(text), createdAt }),
+    preview: createPreview(text),
+    updatedAt: createdAt,
+  };
+  batch(() => {
+    threads$[id]?.set(thread);
+    transcripts$[id]?.set(messages);
+  });
+  await Promise.all([transcriptStore.save(id, { id, messages }), threadStore.save(id, thread)]);
+}
+
+export async function renameThread(threadId: string, title: string): Promise<void> {
+  const thread = findThread(threadId);
+  if (!thread) return;
+  threads$[threadId]?.set({ ...thread, title });
+  await threadStore.save(threadId, { ...thread, title });
+}
+
+export async function removeThread(threadId: string): Promise<void> {
+  batch(() => {
+    threads$[threadId]?.delete();
+    transcripts$[threadId]?.delete();
+  });
+  await Promise.all([transcriptStore.remove(threadId), threadStore.remove(threadId)]);
+}
+
+export async function removeAllThreads(): Promise<void> {
+  batch(() => {
+    threads$.set({});
+    transcripts$.set({});
+  });
+  await Promise.all([transcriptStore.removeAll(), threadStore.removeAll()]);
+}
