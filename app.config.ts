@@ -11,7 +11,18 @@ const config: ExpoConfig = {
   userInterfaceStyle: "automatic",
   ios: { bundleIdentifier: "app.demitasse", supportsTablet: true },
   android: { package: "app.demitasse" },
-  plugins: ["expo-router"],
+  plugins: [
+    "expo-router",
+    "expo-secure-store",
+    [
+      "expo-camera",
+      {
+        cameraPermission: "Demitasse uses the camera to scan your sync code.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+  ],
   experiments: { typedRoutes: true, reactCompiler: true },
   extra: { apiBaseUrl: process.env.DEMITASSE_API_URL },
 };

@@ -3,6 +3,7 @@ import { getDevApiBaseUrl } from "../apiAddress";
 import { createFakeBillingClient } from "../billing.fake";
 import { IframeEditorHost } from "./IframeEditorHost";
 import { indexedDbFileStore } from "./indexedDbFileStore";
+import { localStorageSecretStore } from "./localStorageSecretStore";
 import { installNativeApiShims } from "./nativeApiShims";
 import { PreviewTabNavigator } from "./PreviewTabNavigator";
 
@@ -14,6 +15,7 @@ export function createPreviewServices(): Services {
     apiBaseUrl: harnessApiUrl ?? getDevApiBaseUrl(location.hostname),
     billing: createFakeBillingClient(),
     fileStore: indexedDbFileStore,
+    secretStore: localStorageSecretStore,
     EditorHost: IframeEditorHost,
     TabNavigator: PreviewTabNavigator,
   };

@@ -22,7 +22,6 @@ export const projectSchema = z.object({
   directories: z.array(z.string()),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
-  syncState: z.enum(["local", "synced", "conflict"]),
   /** Set on an "(other device)" copy: the id of the project that it conflicts with. */
   conflictSourceId: z.string().optional(),
 });

@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { BillingClient } from "./billing/billingClient";
 import type { EditorHostProps } from "./editorHost";
+import type { SecretStore } from "./secretStore";
 import type { FileStore } from "./storage/fileStore";
 
 /** Everything that depends on the device. An entry point hands it to `registerApp`. */
@@ -9,6 +10,7 @@ export type Services = {
   apiBaseUrl: string;
   billing: BillingClient;
   fileStore: FileStore;
+  secretStore: SecretStore;
   EditorHost: ComponentType<EditorHostProps>;
   TabNavigator: ComponentType;
 };

@@ -8,6 +8,7 @@ import { loadProjects } from "./projects/projectStore";
 import { deleteRunsWithProjects } from "./runs/runActions";
 import { loadRunSummaries } from "./runs/runStore";
 import { loadSettings } from "./settings";
+import { addSyncTriggers, resumeSync } from "./sync/syncActions";
 
 /** Loads what the first screen needs, then starts the listeners. Rejects if storage is unusable. */
 export async function startUpApp(): Promise<void> {
@@ -24,4 +25,7 @@ export async function startUpApp(): Promise<void> {
   deleteRunsWithProjects();
   startEntitlementRefresh();
   cleanLibraryOnProjectDeletion();
+  addSyncTriggers();
+  // After loadProjects(), since the first sync starts at once.
+  await resumeSync();
 }

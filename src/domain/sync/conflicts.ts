@@ -17,7 +17,7 @@ export function createConflictCopy(
   const id = createId();
   const name = appendNameSuffix(project.name, CONFLICT_COPY_SUFFIX);
   return {
-    project: { ...project, id, name, conflictSourceId: project.id, syncState: "conflict" },
+    project: { ...project, id, name, conflictSourceId: project.id },
     files: files.map((file) => ({ ...file, id: createId(), projectId: id })),
   };
 }

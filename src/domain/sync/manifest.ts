@@ -99,7 +99,6 @@ export function createSnapshot(
     kind: "project",
     fileCount: files.length,
     conflictSourceId: manifest.project.conflictSourceId ?? undefined,
-    syncState: "synced",
   };
   return { project, files };
 }

@@ -10,9 +10,11 @@ const ENCRYPTION_KEY_LABEL = "demitasse/sync/encryption-key";
 
 export type Sha256 = (bytes: Uint8Array<ArrayBuffer>) => Promise<Uint8Array>;
 
-export type ParsedPairingCode =
+export type PairingCodeError = "wrongLength" | "invalidCharacter" | "wrongChecksum";
+
+type ParsedPairingCode =
   | { secret: Uint8Array; error?: undefined }
-  | { secret?: undefined; error: "wrongLength" | "invalidCharacter" | "wrongChecksum" };
+  | { secret?: undefined; error: PairingCodeError };
 
 /** A one-step KDF, SHA-256(secret || label). It suffices because `secret` is uniformly random. */
 function deriveBytes(secret: Uint8Array, label: string, sha256: Sha256): Promise<Uint8Array> {

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Screen, ScreenScrollView } from "../../ui/Screen";
 import { TabHeader } from "../../ui/TabHeader";
 import { AssistantSettingsSection } from "../assistant/AssistantSettingsSection";
+import { SyncSection } from "../sync/SyncSection";
 import { AboutSection } from "./AboutSection";
 import { EditorSection } from "./EditorSection";
 import { JavaVersionSection } from "./JavaVersionSection";
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
       <TabHeader title="Settings" />
       <ScreenScrollView gap={24}>
         <MembershipSection />
+        <SyncSection />
         <ThemeSection />
         <EditorSection />
         <JavaVersionSection />

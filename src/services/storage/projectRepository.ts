@@ -112,6 +112,5 @@ function createRecoveredProject(id: string, files: SourceFile[], others: Project
     directories: [],
     createdAt: now,
     updatedAt: now,
-    syncState: "local",
   };
 }

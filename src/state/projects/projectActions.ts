@@ -55,7 +55,6 @@ export async function createProject(options: NewProject): Promise<Project> {
     fileCount: files.length,
     createdAt: now,
     updatedAt: now,
-    syncState: "local",
   };
   await insertProject(project, files);
   return project;

@@ -1,0 +1,94 @@
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
+
+import type { FileDifference } from "../../domain/sync/conflicts";
+import { createLineDiff, type DiffLine } from "../../domain/sync/lineDiff";
+import { Card } from "../../ui/Card";
+import { Text } from "../../ui/Text";
+import { type ColorRole, spacing } from "../../ui/theme";
+
+/** The letter and colours that stand for each side, here and on the version cards. */
+export const SIDE_MARKERS = {
+  original: { letter: "A", fill: "accentSoft", content: "accent" },
+  copy: { letter: "B", fill: "successSoft", content: "success" },
+  both: { letter: "", fill: "surface", content: "textTertiary" },
+} as const;
+
+export function FileComparison({ path, content, copyContent }: FileDifference): ReactElement {
+  const hunks = useMemo(
+    () => createLineDiff(content ?? "", copyContent ?? ""),
+    [content, copyContent],
+  );
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Text variant="codeLabel" style={styles.path}>
+          {path}
+        </Text>
+        {(content === undefined || copyContent === undefined) && (
+          <Text variant="caption" color="textSecondary">
+            Only in {content === undefined ? "B" : "A"}
+          </Text>
+        )}
+      </View>
+      {hunks === null && (
+        <Text color="textSecondary" style={styles.message}>
+          Too many lines differ to show here. Open each version to read it.
+        </Text>
+      )}
+      {hunks?.map((lines, hunkIndex) => (
+        <View key={hunkIndex} style={styles.hunk}>
+          {lines.map((line, lineIndex) => (
+            <ComparedLine key={lineIndex} {...line} />
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+function ComparedLine({ side, lineNumber, text }: DiffLine): ReactElement {
+  const { letter, fill, content } = SIDE_MARKERS[side];
+  return (
+    <View accessible style={styles.line(fill)}>
+      <Text variant="codeLabel" color={content} style={styles.letter}>
+        {letter}
+      </Text>
+      <Text variant="code" color="textTertiary" style={[styles.code, styles.lineNumber]}>
+        {lineNumber}
+      </Text>
+      <Text
+        variant="code"
+        color={side === "both" ? "textSecondary" : "textPrimary"}
+        style={[styles.code, styles.text]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: { padding: 0, overflow: "hidden" },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    paddingHorizontal: spacing.insideCard,
+    paddingVertical: 12,
+  },
+  path: { flex: 1 },
+  message: { paddingHorizontal: spacing.insideCard, paddingBottom: spacing.insideCard },
+  hunk: { paddingVertical: 8, borderTopWidth: 1, borderTopColor: theme.colors.border },
+  line: (fill: ColorRole) => ({
+    flexDirection: "row",
+    gap: 8,
+    paddingHorizontal: spacing.insideCard,
+    backgroundColor: theme.colors[fill],
+  }),
+  letter: { minWidth: 8, lineHeight: 20 },
+  code: { fontSize: 12 },
+  lineNumber: { minWidth: 16, textAlign: "right" },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,57 @@
+import { useValue } from "@legendapp/state/react";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+
+import { isSyncOn } from "../../state/sync/syncStates";
+import { ListRow } from "../../ui/ListRow";
+import { ListSection } from "../../ui/ListSection";
+import { Switch } from "../../ui/Switch";
+import { confirmTurnOff, turnOnAndShowCode } from "./syncCommands";
+import { useSyncStatus } from "./useSyncStatus";
+
+/** Sync's part of the Settings screen. */
+export function SyncSection(): ReactElement {
+  const isOn = useValue(isSyncOn);
+  return (
+    <ListSection
+      title="Sync"
+      footer="Projects are encrypted on this device. Only you can read them."
+    >
+      <ListRow
+        icon="sync-outline"
+        title="Sync projects"
+        accessory={
+          <Switch
+            label="Sync projects"
+            value={isOn}
+            onValueChange={isOn ? confirmTurnOff : turnOnAndShowCode}
+          />
+        }
+      />
+      {isOn ? (
+        <StatusRow />
+      ) : (
+        <ListRow
+          icon="qr-code-outline"
+          title="Join with a code"
+          subtitle="If sync is already on elsewhere"
+          hasChevron
+          onPress={() => router.push("/sync/join")}
+        />
+      )}
+    </ListSection>
+  );
+}
+
+function StatusRow(): ReactElement {
+  const { icon, title, lastSyncText } = useSyncStatus();
+  return (
+    <ListRow
+      icon={icon}
+      title={title}
+      subtitle={lastSyncText}
+      hasChevron
+      onPress={() => router.push("/sync")}
+    />
+  );
+}

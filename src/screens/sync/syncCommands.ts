@@ -1,0 +1,43 @@
+import { router } from "expo-router";
+
+import { deleteSyncedCopy, turnOffSync, turnOnSync } from "../../state/sync/syncActions";
+import { confirmAction } from "../../ui/overlays/dialogs";
+import { runAction, showToast } from "../../ui/overlays/toasts";
+
+export function openConflict(copyId: string): void {
+  router.push({ pathname: "/sync/conflict/[copyId]", params: { copyId } });
+}
+
+export function turnOnAndShowCode(): void {
+  runAction("Sync could not be turned on. Try again.", async () => {
+    await turnOnSync();
+    router.push("/sync/pair");
+  });
+}
+
+export function confirmTurnOff(): void {
+  runAction("Sync could not be turned off. Try again.", async () => {
+    const isConfirmed = await confirmAction({
+      title: "Turn off sync?",
+      message:
+        "Your projects stay on this device, and your other devices keep syncing. This device forgets the sync code, so you will need it from another device to join again.",
+      confirmLabel: "Turn off",
+    });
+    if (isConfirmed) await turnOffSync();
+  });
+}
+
+export function confirmDeleteCopy(): void {
+  runAction("The synced copy was not deleted. Check your connection.", async () => {
+    const isConfirmed = await confirmAction({
+      title: "Delete the synced copy?",
+      message:
+        "This erases your projects from our server and turns sync off here. Every device keeps its own projects. Turn sync off on your other devices first, or they will upload theirs again.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteSyncedCopy();
+    showToast("Synced copy deleted");
+  });
+}

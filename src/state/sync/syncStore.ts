@@ -1,0 +1,69 @@
+import { observable, ObservableHint } from "@legendapp/state";
+import { z } from "zod";
+
+import { type Ledger, ledgerSchema } from "../../domain/sync/ledger";
+import { INITIAL_CURSOR, type SyncStore } from "../../domain/sync/syncContext";
+import { createRecordStore } from "../../services/storage/recordStore";
+import { createPreference } from "../createPreference";
+
+export const syncPreference = createPreference({
+  key: "sync",
+  label: "sync setting",
+  schema: z.object({
+    // The iOS Keychain outlives an uninstall, so the stored secret alone does not turn sync on.
+    isEnabled: z.boolean(),
+    cursor: z.object({ epoch: z.string().nullable(), revision: z.number().int() }),
+    lastSyncedAt: z.iso.datetime().nullable(),
+    deletedIds: z.record(z.string(), z.array(z.string())),
+  }),
+  defaultValue: { isEnabled: false, cursor: INITIAL_CURSOR, lastSyncedAt: null, deletedIds: {} },
+});
+
+// Ledgers outlast turning sync off, so that rejoining merges from where it stopped.
+const ledgerStore = createRecordStore({
+  directory: "sync-ledgers",
+  schema: ledgerSchema,
+  label: "sync record",
+});
+
+const ledgers$ = observable(ObservableHint.opaque({ byId: new Map<string, Ledger>() }));
+
+function setLedgers(ledgers: Ledger[]): void {
+  const byId = new Map(ledgers.map((ledger) => [ledger.id, ledger]));
+  ledgers$.set(ObservableHint.opaque({ byId }));
+}
+
+export async function loadLedgers(): Promise<void> {
+  setLedgers(await ledgerStore.loadAll());
+}
+
+function setDeletedIds(projectId: string, ids: string[]): void {
+  const deletedIds = { ...syncPreference.value$.deletedIds.peek(), [projectId]: ids };
+  if (ids.length === 0) delete deletedIds[projectId];
+  syncPreference.update({ deletedIds });
+}
+
+/** `ids` are those of the project's deleted files, or the project's own. */
+export function recordDeletions(projectId: string, ids: string[]): void {
+  setDeletedIds(projectId, [...(syncStore.getDeletedIds()[projectId] ?? []), ...ids]);
+}
+
+/** The getters are observable. */
+export const syncStore: SyncStore = {
+  getCursor: () => syncPreference.value$.cursor.get(),
+  saveCursor: async (cursor) => syncPreference.update({ cursor }),
+  getLedgers: () => ledgers$.get().byId,
+  async saveLedger(ledger) {
+    await ledgerStore.save(ledger.id, ledger);
+    setLedgers([...ledgers$.peek().byId.values(), ledger]);
+  },
+  getDeletedIds: () => syncPreference.value$.deletedIds.get(),
+  async removeDeletedIds(projectId, ids) {
+    if (ids.length === 0) return;
+    const recordedIds = syncStore.getDeletedIds()[projectId] ?? [];
+    setDeletedIds(
+      projectId,
+      recordedIds.filter((id) => !ids.includes(id)),
+    );
+  },
+};
