@@ -17,11 +17,16 @@ logger = logging.getLogger(__name__)
 _CONNECTION_ERRORS = (
     OSError,
     redis.exceptions.ConnectionError,
+    redis.exceptions.OutOfMemoryError,
     redis.exceptions.TimeoutError,
     sqlalchemy.exc.InterfaceError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
 )
+
+
+class ConfigurationError(Exception):
+    """A process cannot start. The message tells the operator what to change."""
 
 
 class DemitasseError(Exception):

@@ -4,6 +4,11 @@ import os
 _LOCAL_DEFAULTS = {
     "DATABASE_URL": "postgresql:///demitasse",
     "REDIS_URL": "redis://127.0.0.1:6379",
+    # A quick start and a quiet laptop matter more here than the last milliseconds.
+    "COMPILER_COUNT": "1",
+    "COMPILER_WARMUP_COUNT": "5",
+    "RUN_POOL_SIZE": "1",
+    "QUEUE_POLL_SECONDS": "0.02",
 }
 
 

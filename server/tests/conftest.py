@@ -1,6 +1,6 @@
 from hypothesis import settings
 
-pytest_plugins = ["tests.fixtures.services", "tests.fixtures.api"]
+pytest_plugins = ["tests.fixtures.services", "tests.fixtures.api", "tests.fixtures.runner"]
 
 settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 settings.load_profile("seeded")

@@ -1,7 +1,9 @@
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from demitasse.dependencies import RedisDependency, SessionDependency
+from demitasse.dependencies import SessionDependency
+from demitasse.errors import ServiceUnavailableError
+from demitasse.runs.dependencies import RunStoreDependency
 
 router = APIRouter(tags=["health"])
 
@@ -12,7 +14,8 @@ async def check_health() -> None:
 
 
 @router.get("/ready", status_code=204)
-async def check_readiness(session: SessionDependency, redis: RedisDependency) -> None:
-    """Answers 503 unless PostgreSQL and Redis respond."""
+async def check_readiness(session: SessionDependency, store: RunStoreDependency) -> None:
+    """Answers 503 unless PostgreSQL and Redis respond and a run worker is alive."""
     await session.execute(select(1))
-    await redis.ping()
+    if not await store.has_worker():
+        raise ServiceUnavailableError("no run worker is available")

@@ -1,25 +1,72 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Header, Path
 from sse_starlette import EventSourceResponse
 
-from demitasse.errors import ServiceUnavailableError
-from demitasse.installs.identity import InstallId
+from demitasse.dependencies import RateLimiterDependency, SettingsDependency
+from demitasse.errors import NotFoundError
+from demitasse.installs.identity import AddressId, InstallId
+from demitasse.rate_limiter import RateLimit
+from demitasse.runs.dependencies import RunStoreDependency
+from demitasse.runs.event_stream import generate_events
 from demitasse.runs.schemas import RunCreated, RunEvent, RunRequest
+from demitasse.runs.store import RunState, RunStore
+from demitasse.serving import SHUTDOWN_TIMEOUT_SECONDS
 
 router = APIRouter(prefix="/runs", tags=["runs"])
 
+RunId = Annotated[str, Path(alias="runId")]
+LastEventId = Annotated[str, Header(alias="Last-Event-ID", pattern=r"^[0-9]{1,18}-[0-9]{1,18}$")]
+
 
 @router.post("", status_code=202)
-async def create_run(run: RunRequest, install_id: InstallId) -> RunCreated:
-    raise ServiceUnavailableError("no worker is running")
+async def create_run(
+    run: RunRequest,
+    install_id: InstallId,
+    address_id: AddressId,
+    settings: SettingsDependency,
+    rate_limiter: RateLimiterDependency,
+    store: RunStoreDependency,
+) -> RunCreated:
+    """Queues a run. Answers 429 past a rate limit or when the queue is full."""
+    # The install goes first, so that one device's refused requests do not count against its peers.
+    install_limit = RateLimit("runs-per-install", settings.runs_per_minute_per_install, 60)
+    await rate_limiter.consume(install_limit, install_id)
+    address_limit = RateLimit("runs-per-address", settings.runs_per_minute_per_address, 60)
+    await rate_limiter.consume(address_limit, address_id)
+    run_id = await store.enqueue_run(run, install_id, settings.max_queued_run_count)
+    return RunCreated(run_id=run_id)
 
 
 @router.get(
     "/{runId}/events", response_class=EventSourceResponse, responses={200: {"model": RunEvent}}
 )
-async def stream_run_events(runId: str, install_id: InstallId) -> EventSourceResponse:  # noqa: N803
-    raise ServiceUnavailableError("no worker is running")
+async def stream_run_events(
+    run_id: RunId,
+    install_id: InstallId,
+    store: RunStoreDependency,
+    last_event_id: LastEventId = "0-0",
+) -> EventSourceResponse:
+    """Streams the run's events from the start, or after Last-Event-ID, up to `done`."""
+    await _get_own_run(store, run_id, install_id)
+    return EventSourceResponse(
+        generate_events(store, run_id, last_event_id),
+        ping=5,
+        send_timeout=30,
+        shutdown_grace_period=SHUTDOWN_TIMEOUT_SECONDS - 1,
+    )
 
 
 @router.post("/{runId}/cancel", status_code=204)
-async def cancel_run(runId: str, install_id: InstallId) -> None:  # noqa: N803
-    raise ServiceUnavailableError("no worker is running")
+async def cancel_run(run_id: RunId, install_id: InstallId, store: RunStoreDependency) -> None:
+    """Stops the run in any phase. Has no effect on a run that has ended."""
+    state = await _get_own_run(store, run_id, install_id)
+    await store.abort_run(run_id, state, "cancelled")
+
+
+async def _get_own_run(store: RunStore, run_id: str, install_id: str) -> RunState:
+    # An id with ":" would address another of the run's keys.
+    state = await store.get_state(run_id) if run_id.isalnum() else None
+    if state is None or state.install_id != install_id:
+        raise NotFoundError("runId: this install has no such run, or it has expired")
+    return state

@@ -90,7 +90,7 @@ export interface paths {
         };
         /**
          * Check Readiness
-         * @description Answers 503 unless PostgreSQL and Redis respond.
+         * @description Answers 503 unless PostgreSQL and Redis respond and a run worker is alive.
          */
         get: operations["check_readiness"];
         put?: never;
@@ -110,7 +110,10 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Create Run */
+        /**
+         * Create Run
+         * @description Queues a run. Answers 429 past a rate limit or when the queue is full.
+         */
         post: operations["create_run"];
         delete?: never;
         options?: never;
@@ -125,7 +128,10 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Stream Run Events */
+        /**
+         * Stream Run Events
+         * @description Streams the run's events from the start, or after Last-Event-ID, up to `done`.
+         */
         get: operations["stream_run_events"];
         put?: never;
         post?: never;
@@ -144,7 +150,10 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Cancel Run */
+        /**
+         * Cancel Run
+         * @description Stops the run in any phase. Has no effect on a run that has ended.
+         */
         post: operations["cancel_run"];
         delete?: never;
         options?: never;
@@ -780,7 +789,9 @@ export interface operations {
     stream_run_events: {
         parameters: {
             query?: never;
-            header?: never;
+            header?: {
+                "Last-Event-ID"?: string;
+            };
             path: {
                 runId: string;
             };

@@ -1,0 +1,48 @@
+package demitasse.compiler;
+
+import demitasse.shared.Messages;
+import java.io.BufferedOutputStream;
+import java.io.DataInputStream;
+import java.io.DataOutputStream;
+import java.io.FileDescriptor;
+import java.io.FileOutputStream;
+import java.io.IOException;
+import java.net.URISyntaxException;
+import java.util.ArrayList;
+import java.util.List;
+import java.util.Queue;
+import javax.tools.JavaCompiler;
+import javax.tools.StandardJavaFileManager;
+import javax.tools.StandardLocation;
+import javax.tools.ToolProvider;
+
+/**
+ * Answers compile requests on standard input, one at a time, until the worker kills it.
+ * A request is the release, the main file's path, then a path and a content for each source.
+ */
+public final class CompileServer {
+    private CompileServer() {}
+
+    public static void main(String[] args) throws IOException, URISyntaxException {
+        DataInputStream input = new DataInputStream(System.in);
+        DataOutputStream output =
+                new DataOutputStream(new BufferedOutputStream(new FileOutputStream(FileDescriptor.out)));
+
+        JavaCompiler compiler = ToolProvider.getSystemJavaCompiler();
+        StandardJavaFileManager fileManager = compiler.getStandardFileManager(null, null, null);
+        // javac also searches the class path for sources, so both are empty.
+        fileManager.setLocation(StandardLocation.CLASS_PATH, List.of());
+
+        while (true) {
+            Queue<byte[]> request = Messages.readMessage(input);
+            int release = Integer.parseInt(Messages.takeText(request));
+            String mainFile = Messages.takeText(request);
+            List<SourceFile> sources = new ArrayList<>();
+            while (!request.isEmpty()) {
+                sources.add(new SourceFile(Messages.takeText(request), Messages.takeText(request)));
+            }
+            Compilation compilation = new Compilation(compiler, fileManager, release, mainFile, sources);
+            Messages.writeMessage(output, compilation.run());
+        }
+    }
+}

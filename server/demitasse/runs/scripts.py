@@ -1,0 +1,62 @@
+"""The state transitions of a run, as Lua scripts so that each is atomic."""
+
+_KEYS = "local run, events, lease, waiting, queue, worker = unpack(KEYS)"
+
+CREATE_RUN = f"""{_KEYS}
+local run_id, install_id, request, phase, max_count, queue_timeout, ttl = unpack(ARGV)
+if redis.call('EXISTS', worker) == 0 then return 'no_worker' end
+
+local now = redis.call('TIME')[1]
+redis.call('ZREMRANGEBYSCORE', waiting, '-inf', now - queue_timeout)
+if redis.call('ZCARD', waiting) >= tonumber(max_count) then return 'full' end
+
+redis.call('ZADD', waiting, now, run_id)
+redis.call('HSET', run, 'install_id', install_id, 'request', request)
+redis.call('XADD', events, '*', 'name', 'phase', 'data', phase)
+redis.call('SET', lease, 1, 'EX', queue_timeout)
+for _, key in ipairs({{run, events, waiting}}) do redis.call('EXPIRE', key, ttl) end
+return 'created'
+"""
+
+# arq leaves a job in its queue until the job ends, and examines it again at every poll.
+# Removing it here keeps polls cheap, and no other worker picks it up if this one dies.
+CLAIM_RUN = f"""{_KEYS}
+local run_id, start_time_ms, phase, lease_seconds = unpack(ARGV)
+redis.call('ZREM', queue, run_id)
+redis.call('ZREM', waiting, run_id)
+local request = redis.call('HGET', run, 'request')
+if not request or redis.call('EXISTS', lease) == 0 then return false end
+
+redis.call('HDEL', run, 'request')
+redis.call('HSET', run, 'start_time_ms', start_time_ms)
+redis.call('XADD', events, '*', 'name', 'phase', 'data', phase)
+redis.call('SET', lease, 1, 'EX', lease_seconds)
+return request
+"""
+
+_IS_ENDED = "redis.call('EXISTS', run) == 0 or redis.call('HEXISTS', run, 'is_finished') == 1"
+
+APPEND_EVENTS = f"""{_KEYS}
+local lease_seconds, ttl = ARGV[1], ARGV[2]
+if {_IS_ENDED} then return 0 end
+
+for index = 3, #ARGV, 2 do
+  redis.call('XADD', events, '*', 'name', ARGV[index], 'data', ARGV[index + 1])
+end
+redis.call('SET', lease, 1, 'EX', lease_seconds)
+for _, key in ipairs({{run, events}}) do redis.call('EXPIRE', key, ttl) end
+return 1
+"""
+
+FINISH_RUN = f"""{_KEYS}
+local run_id, done, ttl = unpack(ARGV)
+if {_IS_ENDED} then return 0 end
+
+redis.call('ZREM', waiting, run_id)
+redis.call('HDEL', run, 'request')
+redis.call('HSET', run, 'is_finished', 1)
+redis.call('XADD', events, '*', 'name', 'done', 'data', done)
+redis.call('DEL', lease)
+for _, key in ipairs({{run, events}}) do redis.call('EXPIRE', key, ttl) end
+return 1
+"""
