@@ -50,6 +50,7 @@ const styles = StyleSheet.create((theme) => ({
     ...columnStyle,
     gap: 8,
     paddingTop: 12,
+    backgroundColor: theme.colors.background,
     paddingBottom: Math.max(bottomInset, 16),
   }),
 }));

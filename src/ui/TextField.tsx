@@ -1,5 +1,5 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-sheet";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type Ref, useState } from "react";
 import { Platform, TextInput, type TextInputProps, type TextStyle, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
@@ -16,6 +16,7 @@ const LITERAL_INPUT_PROPS: TextInputProps = {
 };
 
 type TextFieldProps = Omit<TextInputProps, "style"> & {
+  ref?: Ref<TextInput>;
   label: string;
   hint?: string;
   error?: string | null;
@@ -38,7 +39,8 @@ export function TextField({
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
   const isInsideSheet = useBottomSheetInternal(true) !== null;
-  const Input = isInsideSheet ? BottomSheetTextInput : TextInput;
+  // BottomSheetTextInput takes the same props and forwards its ref to a TextInput.
+  const Input = isInsideSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
   const restingBorderColor = isFocused ? theme.colors.accent : theme.colors.border;
 
   // A plain object, since Unistyles does not manage BottomSheetTextInput.

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from "../../screens/root/NotFoundScreen";
+export { ProjectsScreen as default } from "../../screens/projects/ProjectsScreen";

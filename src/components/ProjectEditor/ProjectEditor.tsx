@@ -22,7 +22,8 @@ type ProjectEditorProps = {
   bottomInset?: number;
   onRun: () => void;
   onFocus?: () => void;
-  renderSelectionBar?: (selection: EditorSelection) => ReactNode;
+  /** Shown between the code and the toolbar, whether the keyboard is up or down. */
+  renderAccessory?: (selection: EditorSelection | null) => ReactNode;
   /** Shown under the code while the keyboard is down. The symbol toolbar replaces it. */
   children?: ReactNode;
 };
@@ -33,11 +34,12 @@ export function ProjectEditor({
   editorRef,
   onRun,
   onFocus,
-  renderSelectionBar,
+  renderAccessory,
   children,
   ...props
 }: ProjectEditorProps): ReactElement {
-  const { activeFileId } = props;
+  const { activeFileId, bottomInset = 0 } = props;
+  const isCovered = bottomInset > 0;
   // Only this component subscribes to file contents, so typing re-renders nothing around it.
   const files = useValue(() => findLoadedFiles(projectId)) ?? [];
   const javaVersion = useValue(() => findProject(projectId)?.javaVersion) ?? DEFAULT_JAVA_VERSION;
@@ -77,8 +79,8 @@ export function ProjectEditor({
         onFocusChange={handleFocusChange}
         onShortcut={(shortcut) => (shortcut === "run" ? onRun() : void savePendingChanges())}
       />
-      {selection && renderSelectionBar?.(selection)}
-      {isFocused ? <SymbolToolbar editorRef={editorRef} /> : children}
+      {!isCovered && renderAccessory?.(selection)}
+      {!isCovered && (isFocused ? <SymbolToolbar editorRef={editorRef} /> : children)}
     </>
   );
 }
