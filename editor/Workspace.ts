@@ -9,6 +9,7 @@ import {
 import { EditorView } from "@codemirror/view";
 
 import type { EditorSettings, LineMarker } from "../src/components/CodeEditor/protocol";
+import type { LibraryIndex } from "../src/domain/java/libraryIndex";
 import type { TextEdit } from "../src/domain/textEdit";
 import { postToHost } from "./bridge";
 import { createCompletion, type ProjectCompletion } from "./completion/extension";
@@ -54,7 +55,7 @@ export class Workspace {
     this.view.requestMeasure();
   }
 
-  loadLibrary(library: Record<string, string>): void {
+  loadLibrary(library: LibraryIndex): void {
     this.completion.loadLibrary(library);
   }
 

@@ -95,5 +95,8 @@ const encodedTypes = [...mergeVersions(apiRows)].map(([typeName, typeRows]) => [
   typeName,
   [...typeRows].map(([row, versions]) => encodeVersions(versions) + row).join("\n"),
 ]);
-writeJson("standardLibrary.json", Object.fromEntries(encodedTypes));
+writeJson("standardLibrary.json", {
+  versions: JAVA_VERSIONS,
+  types: Object.fromEntries(encodedTypes),
+});
 writeJson("classNames.json", groupClassNames(apiRows));

@@ -2,6 +2,7 @@
 // the app only requests edits, and learns each result from a "changed" message.
 
 import type { Diagnostic } from "../../domain/diagnostic";
+import type { LibraryIndex } from "../../domain/java/libraryIndex";
 import type { JavaVersion } from "../../domain/javaVersion";
 import type { TextEdit } from "../../domain/textEdit";
 import type { Theme } from "../../ui/theme";
@@ -67,7 +68,7 @@ export type HostMessage =
   | { type: "insertText"; text: string }
   | { type: "setSearch"; search: SearchRequest | null }
   | { type: "setFocus"; isFocused: boolean }
-  | { type: "loadLibrary"; library: Record<string, string> }
+  | { type: "loadLibrary"; library: LibraryIndex }
   | { type: "flush"; requestId: number };
 
 export type PageMessage =

@@ -1,0 +1,86 @@
+import { EditorView, tooltips } from "@codemirror/view";
+
+import type { CandidateKind } from "./candidate";
+
+const SCREEN_MARGIN = 12;
+
+const ICONS: Record<CandidateKind, { letter: string; color: string }> = {
+  method: { letter: "m", color: "--syntax-method" },
+  field: { letter: "f", color: "--syntax-number" },
+  variable: { letter: "v", color: "--syntax-number" },
+  class: { letter: "C", color: "--syntax-type" },
+  package: { letter: "p", color: "--textSecondary" },
+  keyword: { letter: "k", color: "--syntax-keyword" },
+  snippet: { letter: "s", color: "--syntax-string" },
+};
+
+const iconStyles = Object.fromEntries(
+  Object.entries(ICONS).map(([kind, { letter, color }]) => [
+    `.cm-completionIcon-${kind}:after`,
+    { content: `"${letter}"`, color: `var(${color})` },
+  ]),
+);
+
+const styles = EditorView.theme({
+  ...iconStyles,
+  ".cm-tooltip.cm-tooltip-autocomplete": {
+    boxSizing: "border-box",
+    padding: "4px",
+    border: "1px solid var(--border)",
+    borderRadius: "14px",
+    background: "var(--surface)",
+    boxShadow: "0 8px 24px var(--shadow)",
+    "&.cm-tooltip-below": { transform: "translateY(4px)" },
+    "&.cm-tooltip-above": { transform: "translateY(-4px)" },
+    "& > ul": {
+      width: `min(24em, 100vw - ${2 * SCREEN_MARGIN + 10}px)`,
+      minWidth: "0",
+      // Half a row shows that the list scrolls.
+      maxHeight: `${4.5 * 44}px`,
+      fontFamily: "inherit",
+      overscrollBehavior: "contain",
+      scrollbarWidth: "none",
+    },
+    "& > ul > li": {
+      display: "flex",
+      alignItems: "center",
+      gap: "10px",
+      height: "44px",
+      padding: "0 12px",
+      borderRadius: "10px",
+    },
+    "& > ul > li[aria-selected]": { background: "var(--accentSoft)", color: "inherit" },
+  },
+  ".cm-completionIcon": {
+    flex: "none",
+    width: "1ch",
+    padding: "0",
+    fontSize: "100%",
+    opacity: "1",
+  },
+  ".cm-completionLabel": { flex: "1 1 auto", overflow: "hidden", textOverflow: "ellipsis" },
+  ".cm-completionMatchedText": { color: "var(--accent)", textDecoration: "none" },
+  ".cm-completionDetail": {
+    flex: "0 3 auto",
+    minWidth: "min(4em, 25%)",
+    margin: "0",
+    overflow: "hidden",
+    textAlign: "right",
+    textOverflow: "ellipsis",
+    color: "var(--textTertiary)",
+    fontSize: "0.9em",
+    fontStyle: "normal",
+  },
+});
+
+export const popupTheme = [
+  styles,
+  tooltips({
+    tooltipSpace: () => ({
+      top: 8,
+      left: SCREEN_MARGIN,
+      right: window.innerWidth - SCREEN_MARGIN,
+      bottom: window.innerHeight - 8,
+    }),
+  }),
+];
