@@ -27,13 +27,13 @@ function isPortFree(host: string, port: number): Promise<boolean> {
   });
 }
 
-async function checkPrerequisites(host: string): Promise<void> {
+async function checkPrerequisites(host: string, lanArgs: string[]): Promise<void> {
   if (!existsSync(PYTHON_PATH))
     exitWithMessage("The server's packages are missing. Run: poetry -C server install");
   if (!(await isPortFree(host, DEV_API_PORT)))
     exitWithMessage(`Port ${DEV_API_PORT} is in use. Stop the program that holds it.`);
   // Prints one line for each missing prerequisite, then creates and migrates the database.
-  const { status } = spawnSync(PYTHON_PATH, ["-m", "dev.prepare"], {
+  const { status } = spawnSync(PYTHON_PATH, ["-m", "dev.prepare", ...lanArgs], {
     cwd: SERVER_DIRECTORY,
     stdio: "inherit",
   });
@@ -43,7 +43,8 @@ async function checkPrerequisites(host: string): Promise<void> {
 async function main(): Promise<void> {
   const isLan = process.argv.includes("--lan");
   const host = isLan ? "0.0.0.0" : "127.0.0.1";
-  await checkPrerequisites(host);
+  const lanArgs = isLan ? ["--lan"] : [];
+  await checkPrerequisites(host, lanArgs);
 
   const environment = { LOG_LEVEL: process.env.LOG_LEVEL ?? "WARNING" };
   const expoArgs = [
@@ -56,7 +57,7 @@ async function main(): Promise<void> {
   ];
   const children = [
     startPythonModule(["dev.api", "--host", host, "--port", String(DEV_API_PORT)], environment),
-    startPythonModule(["dev.worker", ...(isLan ? ["--lan"] : [])], environment),
+    startPythonModule(["dev.worker", ...lanArgs], environment),
     spawn(process.execPath, [EXPO_CLI_PATH, ...expoArgs], {
       cwd: REPOSITORY_ROOT,
       stdio: "inherit",

@@ -53,7 +53,11 @@ function listProjectActions(workspace: WorkspaceState): MenuAction[] {
     label: "Add note",
     icon: "create-outline",
     onPress: () =>
-      openNewNote({ linkKind: "project", linkId: workspace.projectId, linkProjectId: null }),
+      openNewNote({
+        linkKind: "project",
+        linkId: workspace.projectId,
+        linkProjectId: workspace.projectId,
+      }),
   };
   if (workspace.kind === "project") return [noteAction, renameAction];
   return workspace.kind === "quickRun" ? [saveAction, clearAction] : [saveAction];
