@@ -85,7 +85,7 @@ export const scenes: Scene[] = [
       await payWithTestCard(page, "Lifetime");
     },
   }),
-  createScene("expired", "Your monthly plan ended on", {
+  createScene("expired", "Your monthly plan has expired", {
     setUp: (page) => seedPurchase(page, "monthly", { paidAt: Date.parse("2026-03-01") }),
   }),
   createScene("grace-period", "Your last payment did not go through", {

@@ -13,6 +13,8 @@ import { spacing } from "../../ui/theme";
 
 export function LicenseListScreen(): ReactElement {
   const contentStyle = useScrollContentStyle();
+  // ListRow has its own padding, so this aligns its text with the screen margin.
+  const sidePadding = spacing.screen - spacing.insideCard;
   return (
     <Screen>
       <StackHeader
@@ -23,7 +25,12 @@ export function LicenseListScreen(): ReactElement {
         data={licenses}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => <LicenseRow name={item.name} license={item.license} />}
-        contentContainerStyle={contentStyle}
+        style={{ flex: 1 }}
+        contentContainerStyle={{
+          ...contentStyle,
+          paddingLeft: sidePadding,
+          paddingRight: sidePadding,
+        }}
         recycleItems
       />
     </Screen>
@@ -45,7 +52,6 @@ function LicenseRow({ name, license }: { name: string; license: string }): React
 
 const styles = StyleSheet.create((theme) => ({
   row: {
-    marginHorizontal: -spacing.insideCard,
     borderBottomWidth: 1,
     borderBottomColor: theme.colors.border,
   },

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from "react-native";
 import type { CheckoutOutcome } from "../../state/purchases";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
+import { ScreenFooter } from "../../ui/Screen";
 import { CHECKOUT_MESSAGES } from "./checkoutMessages";
 
 type CheckoutNoticeProps = { outcome: CheckoutOutcome; onRetry: () => void };
@@ -17,8 +18,10 @@ export function CheckoutNotice({ outcome, onRetry }: CheckoutNoticeProps): React
 
   if (!notice) return null;
   return (
-    <Notice {...notice}>
-      {outcome === "unverified" && <Button label="Retry" onPress={onRetry} />}
-    </Notice>
+    <ScreenFooter>
+      <Notice {...notice}>
+        {outcome === "unverified" && <Button label="Retry" onPress={onRetry} />}
+      </Notice>
+    </ScreenFooter>
   );
 }

@@ -2,20 +2,15 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import type { IconName } from "../../ui/Icon";
 import { IconTile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
 
-type MembershipHeroProps = { icon?: IconName; title: string; message: string };
+type MembershipHeroProps = { title: string; message: string };
 
-export function MembershipHero({
-  icon = "cafe",
-  title,
-  message,
-}: MembershipHeroProps): ReactElement {
+export function MembershipHero({ title, message }: MembershipHeroProps): ReactElement {
   return (
     <View style={styles.hero}>
-      <IconTile name={icon} size={56} />
+      <IconTile name="cafe" size={56} />
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>

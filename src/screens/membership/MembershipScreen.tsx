@@ -10,13 +10,13 @@ import { entitlements$, refreshEntitlements } from "../../state/entitlements";
 import { useIsAtQuestionCap } from "../../state/limits";
 import { useCurrentTime } from "../../state/useCurrentTime";
 import { Button } from "../../ui/Button";
+import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
 import { columnStyle } from "../../ui/layout";
 import { navigateBack } from "../../ui/navigateBack";
-import { Screen, ScreenFooter, ScreenScrollView } from "../../ui/Screen";
+import { Screen, ScreenScrollView } from "../../ui/Screen";
 import { ActiveMembership } from "./ActiveMembership";
 import { CheckoutNotice } from "./CheckoutNotice";
-import { MembershipHero } from "./MembershipHero";
 import { MembershipLinks } from "./MembershipLinks";
 import { describeQuestionCap } from "./membershipText";
 import { PlanOffers } from "./PlanOffers";
@@ -39,15 +39,10 @@ export function MembershipScreen(): ReactElement {
       <Screen>
         <CloseHeader />
         <ScreenScrollView>
-          <MembershipHero
-            icon="moon"
-            title="That's all for today"
-            message={describeQuestionCap(now)}
-          />
+          <EmptyState icon="moon" title="That's all for today" message={describeQuestionCap(now)}>
+            <Button label="Done" size="large" onPress={navigateBack} />
+          </EmptyState>
         </ScreenScrollView>
-        <ScreenFooter>
-          <Button label="Done" size="large" onPress={navigateBack} />
-        </ScreenFooter>
       </Screen>
     );
   }
@@ -55,11 +50,6 @@ export function MembershipScreen(): ReactElement {
   return (
     <Screen>
       <CloseHeader />
-      {checkout.outcome && (
-        <View style={styles.notice}>
-          <CheckoutNotice outcome={checkout.outcome} onRetry={checkout.restorePlan} />
-        </View>
-      )}
       <ScreenScrollView>
         {activeEntitlement ? (
           <ActiveMembership
@@ -78,6 +68,9 @@ export function MembershipScreen(): ReactElement {
         )}
         <MembershipLinks checkout={checkout} />
       </ScreenScrollView>
+      {checkout.outcome && (
+        <CheckoutNotice outcome={checkout.outcome} onRetry={checkout.restorePlan} />
+      )}
     </Screen>
   );
 }
@@ -92,5 +85,4 @@ function CloseHeader(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { ...columnStyle, alignItems: "flex-end", paddingTop: 8 },
-  notice: { ...columnStyle, paddingVertical: 8 },
 });

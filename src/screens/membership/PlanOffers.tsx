@@ -6,7 +6,7 @@ import { Notice } from "../../ui/Notice";
 import { BenefitList } from "./BenefitList";
 import { ManageSubscriptionButton } from "./ManageSubscriptionButton";
 import { MembershipHero } from "./MembershipHero";
-import { describeInactiveEntitlement, FREE_PLAN_SUMMARY, LIMIT_MESSAGES } from "./membershipText";
+import { describeInactiveEntitlement, FREE_PLAN_MESSAGE, LIMIT_MESSAGES } from "./membershipText";
 import { PlanPicker } from "./PlanPicker";
 import type { Checkout } from "./useCheckout";
 
@@ -23,20 +23,20 @@ export function PlanOffers({
   inactiveEntitlement,
   checkout,
 }: PlanOffersProps): ReactElement {
+  // A subscription on hold can resume, and a second one would then charge the user twice.
+  const isOnHold = inactiveEntitlement?.status === "onHold";
   return (
     <>
       <MembershipHero
         title={reason ? "Keep going" : "Membership"}
-        message={
-          reason ? LIMIT_MESSAGES[reason] : `You are on the free plan: ${FREE_PLAN_SUMMARY}.`
-        }
+        message={reason ? LIMIT_MESSAGES[reason] : FREE_PLAN_MESSAGE}
       />
       <BenefitList />
       {inactiveEntitlement && (
         <Notice tone="warning" icon="time" {...describeInactiveEntitlement(inactiveEntitlement)} />
       )}
-      {inactiveEntitlement?.status === "onHold" && <ManageSubscriptionButton />}
-      <PlanPicker plans={PAID_PLANS} checkout={checkout} />
+      {isOnHold && <ManageSubscriptionButton />}
+      <PlanPicker plans={isOnHold ? ["lifetime"] : PAID_PLANS} checkout={checkout} />
     </>
   );
 }

@@ -9,13 +9,13 @@ export const CHECKOUT_MESSAGES: Record<CheckoutOutcome, CheckoutMessage | null> 
   pending: {
     tone: "warning",
     title: "Waiting for approval",
-    message: "Your plan starts by itself once the payment is approved. You can close this screen.",
+    message: "Your plan starts once the payment is approved. You can close this screen.",
   },
   cancelled: { tone: "neutral", title: "Purchase cancelled", message: "You were not charged." },
   failed: {
     tone: "danger",
     title: "The purchase did not go through",
-    message: "Check your payment method and try again.",
+    message: "Check your connection and payment method, then try again.",
   },
   unverified: {
     tone: "warning",

@@ -17,7 +17,7 @@ export const PLAN_NAMES: Record<PaidPlan, string> = {
   lifetime: "Lifetime",
 };
 
-export const FREE_PLAN_SUMMARY = `${FREE_DAILY_RUN_LIMIT} runs and ${FREE_DAILY_QUESTION_LIMIT} questions a day, ${FREE_PROJECT_LIMIT} projects`;
+export const FREE_PLAN_MESSAGE = `You are on the free plan: ${FREE_PROJECT_LIMIT} projects, with ${FREE_DAILY_RUN_LIMIT} runs and ${FREE_DAILY_QUESTION_LIMIT} questions a day.`;
 
 export const LIMIT_MESSAGES: Record<LimitReason, string> = {
   questions: `You have used today's ${FREE_DAILY_QUESTION_LIMIT} questions. Your draft is saved, and you get more at midnight.`,
@@ -57,15 +57,16 @@ export function describeInactiveEntitlement({ plan, status, expiresAt }: Entitle
       message: `It is paused, or a payment did not go through. Resume it in ${getStoreName()}.`,
     };
   }
-  const message = "All your projects are still here.";
-  if (status === "revoked") return { title: `Your ${plan} plan was refunded`, message };
-  const ending = expiresAt === null ? "has ended" : `ended on ${formatDate(expiresAt)}`;
-  return { title: `Your ${plan} plan ${ending}`, message };
+  const reassurance = "All your projects are still here.";
+  if (status === "revoked")
+    return { title: `Your ${plan} plan was refunded`, message: reassurance };
+  const endDate = expiresAt === null ? "" : `It ended on ${formatDate(expiresAt)}. `;
+  return { title: `Your ${plan} plan has expired`, message: endDate + reassurance };
 }
 
 export function describePaymentTerms(plan: PaidPlan, displayPrice: string): string {
   if (plan === "lifetime") {
-    return `One payment of ${displayPrice} through ${getStoreName()}. Nothing renews.`;
+    return `One payment of ${displayPrice} through ${getStoreName()}.`;
   }
   const period = plan === "monthly" ? "month" : "year";
   return `Renews automatically at ${displayPrice} a ${period} until you cancel in ${getStoreName()}, at least 24 hours before the renewal date.`;

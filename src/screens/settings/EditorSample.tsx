@@ -7,7 +7,7 @@ import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 
 const SAMPLE_SOURCE = `for (int cup = 1; cup <= 3; cup++) {
-    System.out.println("Cup number " + cup);
+  System.out.println("Cup " + cup);
 }`;
 
 const LINE_HEIGHT_RATIO = 1.55;

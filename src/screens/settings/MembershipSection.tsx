@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useActiveEntitlement } from "../../state/entitlements";
 import { openMembership } from "../../state/limits";
 import { LinkCard } from "../../ui/LinkCard";
-import { describeActivePeriod, FREE_PLAN_SUMMARY, PLAN_NAMES } from "../membership/membershipText";
+import { describeActivePeriod, PLAN_NAMES } from "../membership/membershipText";
 
 export function MembershipSection(): ReactElement {
   const entitlement = useActiveEntitlement();
@@ -11,7 +11,7 @@ export function MembershipSection(): ReactElement {
     <LinkCard
       icon="cafe"
       title={`Membership: ${entitlement ? PLAN_NAMES[entitlement.plan] : "Free"}`}
-      subtitle={entitlement ? describeActivePeriod(entitlement) : FREE_PLAN_SUMMARY}
+      subtitle={entitlement ? describeActivePeriod(entitlement) : "Get unlimited runs and projects"}
       onPress={() => openMembership()}
     />
   );
