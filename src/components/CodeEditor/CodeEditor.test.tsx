@@ -10,6 +10,9 @@ import { WebViewEditorHost } from "./WebViewEditorHost";
 
 const mockWebView = { postMessage: jest.fn(), requestFocus: jest.fn(), mountCount: 0 };
 
+// Icons load their font asynchronously, which would update state after a test has ended.
+jest.mock("../../ui/Icon", () => ({ Icon: () => null }));
+
 jest.mock("react-native-webview", () => {
   const React = require("react");
   const { View } = require("react-native");

@@ -74,6 +74,14 @@ export function SymbolToolbar({ editorRef }: SymbolToolbarProps): ReactElement {
         {PINNED_KEYS.map((key) => (
           <KeyButton key={key.label} symbolKey={key} editorRef={editorRef} />
         ))}
+        <Touchable
+          aria-label="Hide keyboard"
+          onPress={() => editorRef.current?.blur()}
+          style={[styles.target, styles.hideKey]}
+        >
+          <Icon name="keypad-outline" size={16} color="textSecondary" />
+          <Icon name="chevron-down" size={12} color="textSecondary" />
+        </Touchable>
       </View>
     </View>
   );
@@ -97,5 +105,6 @@ const styles = StyleSheet.create((theme) => ({
     borderCurve: "continuous",
     backgroundColor: theme.colors.surfaceRaised,
   },
+  hideKey: { alignItems: "center", justifyContent: "center" },
   symbol: { fontSize: 17, lineHeight: 24 },
 }));
