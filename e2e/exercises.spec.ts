@@ -1,0 +1,139 @@
+import { expect, test } from "@playwright/test";
+
+import { findExercise } from "../src/state/content";
+import {
+  checkClampAttempt,
+  clickButton,
+  expectHeading,
+  getExerciseCode,
+  METHOD_EXERCISE,
+  selectOption,
+  writeAttempt,
+} from "./support/learn";
+
+const EXERCISE_URL = `/exercise/${METHOD_EXERCISE.id}`;
+const CORRECT_STATEMENT = "return Math.max(low, Math.min(high, value));";
+
+function getValues(page, label: string) {
+  return page.getByRole("group", { name: label, exact: true });
+}
+
+test("a failed check shows expected beside actual", async ({ page }) => {
+  await checkClampAttempt(page, "return value;");
+
+  await expectHeading(page, "2 of 4 checks passed");
+  await expect(getValues(page, "Expected").nth(1)).toHaveText("Expected10");
+  await expect(getValues(page, "Actual").nth(1)).toHaveText("Actual15");
+});
+
+test("a check that throws does not stop the ones after it", async ({ page }) => {
+  await checkClampAttempt(page, `if (value == 7) return 1 / (value - 7); ${CORRECT_STATEMENT}`);
+
+  await expectHeading(page, "3 of 4 checks passed");
+  await expect(getValues(page, "Actual").first()).toContainText("ArithmeticException on line 3");
+});
+
+test("what a method prints is shown with its check and does not fail it", async ({ page }) => {
+  await checkClampAttempt(page, `System.out.print("got " + value); ${CORRECT_STATEMENT}`);
+
+  await expect(page.getByText("4 of 4 checks passed")).toBeVisible();
+  await expect(getValues(page, "Printed").nth(1)).toContainText("got 15");
+});
+
+test("an endless loop fails its check and keeps the earlier results", async ({ page }) => {
+  await checkClampAttempt(page, 'while (value > high) System.out.println("again"); return value;');
+
+  await expect(getValues(page, "Actual")).toHaveText([
+    "Actual7",
+    "ActualDid not finish in time",
+    "ActualDid not run",
+    "ActualDid not run",
+  ]);
+});
+
+test("System.exit is reported on the check that called it", async ({ page }) => {
+  await checkClampAttempt(page, "System.exit(0); return 0;");
+
+  await expect(getValues(page, "Actual").first()).toContainText("Stopped by System.exit");
+});
+
+test("a static Scanner reads each check's own input", async ({ page }) => {
+  const { id, solution, checks } = findExercise("leap-year");
+  const source = solution.replace(
+    /(public static void main.*\{)\s*(Scanner [^;]*;)/,
+    "static $2 $1",
+  );
+  expect(source).toContain("static Scanner");
+  await page.goto(`/exercise/${id}`);
+
+  await writeAttempt(page, source);
+  await clickButton(page, "Check");
+
+  await expect(page.getByText(`${checks.length} of ${checks.length} checks passed`)).toBeVisible();
+});
+
+test("the fix for a compile error checks the attempt again", async ({ page }) => {
+  await checkClampAttempt(page, "return value");
+  await expectHeading(page, "This doesn't compile yet");
+
+  await clickButton(page, /^(Add|Insert) /);
+
+  await expectHeading(page, "2 of 4 checks passed");
+});
+
+test("a renamed method is explained without pointing into the checks", async ({ page }) => {
+  await page.goto(EXERCISE_URL);
+  await writeAttempt(page, METHOD_EXERCISE.solution.replace("clamp", "limit"));
+
+  await clickButton(page, "Check");
+
+  await expect(page.getByText("The checks can't call your code")).toBeVisible();
+});
+
+test("a solved exercise stays solved and keeps its attempt after a restart", async ({ page }) => {
+  await checkClampAttempt(page, CORRECT_STATEMENT);
+  await expect(page.getByText("Solved · Java")).toBeVisible();
+
+  await page.reload();
+  await selectOption(page, "Code");
+
+  await expect(page.getByText("Solved · Java")).toBeVisible();
+  await expect(getExerciseCode(page)).toContainText("Math.max");
+});
+
+test("Reset restores the starter", async ({ page }) => {
+  await page.goto(EXERCISE_URL);
+  await writeAttempt(page, "class Other {}");
+
+  await clickButton(page, "Reset code");
+  await clickButton(page, "Reset");
+
+  await expect(getExerciseCode(page)).toHaveText(METHOD_EXERCISE.starter.replaceAll("\n", ""));
+});
+
+test("hints appear one at a time", async ({ page }) => {
+  await page.goto(EXERCISE_URL);
+
+  await clickButton(page, "Show a hint");
+
+  await expect(page.getByRole("heading", { name: /^Hint/ })).toHaveText(["Hint 1 of 2"]);
+});
+
+test("the solution appears on request", async ({ page }) => {
+  await page.goto(EXERCISE_URL);
+
+  await clickButton(page, "Show solution");
+  await clickButton(page, "Show");
+
+  await expect(page.getByText("One solution")).toBeVisible();
+});
+
+test("Check needs a connection", async ({ page, context }) => {
+  await page.goto(EXERCISE_URL);
+  await writeAttempt(page, METHOD_EXERCISE.solution);
+  await context.setOffline(true);
+
+  await clickButton(page, "Check");
+
+  await expect(page.getByText("Needs a connection")).toBeVisible();
+});

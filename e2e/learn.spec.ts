@@ -1,0 +1,60 @@
+import { expect, test } from "@playwright/test";
+
+import { clickButton, expectHeading, getExerciseCode, LESSON, openLesson } from "./support/learn";
+
+test("Learn continues with the lesson after the finished one", async ({ page }) => {
+  await page.goto("/learn");
+  await page.getByRole("button", { name: "Start here" }).click();
+
+  await clickButton(page, /^Next: /);
+  await clickButton(page, "Back");
+
+  await expect(page.getByRole("button", { name: "Continue" })).toContainText("lesson 2");
+});
+
+test("a category's progress survives a restart", async ({ page }) => {
+  await openLesson(page);
+  await clickButton(page, "Mark as done");
+  await expect(page.getByRole("button", { name: "Mark as not done" })).toBeVisible();
+
+  await page.goto("/learn");
+
+  await expect(page.getByRole("button", { name: /^Basics, 1 of/ })).toBeVisible();
+});
+
+test("lessons open offline", async ({ page, context }) => {
+  await page.goto("/");
+  await expectHeading(page, "Projects");
+  await context.setOffline(true);
+
+  await page.getByRole("tab", { name: "Learn" }).click();
+  await clickButton(page, /^Basics/);
+  await page.getByRole("button", { name: `1 ${LESSON.title}` }).click();
+
+  await expectHeading(page, "More than one statement");
+});
+
+test("a snippet opens in the editor as a complete program", async ({ page }) => {
+  await openLesson(page);
+
+  await page.getByRole("button", { name: "Open in editor" }).nth(1).click();
+
+  await expect(getExerciseCode(page)).toContainText(/void main.*One espresso/s);
+});
+
+test("search finds a lesson by its text", async ({ page }) => {
+  await page.goto("/search");
+
+  await page.getByRole("searchbox").fill("good morning semicolon");
+  await page.getByRole("button", { name: LESSON.title }).click();
+
+  await expect(page).toHaveURL(`/lesson/${LESSON.id}`);
+});
+
+test("a link to an unknown lesson leads back to the course", async ({ page }) => {
+  await page.goto("/lesson/no-such-lesson");
+
+  await clickButton(page, "Browse the course");
+
+  await expectHeading(page, "Tutorials");
+});

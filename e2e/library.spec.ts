@@ -1,0 +1,149 @@
+import { expect, test } from "@playwright/test";
+
+import {
+  bookmarkCurrentScreen,
+  clickButton,
+  createNote,
+  expectHeading,
+  fillNote,
+  LESSON,
+  openLesson,
+  saveNote,
+  selectOption,
+} from "./support/learn";
+
+test("acceptance 10: a lesson's bookmark and note appear in Library, and deleting the note removes only the note", async ({
+  page,
+}) => {
+  await openLesson(page);
+  await bookmarkCurrentScreen(page);
+  await clickButton(page, "Add note");
+  await fillNote(page, "Printing", "Remember the semicolon.");
+  await saveNote(page);
+
+  await clickButton(page, "Back");
+  await page.getByRole("tab", { name: "Library" }).click();
+  const bookmark = page.getByRole("button", { name: `Lesson · Basics ${LESSON.title}` });
+  await expect(bookmark).toBeVisible();
+  await selectOption(page, "Notes");
+  await page.getByRole("button", { name: `${LESSON.title} Printing` }).click();
+
+  await clickButton(page, "Delete note");
+  await clickButton(page, "Delete");
+  await expectHeading(page, "No notes yet");
+  await selectOption(page, "Bookmarks");
+  await expect(bookmark).toBeVisible();
+});
+
+test("a lesson bookmark opens its lesson", async ({ page }) => {
+  await openLesson(page);
+  await bookmarkCurrentScreen(page);
+  await page.goto("/library");
+
+  await page.getByRole("button", { name: "Lesson · Basics" }).click();
+
+  await expect(page).toHaveURL(`/lesson/${LESSON.id}`);
+});
+
+test("a question bookmark opens its question", async ({ page }) => {
+  await page.goto("/question/boxing-widening");
+  await bookmarkCurrentScreen(page);
+  await page.goto("/library");
+
+  await page.getByRole("button", { name: "Question · Autoboxing" }).click();
+
+  await expectHeading(page, "Does this compile?");
+});
+
+test("Undo restores a removed bookmark", async ({ page }) => {
+  await openLesson(page);
+  await bookmarkCurrentScreen(page);
+  await page.goto("/library");
+  await clickButton(page, `Remove bookmark ${LESSON.title}`);
+  await expectHeading(page, "No bookmarks yet");
+
+  await clickButton(page, "Undo");
+
+  await expectHeading(page, "1 bookmark");
+});
+
+test("a draft survives leaving the screen", async ({ page }) => {
+  await openLesson(page);
+  await clickButton(page, "Add note");
+  await fillNote(page, "", "Half a thought");
+  await clickButton(page, "Back");
+
+  await clickButton(page, "Add note");
+
+  await expect(page.getByRole("textbox", { name: "Note", exact: true })).toHaveValue(
+    "Half a thought",
+  );
+});
+
+test("discarding changes restores the saved note", async ({ page }) => {
+  await page.goto("/library");
+  await createNote(page, "Maps", "Saved text");
+  await page.getByRole("button", { name: "Maps" }).click();
+  await selectOption(page, "Write");
+  await fillNote(page, "Maps", "Changed text");
+
+  await clickButton(page, "Discard changes");
+  await clickButton(page, "Discard");
+
+  await expect(page.getByRole("textbox", { name: "Note", exact: true })).toHaveValue("Saved text");
+});
+
+test("an edited note shows its new title in the list", async ({ page }) => {
+  await page.goto("/library");
+  await createNote(page, "Maps", "Text");
+  await page.getByRole("button", { name: "Maps" }).click();
+  await selectOption(page, "Write");
+
+  await fillNote(page, "Hash maps", "Text");
+  await saveNote(page);
+
+  await expect(page.getByRole("button", { name: "Hash maps" })).not.toContainText("Draft");
+});
+
+test("a note without a title is not saved", async ({ page }) => {
+  await page.goto("/library");
+  await clickButton(page, "New note");
+
+  await clickButton(page, "Save");
+
+  await expect(page.getByText("Give the note a title.")).toBeVisible();
+});
+
+test("the preview renders Markdown", async ({ page }) => {
+  await page.goto("/library");
+  await clickButton(page, "New note");
+  await fillNote(page, "Maps", "## Counting");
+
+  await selectOption(page, "Preview");
+
+  await expectHeading(page, "Counting");
+});
+
+test("a note can be linked to a lesson, which it then opens", async ({ page }) => {
+  await page.goto("/library");
+  await clickButton(page, "New note");
+  for (const name of ["Link a lesson, project or file", "A lesson", "Basics", LESSON.title]) {
+    await clickButton(page, name);
+  }
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await clickButton(page, LESSON.title);
+
+  await expect(page).toHaveURL(`/lesson/${LESSON.id}`);
+});
+
+test("searching notes matches their text", async ({ page }) => {
+  await page.goto("/library");
+  await createNote(page, "Maps", "Use merge to count.");
+  await createNote(page, "Lists", "Indexes start at zero.");
+
+  await page.getByRole("searchbox", { name: "Search notes" }).fill("MERGE");
+
+  await expectHeading(page, "1 note");
+  await expect(page.getByRole("button", { name: "Maps" })).toBeVisible();
+});

@@ -1,0 +1,69 @@
+import { expect, test } from "@playwright/test";
+
+import { getQuestions } from "../src/state/content";
+import { clickButton, expectHeading, markQuestion, selectOption } from "./support/learn";
+
+test("a sample's result stays hidden until the answer is revealed", async ({ page }) => {
+  await page.goto("/question/boxing-cache");
+  await expectHeading(page, /What does this print/);
+  await expect(page.getByText("Output")).toBeHidden();
+
+  await clickButton(page, "Show answer");
+
+  await expect(page.getByText("Output")).toBeVisible();
+});
+
+for (const [choice, expectedVerdict] of [
+  ["true, then false", "That's right"],
+  ["true, then true", "Not quite"],
+]) {
+  test(`the choice "${choice}" is scored as "${expectedVerdict}"`, async ({ page }) => {
+    await page.goto("/question/boxing-cache");
+
+    await selectOption(page, choice);
+    await clickButton(page, "Check answer");
+
+    await expectHeading(page, expectedVerdict);
+  });
+}
+
+test("the filter narrows the questions by topic and difficulty", async ({ page }) => {
+  const expectedCount = getQuestions().filter(
+    ({ topic, difficulty }) => topic === "Autoboxing" && difficulty === "easy",
+  ).length;
+  await page.goto("/questions");
+  await clickButton(page, "Filter");
+
+  await selectOption(page, "Easy");
+  await selectOption(page, "Autoboxing");
+  await clickButton(page, `Show ${expectedCount} questions`);
+  await clickButton(page, "Start practice");
+
+  await expect(page.getByText(`1 of ${expectedCount}`, { exact: true })).toBeVisible();
+});
+
+test("marks count towards their topic", async ({ page }) => {
+  await page.goto("/questions");
+  await clickButton(page, /^Autoboxing/);
+
+  await markQuestion(page, "Known");
+  await markQuestion(page, "Review");
+  await clickButton(page, "Back");
+
+  await expect(
+    page.getByRole("button", { name: /^Autoboxing, 1 of \d+ known · 1 to review/ }),
+  ).toBeVisible();
+});
+
+test("a review session asks the marked question and reports the score", async ({ page }) => {
+  await page.goto("/question/boxing-cache");
+  await markQuestion(page, "Review");
+  await page.getByRole("tab", { name: "Learn" }).click();
+  await page.getByRole("button", { name: "Question bank" }).click();
+
+  await page.getByRole("button", { name: "Review session" }).click();
+  await selectOption(page, "true, then false");
+  await markQuestion(page, "Known");
+
+  await expect(page.getByText("Multiple choice: 1 of 1 correct.")).toBeVisible();
+});
