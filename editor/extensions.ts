@@ -16,7 +16,7 @@ import { editorKeymap } from "./commands";
 import { lineMarkers } from "./lineMarkers";
 import { searchSupport } from "./search";
 import { editorTheme } from "./theme";
-import { straightenQuotes } from "./typing";
+import { punctuationInput } from "./typing";
 
 /** Keeps the cursor visible when the keyboard or a sheet takes height from the view. */
 const revealCursorOnShrink = ViewPlugin.define((view) => {
@@ -52,7 +52,7 @@ export const editingExtensions: Extension = [
   indentUnit.of("  "),
   EditorState.tabSize.of(4),
   indentOnInput(),
-  straightenQuotes,
+  punctuationInput,
   closeBrackets(),
   bracketMatching({ brackets: "()[]{}" }),
   searchSupport,

@@ -104,6 +104,9 @@ enum Shape {
   [
     "a compact source file",
     `int twice(int n) {
+  if (n < 0) {
+    n = 0;
+  }
   return 2 * n;
 }
 

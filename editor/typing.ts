@@ -2,16 +2,17 @@ import { insertBracket } from "@codemirror/autocomplete";
 import { isolateHistory } from "@codemirror/commands";
 import { EditorView } from "@codemirror/view";
 
-const STRAIGHT_QUOTES: Record<string, string> = {
-  "“": '"',
-  "”": '"',
-  "„": '"',
-  "‘": "'",
-  "’": "'",
-};
+const STRAIGHT_QUOTES = new Map(
+  Object.entries({ "“": '"', "”": '"', "„": '"', "‘": "'", "’": "'" }),
+);
 
 function typeCharacter(view: EditorView, character: string): void {
   const { state } = view;
+  const { head, empty } = state.selection.main;
+  // A snippet such as `sout` has already written the semicolon that ends the line.
+  if (character === ";" && empty && state.sliceDoc(head, state.doc.lineAt(head).to) === ";") {
+    return view.dispatch({ selection: { anchor: head + 1 }, scrollIntoView: true });
+  }
   view.dispatch(
     insertBracket(state, character) ??
       state.update(state.replaceSelection(character), {
@@ -33,13 +34,13 @@ export function insertText(view: EditorView, text: string): void {
   });
 }
 
-/** Some keyboards type curly quotes although the page turns text substitution off. */
-export const straightenQuotes = EditorView.inputHandler.of((view, from, to, text) => {
-  const quote = text.length === 1 ? STRAIGHT_QUOTES[text] : undefined;
+/** Handles semicolons, and the curly quotes that some keyboards type even with substitution off. */
+export const punctuationInput = EditorView.inputHandler.of((view, from, to, text) => {
+  const character = text === ";" ? text : STRAIGHT_QUOTES.get(text);
   const selection = view.state.selection.main;
-  if (!quote || view.compositionStarted || from !== selection.from || to !== selection.to) {
+  if (!character || view.compositionStarted || from !== selection.from || to !== selection.to) {
     return false;
   }
-  typeCharacter(view, quote);
+  typeCharacter(view, character);
   return true;
 });

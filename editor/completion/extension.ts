@@ -178,6 +178,7 @@ export function createCompletion(environment: CompletionEnvironment): ProjectCom
     autocompletion({
       override: [findCompletions],
       activateOnTypingDelay: 60,
+      interactionDelay: 0,
       maxRenderedOptions: MAX_OPTION_COUNT,
     }),
     EditorView.domEventObservers({ focus: () => void requestIndex() }),
