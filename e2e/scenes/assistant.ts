@@ -3,14 +3,15 @@ import { expect, type Page } from "@playwright/test";
 import {
   ASSISTANT_URL,
   failNextQuestion,
-  getButton,
   getComposer,
+  grantConsent,
   openNewThread,
   sendFirstQuestion,
   sendQuestion,
   stubNextAnswer,
   waitForAnswer,
 } from "../support/assistant";
+import { createMainSource, createProject, getButton, setCode } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
 const EQUALS_QUESTION = "Why is my password check always false?";
@@ -69,6 +70,13 @@ async function openThreadList(page: Page) {
   await expect(page.getByText("Draft")).toBeVisible();
 }
 
+async function openWithAttachment(page: Page, code: string) {
+  await createProject(page);
+  await setCode(page, code);
+  await getButton(page, "Ask AI").click();
+  await expect(getComposer(page)).toBeVisible();
+}
+
 function createFailureScene(name: string, status: number, title: string): Scene {
   return {
     name,
@@ -122,6 +130,32 @@ export const scenes: Scene[] = [
       await page.route(ASSISTANT_URL, (route) => route.abort("internetdisconnected"));
       await sendFirstQuestion(page, EQUALS_QUESTION);
       await expect(page.getByText("Needs a connection")).toBeVisible();
+    },
+  },
+  {
+    name: "attachment",
+    async open(page) {
+      await openWithAttachment(page, createMainSource("if (password == input) {}"));
+      await stubNextAnswer(page, EQUALS_ANSWER);
+      await sendQuestion(page, "Why does == say that two equal strings differ?");
+      await grantConsent(page);
+      await waitForAnswer(page);
+    },
+  },
+  {
+    name: "attachment-trimmed",
+    async open(page) {
+      await openWithAttachment(page, createMainSource(...Array(800).fill("System.out.println();")));
+      await expect(page.getByText("Trimmed to the first 16 KB")).toBeVisible();
+    },
+  },
+  {
+    name: "attachment-menu",
+    async open(page) {
+      await openWithAttachment(page, createMainSource());
+      await getButton(page, "Remove attached code").click();
+      await getButton(page, "Attach code").click();
+      await expect(page.getByText("Current file")).toBeVisible();
     },
   },
   createFailureScene("busy", 503, "The assistant is busy"),

@@ -1,9 +1,12 @@
 import type { Lesson } from "../content/types";
+import { ERROR_QUESTION, EXPLAIN_QUESTION } from "./questionTexts";
 
 const TITLE_WEIGHT = 4;
 const QUESTION_WEIGHT = 3;
 /** Below this cosine similarity, the best lesson shares only incidental words with the answer. */
 const MIN_SIMILARITY = 0.2;
+/** A greeting or a refusal has too few words to compare. */
+const MIN_ANSWER_LENGTH = 80;
 
 type TermVector = Map<string, number>;
 type LessonText = Pick<Lesson, "id" | "title" | "summary" | "bodyMd">;
@@ -37,7 +40,9 @@ export function createLessonMatcher(lessons: LessonText[]): LessonMatcher {
   }));
 
   return (question, answer) => {
-    const query = createUnitVector(countTerms(`${question} `.repeat(QUESTION_WEIGHT) + answer));
+    if (answer.length < MIN_ANSWER_LENGTH) return null;
+    const topic = [ERROR_QUESTION, EXPLAIN_QUESTION].includes(question) ? "" : question;
+    const query = createUnitVector(countTerms(`${topic} `.repeat(QUESTION_WEIGHT) + answer));
     const [bestMatch] = index
       .map(({ id, vector }) => ({ id, similarity: computeDotProduct(query, vector) }))
       .sort((first, second) => second.similarity - first.similarity);

@@ -18,6 +18,10 @@ describe("createThreadTitle", () => {
 });
 
 describe("createPreview", () => {
+  it("drops tables", () => {
+    expect(createPreview("Sizes:\n\n| int | 32 |\n| - | - |")).toBe("Sizes:");
+  });
+
   it("drops code blocks and Markdown marks", () => {
     expect(createPreview("## Fix\n\nUse **`equals`**:\n\n```java\na.equals(b)\n```\n- Done")).toBe(
       "Fix Use equals: Done",

@@ -63,7 +63,7 @@ export function createThreadTitle(questionText: string): string {
 
 /** Reduces Markdown to one short line of prose. */
 export function createPreview(markdown: string): string {
-  const prose = markdown.replace(/```[^]*?(```|$)/g, " ");
+  const prose = markdown.replace(/```[^]*?(```|$)/g, " ").replace(/^\|.*/gm, "");
   return abbreviateText(stripMarkdown(prose), PREVIEW_LENGTH);
 }
 

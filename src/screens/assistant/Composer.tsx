@@ -90,7 +90,12 @@ export function Composer({ threadId, bottomMargin }: ComposerProps): ReactElemen
 }
 
 const styles = StyleSheet.create((theme) => ({
-  container: (paddingBottom: number) => ({ ...columnStyle, paddingHorizontal: 12, paddingBottom }),
+  container: (paddingBottom: number) => ({
+    ...columnStyle,
+    paddingLeft: 12,
+    paddingRight: 12,
+    paddingBottom,
+  }),
   composer: {
     paddingHorizontal: spacing.insideCard,
     paddingBottom: 6,

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { Markdown } from "../../components/Markdown/Markdown";
 import type { ChatAnswer } from "../../domain/assistant/thread";
 import { type AnswerReport, sendAnswerReport } from "../../services/api/assistant";
 import { ApiError, NetworkError } from "../../services/api/errors";
@@ -19,10 +20,10 @@ import { Touchable } from "../../ui/Touchable";
 type Reason = AnswerReport["reason"];
 
 const REASONS: { value: Reason; label: string }[] = [
-  { value: "incorrect", label: "It's wrong" },
-  { value: "offensive", label: "It's offensive" },
-  { value: "unsafe", label: "It's unsafe" },
-  { value: "other", label: "Something else" },
+  { value: "incorrect", label: "Wrong" },
+  { value: "offensive", label: "Offensive" },
+  { value: "unsafe", label: "Unsafe" },
+  { value: "other", label: "Other" },
 ];
 
 type ReportSheetProps = { answer: ChatAnswer | null; onClose: () => void };
@@ -80,9 +81,7 @@ function ReportForm({ answer, onSent }: { answer: ChatAnswer; onSent: () => void
       {isTextShown ? (
         <View style={styles.answerText}>
           <Card>
-            <Text variant="caption" color="textSecondary">
-              {answer.text}
-            </Text>
+            <Markdown source={answer.text} tone="secondary" />
           </Card>
           <Touchable
             role="checkbox"

@@ -11,7 +11,7 @@ import { columnStyle, useScrollContentStyle } from "../../ui/layout";
 import { ScreenScrollView } from "../../ui/Screen";
 import { Text } from "../../ui/Text";
 import { submitQuestion } from "./questionActions";
-import { GENERAL_SUGGESTIONS } from "./questionTexts";
+import { GENERAL_SUGGESTIONS } from "../../domain/assistant/questionTexts";
 import { Suggestions } from "./Suggestions";
 import { ThreadRow } from "./ThreadRow";
 import { useQuotaLabel } from "./useQuotaLabel";

@@ -7,7 +7,7 @@ import { EmptyState } from "../../ui/EmptyState";
 import { columnStyle } from "../../ui/layout";
 import { AnswerFailureNotice } from "./AnswerFailureNotice";
 import { submitQuestion } from "./questionActions";
-import { CODE_SUGGESTIONS, GENERAL_SUGGESTIONS } from "./questionTexts";
+import { CODE_SUGGESTIONS, GENERAL_SUGGESTIONS } from "../../domain/assistant/questionTexts";
 import { Suggestions } from "./Suggestions";
 
 /** Fills a thread that has no messages. */

@@ -12,7 +12,7 @@ import { hasDraftText, updateDraft } from "../../state/assistant/drafts";
 import { loadHistory } from "../../state/assistant/history";
 import { runAction } from "../../ui/overlays/toasts";
 import { submitQuestion } from "./questionActions";
-import { ERROR_QUESTION, EXPLAIN_QUESTION } from "./questionTexts";
+import { ERROR_QUESTION, EXPLAIN_QUESTION } from "../../domain/assistant/questionTexts";
 
 export type AssistantRequest =
   | { kind: "ask" }
