@@ -1,5 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import { router } from "expo-router";
+import { Keyboard } from "react-native";
 
 import {
   canAddProject,
@@ -33,6 +34,7 @@ export { loadUsage };
 
 /** Opens above the current screen, which stays mounted with its draft. */
 export function openMembership(reason?: LimitReason): void {
+  Keyboard.dismiss();
   router.navigate({ pathname: "/membership", params: reason ? { reason } : {} });
 }
 

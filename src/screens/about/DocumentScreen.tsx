@@ -16,7 +16,8 @@ export function DocumentScreen({ title, sections }: DocumentScreenProps): ReactE
       <StackHeader title={title} />
       <ScreenScrollView gap={24}>
         {sections.map(({ heading, paragraphs }) => (
-          <View key={heading} style={styles.section}>
+          // Focusable, so that a hardware keyboard can scroll a page that has no controls.
+          <View key={heading} tabIndex={0} style={styles.section}>
             <Text role="heading" variant="heading">
               {heading}
             </Text>

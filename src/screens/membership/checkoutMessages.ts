@@ -25,7 +25,7 @@ export const CHECKOUT_MESSAGES: Record<CheckoutOutcome, CheckoutMessage | null> 
   installLimitReached: {
     tone: "warning",
     title: "This plan is on too many devices",
-    message: "A device gives up its place after 30 days without use. Restore again then.",
+    message: "A device stops counting after 30 days without use. Restore again then.",
   },
   nothingToRestore: {
     tone: "neutral",
