@@ -1,6 +1,23 @@
+// Lets this file import TypeScript modules.
+import "tsx/cjs";
+
 import type { ExpoConfig } from "expo/config";
 
 import { version } from "./package.json";
+import { themes } from "./src/ui/theme";
+
+const { light, dark } = themes;
+
+/** Expo sets NODE_ENV to "production" when it bundles a release. */
+function getApiBaseUrl(): string | undefined {
+  const url = process.env.DEMITASSE_API_URL;
+  if (process.env.NODE_ENV === "production" && !url?.startsWith("https://")) {
+    throw new Error(
+      `DEMITASSE_API_URL is ${url ?? "not set"}; a release needs an https:// address`,
+    );
+  }
+  return url;
+}
 
 const config: ExpoConfig = {
   name: "Demitasse",
@@ -9,10 +26,31 @@ const config: ExpoConfig = {
   version,
   platforms: ["ios", "android"],
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "app.demitasse", supportsTablet: true },
-  android: { package: "app.demitasse" },
+  icon: "./assets/icons/icon.png",
+  ios: {
+    bundleIdentifier: "app.demitasse",
+    supportsTablet: true,
+    icon: { light: "./assets/icons/icon.png", dark: "./assets/icons/mark-dark.png" },
+  },
+  android: {
+    package: "app.demitasse",
+    adaptiveIcon: {
+      foregroundImage: "./assets/icons/adaptive-foreground.png",
+      monochromeImage: "./assets/icons/adaptive-foreground.png",
+      backgroundColor: dark.colors.accent,
+    },
+  },
   plugins: [
     "expo-router",
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/icons/mark-light.png",
+        imageWidth: 180,
+        backgroundColor: light.colors.background,
+        dark: { image: "./assets/icons/mark-dark.png", backgroundColor: dark.colors.background },
+      },
+    ],
     "expo-secure-store",
     [
       "expo-camera",
@@ -24,7 +62,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiBaseUrl: process.env.DEMITASSE_API_URL },
+  extra: { apiBaseUrl: getApiBaseUrl() },
 };
 
 export default config;

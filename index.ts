@@ -5,6 +5,9 @@ import { registerApp } from "./src/registerApp";
 import { createStoreBillingClient } from "./src/services/billing/storeBillingClient";
 
 // app.config.ts refuses a release build without this address.
-const apiBaseUrl: string = Constants.expoConfig?.extra?.apiBaseUrl;
+const apiBaseUrl: unknown = Constants.expoConfig?.extra?.apiBaseUrl;
+if (typeof apiBaseUrl !== "string") {
+  throw new Error("DEMITASSE_API_URL was not set for this build. To develop, use: npm run dev");
+}
 
 registerApp({ ...deviceServices, apiBaseUrl, billing: createStoreBillingClient() });

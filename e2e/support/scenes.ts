@@ -24,6 +24,12 @@ export function loadScenes(): Scene[] {
 /** Switches the system theme and returns a screenshot once two in a row are equal. */
 export async function captureStableScreenshot(page: Page, colorScheme: "light" | "dark") {
   await page.emulateMedia({ colorScheme });
+  // Colours that are not in a style sheet follow a render later, and the editor's a message later.
+  for (const frame of page.frames()) {
+    await frame.evaluate(
+      () => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 })),
+    );
+  }
   let screenshot = Buffer.alloc(0);
   for (let attempt = 0; attempt < 10; attempt++) {
     const previousScreenshot = screenshot;

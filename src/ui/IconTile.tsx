@@ -22,6 +22,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: "center",
     borderRadius: size * 0.28,
     borderCurve: "continuous",
-    backgroundColor: theme.colors.accentSoft,
+    backgroundColor: theme.colors.accentTint,
   }),
 }));

@@ -13,7 +13,8 @@ export const columnStyle = {
   width: "100%",
   maxWidth: MAX_READING_WIDTH + 2 * spacing.screen,
   alignSelf: "center",
-  paddingHorizontal: spacing.screen,
+  paddingLeft: spacing.screen,
+  paddingRight: spacing.screen,
 } as const satisfies ViewStyle;
 
 /** The `contentContainerStyle` of a screen's list: a column that ends above the tab or home bar. */

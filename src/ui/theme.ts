@@ -85,7 +85,7 @@ export const MIN_WIDE_LAYOUT_WIDTH = 768;
 
 export type Theme = {
   isDark: boolean;
-  colors: typeof darkPalette & { accentBorder: string; selection: string };
+  colors: typeof darkPalette & { accentBorder: string; accentTint: string; selection: string };
   syntax: typeof darkSyntax;
 };
 
@@ -95,6 +95,7 @@ function createTheme(isDark: boolean, palette: typeof darkPalette, syntax: Theme
   const colors = {
     ...palette,
     accentBorder: applyOpacity(palette.accent, 0.4),
+    accentTint: applyOpacity(palette.accent, 0.13),
     selection: applyOpacity(palette.accent, 0.3),
   };
   return { isDark, colors, syntax };
