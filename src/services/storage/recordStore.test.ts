@@ -48,7 +48,7 @@ it.each([0, 1])("keeps a complete value when a save is interrupted at step %i", 
   await store.save("a", "one");
   await store.save("a", "two");
   fileStore.interruptAfter(step);
-  await expect(store.save("a", "three")).rejects.toThrow();
+  await expect(store.save("a", "three")).rejects.toThrow("interrupted");
   restartApp();
   expect(await store.load("a")).toBe(step === 0 ? "two" : "three");
 });
