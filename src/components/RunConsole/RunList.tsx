@@ -15,7 +15,11 @@ import { RunEnding } from "./RunEnding";
 
 const ESTIMATED_BLOCK_HEIGHT = 1000;
 const LIST_STYLE = { flex: 1 };
-const CONTENT_STYLE = { paddingHorizontal: spacing.screen, paddingBottom: 10 };
+const CONTENT_STYLE = {
+  paddingLeft: spacing.screen,
+  paddingRight: spacing.screen,
+  paddingBottom: 10,
+};
 
 type ListItem = RunDiagnostic | OutputBlock;
 
