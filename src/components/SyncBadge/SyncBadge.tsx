@@ -1,19 +1,29 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { getSyncState, isSyncOn } from "../../state/sync/syncStates";
 import { Chip } from "../../ui/Chip";
+import { Icon } from "../../ui/Icon";
+import { TONE_COLORS } from "../../ui/tones";
 
-const CHIPS = {
-  local: { label: "Not synced", icon: "cloud-outline", tone: "neutral" },
+const BADGES = {
+  local: { label: "Not synced", icon: "cloud-upload-outline", tone: "neutral" },
   synced: { label: "Synced", icon: "cloud-done-outline", tone: "success" },
   conflict: { label: "Conflict", icon: "git-compare-outline", tone: "warning" },
 } as const;
 
-/** A project's sync state. While sync is off, only a conflict shows. */
-export function SyncBadge({ projectId }: { projectId: string }): ReactElement | null {
-  const syncState = useValue(() => getSyncState(projectId));
+type SyncBadgeProps = { projectId: string; isIconOnly?: boolean };
+
+/** A project's sync state. Renders nothing while sync is off. */
+export function SyncBadge({ projectId, isIconOnly }: SyncBadgeProps): ReactElement | null {
+  const badge = BADGES[useValue(() => getSyncState(projectId))];
   const isOn = useValue(isSyncOn);
-  if (!isOn && syncState !== "conflict") return null;
-  return <Chip {...CHIPS[syncState]} />;
+  if (!isOn) return null;
+  if (!isIconOnly) return <Chip {...badge} />;
+  return (
+    <View role="img" aria-label={badge.label}>
+      <Icon name={badge.icon} size={16} color={TONE_COLORS[badge.tone].content} />
+    </View>
+  );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { SyncBadge } from "../../components/SyncBadge/SyncBadge";
 import { formatEditedTime } from "../../domain/editedTime";
 import { formatCount } from "../../domain/formatCount";
 import { describeRunSummary } from "../../domain/run/runSummary";
@@ -17,6 +18,7 @@ import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 import { TONE_COLORS } from "../../ui/tones";
 import { Touchable } from "../../ui/Touchable";
+import { ConflictLink } from "../sync/ConflictLink";
 import { openEditor, showProjectMenu } from "./projectCommands";
 
 export function ProjectCard({ projectId }: { projectId: string }): ReactElement | null {
@@ -39,17 +41,21 @@ export function ProjectCard({ projectId }: { projectId: string }): ReactElement 
           <Chip label={`Java ${project.javaVersion}`} isMonospace />
         </View>
         <View style={styles.detailRow}>
-          <View style={styles.lastRun}>
+          <View style={styles.detail}>
             <LineMarker color={TONE_COLORS[lastRun.tone].content} />
             <Text variant="caption" color="textSecondary">
               {lastRun.label}
             </Text>
           </View>
-          <Text variant="caption" color="textTertiary">
-            {formatCount(project.fileCount, "file")} · {formatEditedTime(project.updatedAt, now)}
-          </Text>
+          <View style={styles.detail}>
+            <SyncBadge projectId={projectId} isIconOnly />
+            <Text variant="caption" color="textTertiary">
+              {formatCount(project.fileCount, "file")} · {formatEditedTime(project.updatedAt, now)}
+            </Text>
+          </View>
         </View>
       </Touchable>
+      <ConflictLink projectId={projectId} />
       <IconButton
         icon="ellipsis-vertical"
         label={`Options for ${project.name}`}
@@ -69,6 +75,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "flex-start", gap: 8, paddingRight: 26 },
   name: { flex: 1, marginTop: 3 },
   detailRow: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between", gap: 4 },
-  lastRun: { flexDirection: "row", alignItems: "center", gap: 8 },
+  detail: { flexDirection: "row", alignItems: "center", gap: 8 },
   menuButton: { position: "absolute", top: 6, right: 0 },
 });

@@ -27,6 +27,12 @@ type NewProject = Pick<Project, "name" | "javaVersion" | "mainFile"> &
 
 type ProjectChanges = Partial<Pick<Project, "name" | "javaVersion" | "mainFile" | "directories">>;
 
+/** The current time, but never the project's `updatedAt`: sync detects a change by that field. */
+export function createUpdateTime(project: Project): string {
+  const nowMs = Date.now();
+  return new Date(nowMs === Date.parse(project.updatedAt) ? nowMs + 1 : nowMs).toISOString();
+}
+
 export function createSourceFile(projectId: string, file: NewFile): SourceFile {
   const { path, content, lineEnding = "lf", hasBom = false } = file;
   const updatedAt = new Date().toISOString();
@@ -90,7 +96,7 @@ export function updateProject(
   files?: SourceFile[],
 ): void {
   const project = getProject(projectId);
-  const updatedAt = new Date().toISOString();
+  const updatedAt = createUpdateTime(project);
   const fileCount = files?.length ?? project.fileCount;
   void replaceProject({ ...project, ...changes, fileCount, updatedAt }, files);
 }
@@ -101,7 +107,7 @@ export function editFileContent(projectId: string, fileId: string, content: stri
   if (!project) return;
   const files = getLoadedFiles(projectId);
   if (!files.some((file) => file.id === fileId && file.content !== content)) return;
-  const updatedAt = new Date().toISOString();
+  const updatedAt = createUpdateTime(project);
   setProjectInMemory(
     { ...project, updatedAt },
     files.map((file) => (file.id === fileId ? { ...file, content, updatedAt } : file)),

@@ -1,5 +1,10 @@
 import type { Conflict } from "../../domain/sync/conflicts";
-import { createSourceFile, deleteProject, replaceProject } from "../projects/projectActions";
+import {
+  createSourceFile,
+  createUpdateTime,
+  deleteProject,
+  replaceProject,
+} from "../projects/projectActions";
 import { getProject, loadProjectFiles } from "../projects/projectStore";
 import { overwriteProject, ProjectSaveError } from "./localProjects";
 
@@ -17,13 +22,14 @@ export async function keepCopy({ project, copy }: Conflict): Promise<void> {
     return id ? { ...file, id, projectId: project.id } : createSourceFile(project.id, file);
   });
   const { javaVersion, mainFile, directories } = getProject(copy.id);
-  const updatedAt = new Date().toISOString();
+  const updatedAt = createUpdateTime(getProject(project.id));
   const changes = { javaVersion, mainFile, directories, fileCount: files.length, updatedAt };
   await overwriteProject({ ...getProject(project.id), ...changes }, files);
   await deleteProject(copy.id);
 }
 
 export async function keepBoth({ copy }: Conflict): Promise<void> {
-  const changes = { conflictSourceId: undefined, updatedAt: new Date().toISOString() };
-  if (!(await replaceProject({ ...getProject(copy.id), ...changes }))) throw new ProjectSaveError();
+  const project = getProject(copy.id);
+  const changes = { conflictSourceId: undefined, updatedAt: createUpdateTime(project) };
+  if (!(await replaceProject({ ...project, ...changes }))) throw new ProjectSaveError();
 }
