@@ -1,1 +1,4 @@
-export { AssistantScreen as default } from "../../screens/assistant/AssistantScreen";
+import { AssistantScreen } from "../../screens/assistant/AssistantScreen";
+import { deferUntilFocused } from "../../screens/root/deferUntilFocused";
+
+export default deferUntilFocused(AssistantScreen);

@@ -1,1 +1,4 @@
-export { LearnScreen as default } from "../../screens/learn/LearnScreen";
+import { LearnScreen } from "../../screens/learn/LearnScreen";
+import { deferUntilFocused } from "../../screens/root/deferUntilFocused";
+
+export default deferUntilFocused(LearnScreen);

@@ -1,1 +1,4 @@
-export { LibraryScreen as default } from "../../screens/library/LibraryScreen";
+import { LibraryScreen } from "../../screens/library/LibraryScreen";
+import { deferUntilFocused } from "../../screens/root/deferUntilFocused";
+
+export default deferUntilFocused(LibraryScreen);

@@ -1,1 +1,4 @@
-export { SettingsScreen as default } from "../../screens/settings/SettingsScreen";
+import { SettingsScreen } from "../../screens/settings/SettingsScreen";
+import { deferUntilFocused } from "../../screens/root/deferUntilFocused";
+
+export default deferUntilFocused(SettingsScreen);
