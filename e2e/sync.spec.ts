@@ -27,13 +27,13 @@ const LAB = {
 };
 
 const test = base.extend<{ phone: Page; tablet: Page }>({
-  async phone({ page }, use) {
+  async phone({ page }, provide) {
     await seedProjects(page, [LAB]);
-    await use(page);
+    await provide(page);
   },
-  async tablet({ browser }, use) {
+  async tablet({ browser }, provide) {
     const context = await browser.newContext();
-    await use(await context.newPage());
+    await provide(await context.newPage());
     await context.close();
   },
 });
