@@ -22,6 +22,8 @@ export const projectSchema = z.object({
   directories: z.array(z.string()),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
+  /** Random, and new with every change. Sync compares it, since a clock can repeat a time. */
+  changeId: z.string().optional(),
   /** Set on an "(other device)" copy: the id of the project that it conflicts with. */
   conflictSourceId: z.string().optional(),
 });

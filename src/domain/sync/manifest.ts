@@ -12,7 +12,7 @@ const projectEntrySchema = projectSchema
     createdAt: true,
     updatedAt: true,
   })
-  .extend({ conflictSourceId: z.string().nullable() });
+  .extend({ changeId: z.string().nullable(), conflictSourceId: z.string().nullable() });
 
 const fileEntrySchema = sourceFileSchema
   .pick({ path: true, lineEnding: true, hasBom: true, updatedAt: true })
@@ -75,6 +75,7 @@ export async function createManifest(
   );
   const projectEntry = projectEntrySchema.parse({
     ...project,
+    changeId: project.changeId ?? null,
     conflictSourceId: project.conflictSourceId ?? null,
   });
   return { manifest: { project: projectEntry, files: entries }, contents };
@@ -98,6 +99,7 @@ export function createSnapshot(
     id: projectId,
     kind: "project",
     fileCount: files.length,
+    changeId: manifest.project.changeId ?? undefined,
     conflictSourceId: manifest.project.conflictSourceId ?? undefined,
   };
   return { project, files };

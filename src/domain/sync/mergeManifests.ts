@@ -40,6 +40,7 @@ function mergeProjectEntry(input: MergeInput<ProjectEntry>, lastWriter: Side): P
     conflictSourceId: mergeField(input, "conflictSourceId", lastWriter),
     createdAt: mergeField(input, "createdAt", lastWriter),
     updatedAt: mergeField(input, "updatedAt", lastWriter),
+    changeId: mergeField(input, "changeId", lastWriter),
     directories: mergeDirectories(input),
   };
 }

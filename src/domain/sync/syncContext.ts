@@ -46,7 +46,7 @@ export type ProjectUpdate = {
 
 /** The device's projects, including edits that are not saved yet. */
 export interface LocalProjects {
-  /** Every change to a project or its files gives it a different `updatedAt`. */
+  /** Every change to a project or its files gives it a new `changeId`. */
   listProjects(): Project[];
   loadFiles(projectId: string): Promise<void>;
   /** Requires `loadFiles`. Returns null if the project does not exist. */

@@ -79,6 +79,13 @@ describe("a change on one device", () => {
     await expectBothDevicesToHold({ Lab: { ...FILES, "Main.java": "edited" } });
   });
 
+  it("propagates an edit that has the timestamp of the previous one", async () => {
+    const { updatedAt } = phone.snapshots.get(projectId).project;
+    phone.writeFile(projectId, "Main.java", "edited");
+    phone.snapshots.get(projectId).project.updatedAt = updatedAt;
+    await expectBothDevicesToHold({ Lab: { ...FILES, "Main.java": "edited" } });
+  });
+
   it("restores a file that is missing without having been deleted", async () => {
     phone.loseFile(projectId, "Util.java");
     await expectBothDevicesToHold({ Lab: FILES });

@@ -44,7 +44,7 @@ export function isProjectSynced(store: SyncStore, project: Project): boolean {
   return (
     ledger !== undefined &&
     isUploaded(ledger, store.getCursor().epoch) &&
-    ledger.head.manifest.project?.updatedAt === project.updatedAt &&
+    ledger.head.manifest.project?.changeId === (project.changeId ?? null) &&
     !(project.id in store.getDeletedIds())
   );
 }

@@ -27,10 +27,9 @@ type NewProject = Pick<Project, "name" | "javaVersion" | "mainFile"> &
 
 type ProjectChanges = Partial<Pick<Project, "name" | "javaVersion" | "mainFile" | "directories">>;
 
-/** The current time, but never the project's `updatedAt`: sync detects a change by that field. */
-export function createUpdateTime(project: Project): string {
-  const nowMs = Date.now();
-  return new Date(nowMs === Date.parse(project.updatedAt) ? nowMs + 1 : nowMs).toISOString();
+/** The fields that every change by the user sets. */
+export function createChangeStamp(): Required<Pick<Project, "updatedAt" | "changeId">> {
+  return { updatedAt: new Date().toISOString(), changeId: randomUUID() };
 }
 
 export function createSourceFile(projectId: string, file: NewFile): SourceFile {
@@ -96,9 +95,8 @@ export function updateProject(
   files?: SourceFile[],
 ): void {
   const project = getProject(projectId);
-  const updatedAt = createUpdateTime(project);
   const fileCount = files?.length ?? project.fileCount;
-  void replaceProject({ ...project, ...changes, fileCount, updatedAt }, files);
+  void replaceProject({ ...project, ...changes, fileCount, ...createChangeStamp() }, files);
 }
 
 /** Records typing. Does nothing if the file was deleted meanwhile. */
@@ -107,9 +105,9 @@ export function editFileContent(projectId: string, fileId: string, content: stri
   if (!project) return;
   const files = getLoadedFiles(projectId);
   if (!files.some((file) => file.id === fileId && file.content !== content)) return;
-  const updatedAt = createUpdateTime(project);
+  const { updatedAt, changeId } = createChangeStamp();
   setProjectInMemory(
-    { ...project, updatedAt },
+    { ...project, updatedAt, changeId },
     files.map((file) => (file.id === fileId ? { ...file, content, updatedAt } : file)),
   );
   scheduleSave(projectId);

@@ -1,7 +1,7 @@
 import type { Conflict } from "../../domain/sync/conflicts";
 import {
   createSourceFile,
-  createUpdateTime,
+  createChangeStamp,
   deleteProject,
   replaceProject,
 } from "../projects/projectActions";
@@ -22,14 +22,12 @@ export async function keepCopy({ project, copy }: Conflict): Promise<void> {
     return id ? { ...file, id, projectId: project.id } : createSourceFile(project.id, file);
   });
   const { javaVersion, mainFile, directories } = getProject(copy.id);
-  const updatedAt = createUpdateTime(getProject(project.id));
-  const changes = { javaVersion, mainFile, directories, fileCount: files.length, updatedAt };
-  await overwriteProject({ ...getProject(project.id), ...changes }, files);
+  const changes = { javaVersion, mainFile, directories, fileCount: files.length };
+  await overwriteProject({ ...getProject(project.id), ...changes, ...createChangeStamp() }, files);
   await deleteProject(copy.id);
 }
 
 export async function keepBoth({ copy }: Conflict): Promise<void> {
-  const project = getProject(copy.id);
-  const changes = { conflictSourceId: undefined, updatedAt: createUpdateTime(project) };
-  if (!(await replaceProject({ ...project, ...changes }))) throw new ProjectSaveError();
+  const project = { ...getProject(copy.id), conflictSourceId: undefined, ...createChangeStamp() };
+  if (!(await replaceProject(project))) throw new ProjectSaveError();
 }

@@ -43,8 +43,8 @@ export class TestDevice {
 
   updateProject(projectId, changes, files = this.snapshots.get(projectId).files) {
     const { project } = this.snapshots.get(projectId);
-    const updatedAt = this.getTimestamp(project.updatedAt);
-    this.snapshots.set(projectId, { project: { ...project, ...changes, updatedAt }, files });
+    const stamp = { updatedAt: this.getTimestamp(), changeId: this.createId() };
+    this.snapshots.set(projectId, { project: { ...project, ...changes, ...stamp }, files });
   }
 
   deleteProject(projectId) {
@@ -150,9 +150,8 @@ export class TestDevice {
     return `${this.name}-${this.idCount}`;
   }
 
-  private getTimestamp(previousTimestamp?) {
+  private getTimestamp() {
     this.timeMs += 1;
-    const timestamp = new Date(this.timeMs + this.clockSkewMs).toISOString();
-    return timestamp === previousTimestamp ? this.getTimestamp() : timestamp;
+    return new Date(this.timeMs + this.clockSkewMs).toISOString();
   }
 }
