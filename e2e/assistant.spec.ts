@@ -1,12 +1,12 @@
 import { expect, test } from "@playwright/test";
 
+import { seedThread } from "../scripts/support/threadFixture";
 import {
   ASSISTANT_URL,
   failNextQuestion,
   getComposer,
   grantConsent,
   openNewThread,
-  seedThread,
   sendFirstQuestion,
   sendQuestion,
   stubNextAnswer,

@@ -1,9 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import { expect, type Page } from "@playwright/test";
 
 import { PREVIEW_API_URL } from "../../scripts/support/preview";
-import { serializeRecord } from "../../src/services/storage/recordFormat";
 import { getButton } from "./projects";
 
 export const ASSISTANT_URL = `${PREVIEW_API_URL}/assistant`;
@@ -55,45 +52,4 @@ export async function stubNextAnswer(page: Page, text: string, { isTruncated = f
 export async function failNextQuestion(page: Page, status: number) {
   const json = { code: "test", message: "injected by the test" };
   await page.route(ASSISTANT_URL, (route) => route.fulfill({ status, json }), { times: 1 });
-}
-
-/** Stores "Long thread" on the device and leaves the thread list open. */
-export async function seedThread(page: Page, messageCount: number) {
-  const id = randomUUID();
-  const createdAt = new Date().toISOString();
-  const answerText = `${"A `List` keeps its **order**. ".repeat(12)}\n\n\`\`\`java\n${"names.add(name);\n".repeat(12)}\`\`\``;
-  const messages = Array.from({ length: messageCount }, (_, index) => ({
-    id: `${index}`,
-    createdAt,
-    ...(index % 2 === 0
-      ? { role: "user", text: `Question ${index}`, attachment: null }
-      : {
-          role: "assistant",
-          text: answerText,
-          ending: "complete",
-          modelName: null,
-          relatedLessonId: null,
-        }),
-  }));
-  const thread = { id, title: "Long thread", preview: "", createdAt, updatedAt: createdAt };
-
-  // The first load creates the preview's database.
-  await page.goto("/assistant");
-  await expect(page.getByText("No conversations yet")).toBeVisible();
-  await page.evaluate(
-    (files) =>
-      new Promise((resolve) => {
-        const request = indexedDB.open("demitasse");
-        request.addEventListener("success", () => {
-          const transaction = request.result.transaction("files", "readwrite");
-          for (const { path, text } of files) transaction.objectStore("files").put(text, path);
-          transaction.addEventListener("complete", () => resolve(null));
-        });
-      }),
-    [
-      { path: `threads/${id}.1.json`, text: serializeRecord(thread) },
-      { path: `transcripts/${id}.1.json`, text: serializeRecord({ id, messages }) },
-    ],
-  );
-  await page.reload();
 }

@@ -4,7 +4,7 @@ import { ERROR_QUESTION, EXPLAIN_QUESTION } from "./questionTexts";
 const TITLE_WEIGHT = 4;
 const QUESTION_WEIGHT = 3;
 /** Below this cosine similarity, the best lesson shares only incidental words with the answer. */
-const MIN_SIMILARITY = 0.2;
+const MIN_SIMILARITY = 0.13;
 /** A greeting or a refusal has too few words to compare. */
 const MIN_ANSWER_LENGTH = 80;
 

@@ -40,7 +40,7 @@ const NOTICES: Record<NoticeKind, ComponentProps<typeof Notice>> = {
     title: "The assistant could not answer",
     message: "Something failed on our side. This question was not counted.",
   },
-  unanswered: { title: "No answer", message: "This question was stopped before its answer began." },
+  unanswered: { title: "No answer", message: "This question has not been answered yet." },
 };
 
 function getNoticeKind(threadId: string): NoticeKind | null {

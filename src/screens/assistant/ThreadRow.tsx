@@ -7,6 +7,7 @@ import { formatEditedTime } from "../../domain/editedTime";
 import { isAnswerStreaming } from "../../state/assistant/answers";
 import { hasDraftText } from "../../state/assistant/drafts";
 import type { HistoryEntry } from "../../state/assistant/history";
+import { useCurrentTime } from "../../state/useCurrentTime";
 import { PressableCard } from "../../ui/Card";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
@@ -20,6 +21,7 @@ type ThreadRowProps = {
 };
 
 export function ThreadRow({ entry, isSelected, onOpen }: ThreadRowProps): ReactElement {
+  const now = useCurrentTime();
   const statusLabel = useValue(() => {
     if (isAnswerStreaming(entry.id)) return "Answering";
     return hasDraftText(entry.id) ? "Draft" : null;
@@ -42,7 +44,7 @@ export function ThreadRow({ entry, isSelected, onOpen }: ThreadRowProps): ReactE
         ) : null}
         <Text variant="caption" color="textTertiary">
           {statusLabel && <Text variant="captionStrong" color="accent">{`${statusLabel} · `}</Text>}
-          {formatEditedTime(entry.updatedAt, new Date())}
+          {formatEditedTime(entry.updatedAt, now)}
         </Text>
       </PressableCard>
       <IconButton
