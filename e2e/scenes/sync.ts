@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { seedProjects } from "../../scripts/support/seedProjects";
-import { getButton } from "../support/projects";
+import { getButton, getCodeArea } from "../support/projects";
 import type { Scene } from "../support/scenes";
 import { blockSync, submitPairingCode, SYNC_URL_PATTERN, turnOnSync } from "../support/sync";
 
@@ -165,6 +165,14 @@ export const scenes: Scene[] = [
       await openWithConflict(page);
       await page.goto("/");
       await expect(page.getByRole("img", { name: "Synced", exact: true })).toBeVisible();
+    },
+  },
+  {
+    name: "editor-conflict",
+    async open(page) {
+      await seedProjects(page, [GRADE_BOOK, GRADE_BOOK_COPY]);
+      await page.goto(`/editor/${GRADE_BOOK.id}`);
+      await expect(getCodeArea(page)).toBeVisible();
     },
   },
   { name: "conflict", open: openConflictScreen },

@@ -27,11 +27,19 @@ export type Upload = {
 
 export type UploadReceipt = { epoch: string; previousRevision: number; revision: number };
 
+/** The server has no room for this upload, but may accept others. */
+export class UploadRefusedError extends Error {
+  constructor(readonly reason: "quota" | "tooLarge") {
+    super(`the server refused an upload; reason: ${reason}`);
+    this.name = "UploadRefusedError";
+  }
+}
+
 /** The sync API, in plaintext. */
 export interface SyncServer {
   /** Starts from revision 0 if the server's epoch differs from `cursor.epoch`. */
   fetchChanges(cursor: Cursor): Promise<ChangePage>;
-  /** Resolves to null if `epoch` or `upload.baseRevision` is out of date. */
+  /** Resolves to null if `epoch` or `upload.baseRevision` is out of date. Can throw UploadRefusedError. */
   uploadProject(epoch: string | null, upload: Upload): Promise<UploadReceipt | null>;
 }
 

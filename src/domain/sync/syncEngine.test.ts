@@ -1,4 +1,5 @@
 import { findConflicts } from "./conflicts";
+import { UploadRefusedError } from "./syncContext";
 import { FakeSyncServer } from "./testing/FakeSyncServer";
 import { TestDevice } from "./testing/TestDevice";
 
@@ -207,6 +208,33 @@ describe("concurrent changes", () => {
     };
     await tablet.sync();
     expect(tablet.getContents().Lab["Main.java"]).toBe("typed");
+  });
+});
+
+describe("a server without room for new projects", () => {
+  beforeEach(() => {
+    const uploadProject = server.uploadProject.bind(server);
+    server.uploadProject = async (epoch, upload) => {
+      if (upload.baseRevision === 0) throw new UploadRefusedError("quota");
+      return uploadProject(epoch, upload);
+    };
+  });
+
+  it("still receives changes to other projects", async () => {
+    phone.createProject("Large", FILES);
+    phone.deleteFile(projectId, "Util.java");
+    await expect(phone.sync()).rejects.toThrow(UploadRefusedError);
+    await tablet.sync();
+    expect(tablet.getContents()).toEqual({ Lab: { "Main.java": "main" } });
+  });
+
+  it("keeps a remote edit whose conflict copy it refused", async () => {
+    phone.writeFile(projectId, "Main.java", "phone");
+    tablet.writeFile(projectId, "Main.java", "tablet");
+    await phone.sync();
+    await expect(tablet.sync()).rejects.toThrow(UploadRefusedError);
+    await phone.sync();
+    expect(phone.getContents().Lab["Main.java"]).toBe("phone");
   });
 });
 

@@ -9,6 +9,7 @@ import {
   type SyncContext,
   type SyncStore,
   type Upload,
+  UploadRefusedError,
 } from "./syncContext";
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -91,6 +92,26 @@ async function pushUpload({ server, store }: SyncContext, upload: Upload): Promi
   return true;
 }
 
+/** A refused project does not hold up the others. Its error is thrown after they are uploaded. */
+async function pushUploads(context: SyncContext, uploads: Upload[]): Promise<boolean> {
+  uploads.sort((first, second) => getUploadPriority(first) - getUploadPriority(second));
+  const idsWithRefusedCopy = new Set<string>();
+  let refusal: UploadRefusedError | undefined;
+  for (const upload of uploads) {
+    if (idsWithRefusedCopy.has(upload.projectId)) continue;
+    try {
+      if (!(await pushUpload(context, upload))) return false;
+    } catch (error) {
+      if (!(error instanceof UploadRefusedError)) throw error;
+      refusal = error;
+      const conflictSourceId = upload.commit.manifest.project?.conflictSourceId;
+      if (conflictSourceId) idsWithRefusedCopy.add(conflictSourceId);
+    }
+  }
+  if (refusal) throw refusal;
+  return true;
+}
+
 /** Pulls, merges and pushes once. Returns false if an edit or another device's write got in the way. */
 async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<boolean> {
   const { projects, store } = context;
@@ -115,12 +136,7 @@ async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<b
     if (result.status === "interrupted") return false;
     if (result.status === "needsUpload") uploads.push(result.upload);
   }
-
-  uploads.sort((first, second) => getUploadPriority(first) - getUploadPriority(second));
-  for (const upload of uploads) {
-    if (!(await pushUpload(context, upload))) return false;
-  }
-  return true;
+  return pushUploads(context, uploads);
 }
 
 /**

@@ -13,6 +13,7 @@ import { useIsWideLayout } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
 import { Sheet } from "../../ui/Sheet";
 import { askAssistant } from "../assistant/askAssistant";
+import { ConflictLink } from "../sync/ConflictLink";
 import { bookmarkActiveFile } from "./bookmarkActiveFile";
 import { createConsoleActions } from "./createConsoleActions";
 import { showEditorMenu } from "./editorMenus";
@@ -74,6 +75,7 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
           )
         }
       />
+      <ConflictLink projectId={projectId} />
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={[styles.panes, (isWide || isQuickRun) && styles.topBorder]}>
           {isWide && isFilePaneOpen && !isQuickRun && (

@@ -55,7 +55,7 @@ export function ProjectCard({ projectId }: { projectId: string }): ReactElement 
           </View>
         </View>
       </Touchable>
-      <ConflictLink projectId={projectId} />
+      <ConflictLink projectId={projectId} isCardFooter />
       <IconButton
         icon="ellipsis-vertical"
         label={`Options for ${project.name}`}

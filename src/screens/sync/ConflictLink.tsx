@@ -9,12 +9,17 @@ import { MIN_TOUCH_TARGET, radius, spacing } from "../../ui/theme";
 import { Touchable } from "../../ui/Touchable";
 import { openConflict } from "./syncCommands";
 
-/** The foot of a project's card while the project is in a conflict. */
-export function ConflictLink({ projectId }: { projectId: string }): ReactElement | null {
+type ConflictLinkProps = { projectId: string; isCardFooter?: boolean };
+
+/** A strip that shows while the project is in a conflict, and opens the comparison. */
+export function ConflictLink({ projectId, isCardFooter }: ConflictLinkProps): ReactElement | null {
   const copyId = useValue(() => findConflictCopyId(projectId));
   if (copyId === undefined) return null;
   return (
-    <Touchable onPress={() => openConflict(copyId)} style={styles.link}>
+    <Touchable
+      onPress={() => openConflict(copyId)}
+      style={[styles.link, isCardFooter && styles.cardFooter]}
+    >
       <Text variant="captionStrong" color="warning" style={styles.label}>
         Edited on two devices. Compare versions
       </Text>
@@ -31,9 +36,8 @@ const styles = StyleSheet.create((theme) => ({
     gap: 8,
     paddingHorizontal: spacing.insideCard,
     paddingVertical: 8,
-    borderBottomLeftRadius: radius.card - 1,
-    borderBottomRightRadius: radius.card - 1,
     backgroundColor: theme.colors.warningSoft,
   },
+  cardFooter: { borderBottomLeftRadius: radius.card - 1, borderBottomRightRadius: radius.card - 1 },
   label: { flex: 1 },
 }));

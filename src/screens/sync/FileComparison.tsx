@@ -50,6 +50,8 @@ export function FileComparison({ path, content, copyContent }: FileDifference): 
 
 function ComparedLine({ side, lineNumber, text }: DiffLine): ReactElement {
   const { letter, fill, content } = SIDE_MARKERS[side];
+  const code = text.trimStart();
+  const indentation = text.slice(0, text.length - code.length);
   return (
     <View accessible style={styles.line(fill)}>
       <Text variant="codeLabel" color={content} style={styles.letter}>
@@ -58,12 +60,21 @@ function ComparedLine({ side, lineNumber, text }: DiffLine): ReactElement {
       <Text variant="code" color="textTertiary" style={[styles.code, styles.lineNumber]}>
         {lineNumber}
       </Text>
+      {/* Separate, so that a wrapped line continues under its first word. */}
+      <Text
+        variant="code"
+        numberOfLines={1}
+        ellipsizeMode="clip"
+        style={[styles.code, styles.indentation]}
+      >
+        {indentation.replaceAll("\t", "  ").replaceAll(" ", "\u00A0")}
+      </Text>
       <Text
         variant="code"
         color={side === "both" ? "textSecondary" : "textPrimary"}
         style={[styles.code, styles.text]}
       >
-        {text}
+        {code}
       </Text>
     </View>
   );
@@ -83,12 +94,12 @@ const styles = StyleSheet.create((theme) => ({
   hunk: { paddingVertical: 8, borderTopWidth: 1, borderTopColor: theme.colors.border },
   line: (fill: ColorRole) => ({
     flexDirection: "row",
-    gap: 8,
-    paddingHorizontal: spacing.insideCard,
+    paddingHorizontal: 10,
     backgroundColor: theme.colors[fill],
   }),
   letter: { minWidth: 8, lineHeight: 20 },
   code: { fontSize: 12 },
-  lineNumber: { minWidth: 16, textAlign: "right" },
+  lineNumber: { minWidth: 22, marginRight: 8, textAlign: "right" },
+  indentation: { maxWidth: "35%" },
   text: { flex: 1 },
 }));

@@ -54,7 +54,8 @@ export function JoinScreen(): ReactElement {
       <StackHeader title="Join with a code" />
       <ScreenScrollView gap={16}>
         <Text color="textSecondary">
-          To see the code on your other device, open its sync status in Settings and choose{" "}
+          On your other device, open Settings, then{" "}
+          <Text variant="bodyStrong">Status and devices</Text>, then{" "}
           <Text variant="bodyStrong">Add a device</Text>.
         </Text>
         <SegmentedControl

@@ -63,7 +63,7 @@ export function PairScreen(): ReactElement {
         <Notice
           icon="lock-closed"
           title="Keep this code private"
-          message="Anyone who has it can read and change your projects. We cannot recover it for you."
+          message="Anyone who has it can read and change your projects. We cannot recover it."
         />
       </ScreenScrollView>
       <ScreenFooter>

@@ -54,14 +54,14 @@ function SyncOverview(): ReactElement {
         <ListRow
           icon="qr-code-outline"
           title="Add a device"
-          subtitle="Show this device's sync code"
+          subtitle="Show this device’s sync code"
           hasChevron
           onPress={() => router.push("/sync/pair")}
         />
         <ListRow
           icon="scan-outline"
           title="Join with a code"
-          subtitle="Use another device's code instead"
+          subtitle="Use another device’s code instead"
           hasChevron
           onPress={() => router.push("/sync/join")}
         />

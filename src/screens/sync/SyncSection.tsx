@@ -13,10 +13,7 @@ import { useSyncStatus } from "./useSyncStatus";
 export function SyncSection(): ReactElement {
   const isOn = useValue(isSyncOn);
   return (
-    <ListSection
-      title="Sync"
-      footer="Projects are encrypted on this device. Only you can read them."
-    >
+    <ListSection title="Sync" footer="Projects are encrypted, so only you can read them.">
       <ListRow
         icon="sync-outline"
         title="Sync projects"
@@ -44,12 +41,12 @@ export function SyncSection(): ReactElement {
 }
 
 function StatusRow(): ReactElement {
-  const { icon, title, lastSyncText } = useSyncStatus();
+  const { title } = useSyncStatus();
   return (
     <ListRow
-      icon={icon}
-      title={title}
-      subtitle={lastSyncText}
+      icon="phone-portrait-outline"
+      title="Status and devices"
+      subtitle={title}
       hasChevron
       onPress={() => router.push("/sync")}
     />

@@ -20,7 +20,7 @@ export function confirmTurnOff(): void {
     const isConfirmed = await confirmAction({
       title: "Turn off sync?",
       message:
-        "Your projects stay on this device, and your other devices keep syncing. This device forgets the sync code, so you will need it from another device to join again.",
+        "Your projects stay here, and the synced copy stays on our server. This device forgets the sync code, which you need to join again or to delete that copy.",
       confirmLabel: "Turn off",
     });
     if (isConfirmed) await turnOffSync();

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { commitSchema } from "../../domain/sync/manifest";
 import { deriveKeys } from "../../domain/sync/pairingCode";
-import type { SyncServer } from "../../domain/sync/syncContext";
+import { type SyncServer, UploadRefusedError } from "../../domain/sync/syncContext";
 import { callApi } from "../api/client";
 import { ApiError } from "../api/errors";
 import { createRecordCipher, sha256 } from "./cryptography";
@@ -87,6 +87,9 @@ export async function createSyncClient(
         );
       } catch (error) {
         if (error instanceof ApiError && error.code === "stale_write") return null;
+        if (error instanceof ApiError && error.status === 413) {
+          throw new UploadRefusedError(error.code === "quota_exceeded" ? "quota" : "tooLarge");
+        }
         throw error;
       }
     },

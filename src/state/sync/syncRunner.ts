@@ -1,9 +1,10 @@
 import { observable } from "@legendapp/state";
 import { randomUUID } from "expo-crypto";
 
+import { UploadRefusedError } from "../../domain/sync/syncContext";
 import { findUnsyncedProjectIds, syncProjects } from "../../domain/sync/syncEngine";
 import { createVersionIncrementer } from "../../domain/sync/versionVector";
-import { ApiError, NetworkError } from "../../services/api/errors";
+import { NetworkError } from "../../services/api/errors";
 import { createTaskQueue } from "../../services/createTaskQueue";
 import { hashContent } from "../../services/sync/cryptography";
 import {
@@ -35,9 +36,7 @@ function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof NetworkError) return "offline";
   if (error instanceof ProjectSaveError) return "storage";
   if (error instanceof UnreadableRecordError) return "unreadable";
-  if (error instanceof ApiError && error.status === 413) {
-    return error.code === "quota_exceeded" ? "quota" : "tooLarge";
-  }
+  if (error instanceof UploadRefusedError) return error.reason;
   return "other";
 }
 
