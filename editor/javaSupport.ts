@@ -1,4 +1,4 @@
-import { LRLanguage, syntaxTree } from "@codemirror/language";
+import { defineLanguageFacet, Language, languageDataProp, syntaxTree } from "@codemirror/language";
 import { type Extension, RangeSetBuilder } from "@codemirror/state";
 import {
   Decoration,
@@ -12,15 +12,20 @@ import { forEachHighlight, SYNTAX_ROLES, type SyntaxRole } from "../src/domain/j
 import { javaParser } from "../src/domain/java/parser";
 import { javaIndentation } from "./indentation";
 
-const javaLanguage = LRLanguage.define({
-  name: "java",
-  parser: javaParser.configure({ props: [javaIndentation] }),
-  languageData: {
-    commentTokens: { line: "//", block: { open: "/*", close: "*/" } },
-    closeBrackets: { brackets: ["(", "[", "{", "'", '"', '"""'], before: ")]}:;>," },
-    indentOnInput: /^\s*(?:case |default[: ]|\{|\}|else |catch |finally )$/,
-  },
+const languageData = defineLanguageFacet({
+  commentTokens: { line: "//", block: { open: "/*", close: "*/" } },
+  closeBrackets: { brackets: ["(", "[", "{", "'", '"', '"""'], before: ")]}:;>," },
+  indentOnInput: /^\s*(?:case |default[: ]|\{|\}|else |catch |finally )$/,
 });
+
+const javaLanguage = new Language(
+  languageData,
+  javaParser.configure({
+    props: [languageDataProp.add({ Program: languageData }), javaIndentation],
+  }),
+  [],
+  "java",
+);
 
 const ROLE_MARKS = Object.fromEntries(
   SYNTAX_ROLES.map((role) => [role, Decoration.mark({ class: `syntax-${role}` })]),

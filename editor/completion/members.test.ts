@@ -13,6 +13,8 @@ it.each([
   ["names.‸", "add"],
   ["args[0].‸", STRING],
   ["args.‸", "length"],
+  ["String from = null, to = null; to.‸", STRING],
+  ["String record = null, value = null; record.‸", STRING],
   ['"text".‸', STRING],
   ['var text = """\n  a\n  """; text.‸', STRING],
   ["int count = 0, marks[] = {1, 2}; marks.‸", "length"],

@@ -17,6 +17,13 @@ it.each([
   expect(highlightJava(source)).toContainEqual({ text, role });
 });
 
+it("reads a word of module declarations as an ordinary name", () => {
+  expect(highlightJava("int to = uses;")).toEqual([
+    { text: "int", role: "keyword" },
+    { text: " to = uses;", role: null },
+  ]);
+});
+
 it("preserves the text of any source", () => {
   const source = fc.string({ unit: fc.constantFrom("int ", "a", "{", '"', "\n", "/*", "(", ";") });
   fc.assert(

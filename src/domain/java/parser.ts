@@ -1,11 +1,45 @@
-import type { SyntaxNode } from "@lezer/common";
+import {
+  type Input,
+  Parser,
+  type PartialParse,
+  type SyntaxNode,
+  type TreeFragment,
+} from "@lezer/common";
 import { styleTags, tags } from "@lezer/highlight";
 import { parser } from "@lezer/java";
 
 /** Regular expression source for one Java identifier, as the grammar defines it. */
 export const IDENTIFIER_PATTERN = String.raw`[A-Za-z_$\u00a1-\uffff][\w$\u00a1-\uffff]*`;
 
-export const javaParser = parser.configure({
+// The grammar reserves the words of module-info.java everywhere, which would break `int to`.
+const MODULE_WORD_START = /\b(?=(?:to|with|uses|opens|exports|requires|provides|transitive)\b)./g;
+
+/** Reads the module words as identifiers, by showing the grammar a "$" as their first letter. */
+class JavaParser extends Parser {
+  constructor(private readonly grammar: typeof parser) {
+    super();
+  }
+
+  configure(config: Parameters<typeof parser.configure>[0]): JavaParser {
+    return new JavaParser(this.grammar.configure(config));
+  }
+
+  createParse(
+    input: Input,
+    fragments: readonly TreeFragment[],
+    ranges: readonly { from: number; to: number }[],
+  ): PartialParse {
+    const maskedInput: Input = {
+      length: input.length,
+      lineChunks: input.lineChunks,
+      chunk: (from) => input.chunk(from).replace(MODULE_WORD_START, "$"),
+      read: (from, to) => input.read(from, to).replace(MODULE_WORD_START, "$"),
+    };
+    return this.grammar.createParse(maskedInput, fragments, ranges);
+  }
+}
+
+export const javaParser = new JavaParser(parser).configure({
   props: [
     styleTags({
       "record sealed permits": tags.keyword,
