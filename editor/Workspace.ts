@@ -17,7 +17,7 @@ import { editingExtensions } from "./extensions";
 import { javaSupport } from "./javaSupport";
 import { setLineMarkers } from "./lineMarkers";
 import { OpenFile } from "./OpenFile";
-import { restoreSearch } from "./search";
+import { isSearchActive, restoreSearch } from "./search";
 import { limitDocumentSize } from "./sizeLimit";
 import { applyAppearance } from "./theme";
 
@@ -153,10 +153,12 @@ export class Workspace {
   }
 
   private reportSelection({ id: fileId, state }: OpenFile): void {
-    const { from, to, empty } = state.selection.main;
-    if (empty && !this.hasReportedSelection) return;
-    this.hasReportedSelection = !empty;
-    if (empty) return postToHost({ type: "selectionChanged", selection: null });
+    const { from, to } = state.selection.main;
+    // A match that the find bar selected is not a selection of the user's.
+    const isEmpty = from === to || (isSearchActive() && !this.view.hasFocus);
+    if (isEmpty && !this.hasReportedSelection) return;
+    this.hasReportedSelection = !isEmpty;
+    if (isEmpty) return postToHost({ type: "selectionChanged", selection: null });
     const startLine = state.doc.lineAt(from).number;
     // A selection that ends with a line break does not include the next line.
     const endLine = state.doc.lineAt(to - 1).number;

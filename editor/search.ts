@@ -40,7 +40,7 @@ const reportMatches = EditorView.updateListener.of(({ state, docChanged, selecti
 /** The app draws the find bar. An empty panel stands for it, which turns on match highlighting. */
 export const searchSupport: Extension = [
   search({
-    createPanel: () => ({ dom: document.createElement("div") }),
+    createPanel: () => ({ dom: document.createElement("div"), top: true }),
     scrollToMatch: (range) => EditorView.scrollIntoView(range, { y: "center" }),
   }),
   reportMatches,
@@ -70,6 +70,10 @@ export function setSearch(view: EditorView, request: SearchRequest | null): void
     view.dispatch({ selection: { anchor: view.state.selection.main.from } });
     findNext(view);
   }
+}
+
+export function isSearchActive(): boolean {
+  return currentQuery !== null;
 }
 
 /** Without a query, CodeMirror's search commands open the panel instead of doing nothing. */

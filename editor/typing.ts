@@ -1,17 +1,32 @@
 import { insertBracket } from "@codemirror/autocomplete";
 import { isolateHistory } from "@codemirror/commands";
+import type { EditorState } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
+
+import { maskCommentsAndLiterals } from "../src/domain/java/mask";
 
 const STRAIGHT_QUOTES = new Map(
   Object.entries({ "“": '"', "”": '"', "„": '"', "‘": "'", "’": "'" }),
 );
 
+/** Reports whether `character` is next, as completion leaves the end of `println(…);`. */
+function isAlreadyTyped(state: EditorState, character: string): boolean {
+  const { head, empty } = state.selection.main;
+  const line = state.doc.lineAt(head);
+  const code = maskCommentsAndLiterals(line.text);
+  const remainingCode = empty ? code.slice(head - line.from).trimEnd() : "";
+  if (character === ";") return remainingCode === ";";
+  const hasUnclosedParenthesis = code.split("(").length > code.split(")").length;
+  return character === ")" && remainingCode.startsWith(")") && !hasUnclosedParenthesis;
+}
+
 function typeCharacter(view: EditorView, character: string): void {
   const { state } = view;
-  const { head, empty } = state.selection.main;
-  // A snippet such as `sout` has already written the semicolon that ends the line.
-  if (character === ";" && empty && state.sliceDoc(head, state.doc.lineAt(head).to) === ";") {
-    return view.dispatch({ selection: { anchor: head + 1 }, scrollIntoView: true });
+  if (isAlreadyTyped(state, character)) {
+    return view.dispatch({
+      selection: { anchor: state.selection.main.head + 1 },
+      scrollIntoView: true,
+    });
   }
   view.dispatch(
     insertBracket(state, character) ??
@@ -34,9 +49,9 @@ export function insertText(view: EditorView, text: string): void {
   });
 }
 
-/** Handles semicolons, and the curly quotes that some keyboards type even with substitution off. */
+/** Handles `;`, `)` and the curly quotes that some keyboards type even with substitution off. */
 export const punctuationInput = EditorView.inputHandler.of((view, from, to, text) => {
-  const character = text === ";" ? text : STRAIGHT_QUOTES.get(text);
+  const character = text === ";" || text === ")" ? text : STRAIGHT_QUOTES.get(text);
   const selection = view.state.selection.main;
   if (!character || view.compositionStarted || from !== selection.from || to !== selection.to) {
     return false;

@@ -46,10 +46,17 @@ const styles = EditorView.theme({
       alignItems: "center",
       gap: "10px",
       height: "44px",
+      contentVisibility: "auto",
       padding: "0 12px",
       borderRadius: "10px",
     },
     "& > ul > li[aria-selected]": { background: "var(--accentSoft)", color: "inherit" },
+  },
+  ".cm-completionListIncompleteTop:before, .cm-completionListIncompleteBottom:after": {
+    content: '"More…"',
+    lineHeight: "44px",
+    opacity: "1",
+    color: "var(--accent)",
   },
   ".cm-completionIcon": {
     flex: "none",
