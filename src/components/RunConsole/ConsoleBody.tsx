@@ -26,10 +26,10 @@ export function ConsoleBody({ projectId, actions }: RunConsoleProps): ReactEleme
   const { bottom } = useSafeAreaInsets();
   if (isBlocked || !record) return <IdleBody projectId={projectId} actions={actions} />;
 
-  const { id, status, diagnostics, output } = record;
+  const { status, diagnostics, output } = record;
   return (
     <View style={styles.body(bottom)}>
-      <RunList key={id} record={record} actions={actions} />
+      <RunList record={record} actions={actions} />
       {PROGRAM_ERROR_STATUSES.includes(status) && (
         <Button
           label="Ask AI about this error"

@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import type { OutputBlock } from "../../domain/run/output";
 import type { RunDiagnostic, RunRecord } from "../../domain/run/runRecord";
 import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
+import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 import type { RunConsoleActions } from "./actions";
 import { DiagnosticCard } from "./DiagnosticCard";
@@ -33,11 +34,10 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
     (findLoadedFiles(projectId) ?? []).map(({ path }) => path).join("\n"),
   );
   const paths = joinedPaths.split("\n");
-  const items: ListItem[] = [
-    ...diagnostics.filter(({ severity }) => severity === "error"),
-    ...diagnostics.filter(({ severity }) => severity === "warning"),
-    ...output,
-  ];
+  const errors = diagnostics.filter(({ severity }) => severity === "error");
+  const warnings = diagnostics.filter(({ severity }) => severity === "warning");
+  const items: ListItem[] = [...errors, ...warnings, ...output];
+  const hasOutput = output.length > 0;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ("segments" in item)
@@ -54,19 +54,31 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
 
   return (
     <LegendList
+      // The list follows its end only if it starts there, and it reads that setting once.
+      key={`${record.id}/${hasOutput}`}
       testID="console-list"
       data={items}
       extraData={renderItem}
       renderItem={renderItem}
       keyExtractor={(_item, index) => String(index)}
       recycleItems={false}
-      estimatedItemSize={output.length > 0 ? ESTIMATED_BLOCK_HEIGHT : undefined}
-      maintainScrollAtEnd={record.phase === "running"}
+      estimatedItemSize={hasOutput ? ESTIMATED_BLOCK_HEIGHT : undefined}
+      initialScrollAtEnd={hasOutput}
+      maintainScrollAtEnd={hasOutput}
+      ListHeaderComponent={errors.length > 1 ? <ErrorCount count={errors.length} /> : null}
       ListFooterComponent={<RunEnding record={record} paths={paths} actions={actions} />}
       tabIndex={0}
       style={LIST_STYLE}
       contentContainerStyle={CONTENT_STYLE}
     />
+  );
+}
+
+function ErrorCount({ count }: { count: number }): ReactElement {
+  return (
+    <Text variant="caption" color="textSecondary" style={styles.count}>
+      {count} errors. Start with the first: it can cause the others.
+    </Text>
   );
 }
 
@@ -89,4 +101,4 @@ function ProjectDiagnostic({ projectId, ...props }: ProjectDiagnosticProps): Rea
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: 10 } });
+const styles = StyleSheet.create({ card: { paddingBottom: 10 }, count: { paddingBottom: 8 } });

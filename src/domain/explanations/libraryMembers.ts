@@ -1,4 +1,5 @@
 import standardLibrary from "../java/generated/standardLibrary.json";
+import type { LibraryIndex } from "../java/libraryIndex";
 import type { SymbolKind } from "./declaredNames";
 
 export interface LibraryMember {
@@ -7,18 +8,15 @@ export interface LibraryMember {
   isStatic: boolean;
 }
 
-const ENCODED_TYPES: Record<string, string> = standardLibrary;
-
 /**
  * Lists the declared and inherited members of a standard-library type, in any Java version.
  * `typeName` is qualified unless it is in java.lang; its type arguments are ignored.
  */
 export function listLibraryMembers(typeName: string): LibraryMember[] {
-  const [rawName] = typeName.split("<");
-  const encodedType =
-    ENCODED_TYPES[`java.lang.${rawName}`] ??
-    (rawName?.includes(".") ? ENCODED_TYPES[rawName] : undefined);
-  return (encodedType?.split("\n") ?? []).flatMap((row): LibraryMember[] => {
+  const { types }: LibraryIndex = standardLibrary;
+  const [rawName = ""] = typeName.split("<");
+  const rows = types[rawName.includes(".") ? rawName : `java.lang.${rawName}`]?.split("\n") ?? [];
+  return rows.flatMap((row): LibraryMember[] => {
     const [tag = "", name = "", flags = "", , supertypesOrParameters] = row.split("|");
     if (tag.endsWith("T"))
       return (supertypesOrParameters ?? "").split(";").flatMap(listLibraryMembers);

@@ -124,7 +124,7 @@ function explainMissingImport(context: DiagnosticContext, name: string): Explana
   if (qualifiedName === undefined) return null;
   const explanation = {
     title: `${name} needs an import`,
-    body: `\`${name}\` is part of Java's library. To use it, this file must start with \`import ${qualifiedName};\``,
+    body: `\`${name}\` is in Java's library. Each file that uses it must import \`${qualifiedName}\`.`,
     lessonId: "packages-and-imports",
   };
   const file = context.files.find(({ path }) => path === context.diagnostic.file);
