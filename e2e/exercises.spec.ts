@@ -5,11 +5,11 @@ import {
   checkClampAttempt,
   clickButton,
   expectHeading,
-  getExerciseCode,
   METHOD_EXERCISE,
   selectOption,
   writeAttempt,
 } from "./support/learn";
+import { getCodeArea } from "./support/projects";
 
 const EXERCISE_URL = `/exercise/${METHOD_EXERCISE.id}`;
 const CORRECT_STATEMENT = "return Math.max(low, Math.min(high, value));";
@@ -98,7 +98,7 @@ test("a solved exercise stays solved and keeps its attempt after a restart", asy
   await selectOption(page, "Code");
 
   await expect(page.getByText("Solved · Java")).toBeVisible();
-  await expect(getExerciseCode(page)).toContainText("Math.max");
+  await expect(getCodeArea(page)).toContainText("Math.max");
 });
 
 test("Reset restores the starter", async ({ page }) => {
@@ -108,7 +108,7 @@ test("Reset restores the starter", async ({ page }) => {
   await clickButton(page, "Reset code");
   await clickButton(page, "Reset");
 
-  await expect(getExerciseCode(page)).toHaveText(METHOD_EXERCISE.starter.replaceAll("\n", ""));
+  await expect(getCodeArea(page)).toHaveText(METHOD_EXERCISE.starter.replaceAll("\n", ""));
 });
 
 test("hints appear one at a time", async ({ page }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 
-import { clickButton, expectHeading, getExerciseCode, LESSON, openLesson } from "./support/learn";
+import { clickButton, expectHeading, LESSON, openLesson } from "./support/learn";
+import { getCodeArea } from "./support/projects";
 
 test("Learn continues with the lesson after the finished one", async ({ page }) => {
   await page.goto("/learn");
@@ -39,7 +40,7 @@ test("a snippet opens in the editor as a complete program", async ({ page }) => 
 
   await page.getByRole("button", { name: "Open in editor" }).nth(1).click();
 
-  await expect(getExerciseCode(page)).toContainText(/void main.*One espresso/s);
+  await expect(getCodeArea(page)).toContainText(/void main.*One espresso/s);
 });
 
 test("search finds a lesson by its text", async ({ page }) => {

@@ -11,6 +11,7 @@ import {
   saveNote,
   selectOption,
 } from "./support/learn";
+import { createProject, getCodeArea, getEditorFrame } from "./support/projects";
 
 test("acceptance 10: a lesson's bookmark and note appear in Library, and deleting the note removes only the note", async ({
   page,
@@ -146,4 +147,35 @@ test("searching notes matches their text", async ({ page }) => {
 
   await expectHeading(page, "1 note");
   await expect(page.getByRole("button", { name: "Maps" })).toBeVisible();
+});
+
+test("a selection bookmark opens its file at that line", async ({ page }) => {
+  await createProject(page);
+  await getCodeArea(page).getByText("println").dblclick();
+  await clickButton(page, "Bookmark selection");
+  await expect(page.getByText("Bookmarked in your Library")).toBeVisible();
+  await page.goto("/library");
+
+  await page.getByRole("button", { name: "Code · Hello Main.java, line 3 println" }).click();
+
+  await expect(getEditorFrame(page).locator(".cm-activeLine")).toContainText("println");
+});
+
+test("a note can be linked to a file, which it then opens", async ({ page }) => {
+  await createProject(page);
+  await page.goto("/library");
+  await clickButton(page, "New note");
+  for (const name of [
+    "Link a lesson, project or file",
+    "A project or file",
+    "Hello",
+    "Main.java",
+  ]) {
+    await clickButton(page, name);
+  }
+  await expect(page.getByRole("dialog")).toBeHidden();
+
+  await clickButton(page, "Main.java in Hello");
+
+  await expect(getCodeArea(page)).toContainText("Hello, World!");
 });

@@ -6,13 +6,13 @@ import {
   checkClampAttempt,
   clickButton,
   expectHeading,
-  getExerciseCode,
   markQuestion,
   METHOD_EXERCISE,
   openLesson,
   selectOption,
   writeAttempt,
 } from "../support/learn";
+import { getCodeArea } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
 function createRouteScene(name: string, url: string, heading: string | RegExp): Scene {
@@ -79,7 +79,8 @@ export const scenes: Scene[] = [
     name: "lesson-diagram",
     async open(page) {
       await page.goto("/lesson/arrays");
-      await page.getByRole("img").first().scrollIntoViewIfNeeded();
+      await expectHeading(page, "Arrays");
+      await page.getByRole("img", { name: /array/ }).first().scrollIntoViewIfNeeded();
     },
   },
   {
@@ -103,7 +104,7 @@ export const scenes: Scene[] = [
     async open(page) {
       await page.goto(`/exercise/${METHOD_EXERCISE.id}`);
       await writeAttempt(page, METHOD_EXERCISE.solution);
-      await expect(getExerciseCode(page)).toContainText("return low");
+      await expect(getCodeArea(page)).toContainText("return low");
     },
   },
   {

@@ -1,6 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { findExercise } from "../../src/state/content";
+import { getButton, getCodeArea } from "./projects";
 
 export const LESSON = { id: "hello-world", title: "Your first program" };
 
@@ -8,7 +9,7 @@ export const LESSON = { id: "hello-world", title: "Your first program" };
 export const METHOD_EXERCISE = findExercise("clamp-volume");
 
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export function selectOption(page: Page, name: string): Promise<void> {
@@ -46,16 +47,10 @@ export async function createNote(page: Page, title: string, body: string): Promi
   await saveNote(page);
 }
 
-export function getExerciseCode(page: Page) {
-  return page
-    .frameLocator('iframe[title="Code editor"]')
-    .getByRole("textbox", { name: "Code of Main.java" });
-}
-
 export async function writeAttempt(page: Page, source: string): Promise<void> {
   const isWide = page.viewportSize().width >= 768;
   if (!isWide) await selectOption(page, "Code");
-  await getExerciseCode(page).click();
+  await getCodeArea(page).click();
   await page.keyboard.press("ControlOrMeta+a");
   await page.keyboard.insertText(source);
 }

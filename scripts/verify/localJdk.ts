@@ -42,15 +42,13 @@ export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<Prog
     }
     const compilation = await runCommand(path.join(compiler.home, "bin/javac"), directory, "", [
       ...JVM_OPTIONS.map((option) => `-J${option}`),
-      ...[
-        "--release",
-        program.javaVersion,
-        "-g",
-        "-proc:none",
-        "-Xlint:-options",
-        "-d",
-        ".classes",
-      ],
+      "--release",
+      program.javaVersion,
+      "-g",
+      "-proc:none",
+      "-Xlint:-options",
+      "-d",
+      ".classes",
       ...program.files.map((file) => file.path).filter((name) => name.endsWith(".java")),
     ]);
     if (compilation.exitCode !== 0) return { ...compilation, compileErrors: [compilation.stderr] };
@@ -58,7 +56,9 @@ export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<Prog
     const mainClass = program.mainFile.replace(/\.java$/, "").replaceAll("/", ".");
     return await runCommand(path.join(runtime.home, "bin/java"), directory, program.stdin, [
       ...JVM_OPTIONS,
-      ...["-cp", ".classes", mainClass],
+      "-cp",
+      ".classes",
+      mainClass,
       ...program.args.split(" ").filter((argument) => argument !== ""),
     ]);
   } finally {
@@ -66,8 +66,13 @@ export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<Prog
   }
 }
 
-function runCommand(command: string, directory: string, stdin: string, args: string[]) {
-  return new Promise<ProgramResult>((resolve, reject) => {
+function runCommand(
+  command: string,
+  directory: string,
+  stdin: string,
+  args: string[],
+): Promise<ProgramResult> {
+  return new Promise((resolve, reject) => {
     const env = { ...process.env, LANG: "C.UTF-8", LC_ALL: "C.UTF-8" };
     const options = { cwd: directory, timeout: TIMEOUT_MS, env };
     const child = execFile(command, args, options, (_, stdout, stderr) =>

@@ -71,7 +71,7 @@ function findSampleMismatches({ output, error }: StatedProgram, result: ProgramR
 
 function createExerciseVerifications(exercise: Exercise): Verification[] {
   const { id, checks, javaVersion } = exercise;
-  const describeFailures = (stdout: string) =>
+  const describeFailures = (stdout: string): string[] =>
     evaluateChecks(checks, stdout).flatMap((result, index) =>
       result.isPassed
         ? []

@@ -34,7 +34,7 @@ export function createLazyStore<Value extends { id: string }>(
     revision$.set((revision) => revision + 1);
   }
 
-  const isLoaded = () => revision$.peek() > 0;
+  const isLoaded = (): boolean => revision$.peek() > 0;
 
   async function loadOnce(): Promise<void> {
     if (isLoaded()) return;

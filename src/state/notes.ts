@@ -17,11 +17,17 @@ export const noteDraftStore = createLazyStore({
 
 export const NOTE_STORES = [noteStore, noteDraftStore];
 
+// Each queued write takes the newest draft, so typing faster than storage builds no backlog.
+const newestDraftsById = new Map<string, Note>();
+
 /** Stores `draft`, or removes the stored one when `draft` equals its note. */
 export function saveNoteDraft(draft: Note): Promise<void> {
-  return noteDraftStore.update(draft.id, () =>
-    hasUnsavedChanges(draft, noteStore.getRecords()[draft.id]) ? draft : undefined,
-  );
+  newestDraftsById.set(draft.id, draft);
+  return noteDraftStore.update(draft.id, () => {
+    const newestDraft = newestDraftsById.get(draft.id) ?? draft;
+    const savedNote = noteStore.getRecords()[draft.id];
+    return hasUnsavedChanges(newestDraft, savedNote) ? newestDraft : undefined;
+  });
 }
 
 export function discardNoteDraft(id: string): Promise<void> {

@@ -110,7 +110,7 @@ function describesResult(textMd: string, { output, error }: Sample): boolean {
 
 /** Orders by a hash, so that the position of the correct choice carries no information. */
 function shuffleChoices(questionId: string, choices: Choice[]): Choice[] {
-  const getSortKey = ({ textMd }: Choice) =>
+  const getSortKey = ({ textMd }: Choice): number =>
     createHash("sha256").update(`${questionId}\n${textMd}`).digest().readUInt32BE();
   return [...choices].sort((first, second) => getSortKey(first) - getSortKey(second));
 }

@@ -47,7 +47,7 @@ export function extractSamples(
 
 function parseSample(fence: Fence, attachments: Fence[], defaultJavaVersion: JavaVersion): Sample {
   const attributes = parseAttributes(fence.info.replace(SAMPLE_INFO, ""));
-  const getContent = (info: string) => attachments.find((item) => item.info === info)?.content;
+  const getContent = (info: string): string | undefined => attachments.find((item) => item.info === info)?.content;
   const output = getContent("output");
   const error = parseError(getContent("exception"), getContent("compile-error"));
   if (output === undefined && error === null) {
@@ -76,7 +76,7 @@ function parseSample(fence: Fence, attachments: Fence[], defaultJavaVersion: Jav
   };
 }
 
-function parseAttributes(text: string) {
+function parseAttributes(text: string): z.infer<typeof attributesSchema> {
   const entries = [...text.matchAll(/([^\s=]+)(?:="([^"]*)"|=(\S+))?/g)].map(
     ([, name, quotedValue, plainValue]) => [name, quotedValue ?? plainValue ?? ""],
   );

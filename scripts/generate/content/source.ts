@@ -31,7 +31,7 @@ export function parseYaml<Output>(schema: z.ZodType<Output>, text: string): Outp
   return parseWithSchema(schema, parseYamlText(text, { schema: "failsafe" }));
 }
 
-export function parseFrontMatter<Output>(schema: z.ZodType<Output>, text: string) {
+export function parseFrontMatter<Output>(schema: z.ZodType<Output>, text: string): { attributes: Output; body: string } {
   const [, yaml, body] = /^---\n(.*?)\n---\n(.*)$/s.exec(text) ?? [];
   if (yaml === undefined || body === undefined) {
     throw new Error("the file must start with front matter between two --- lines");
@@ -44,7 +44,7 @@ export function splitBlocks(markdown: string): Block[] {
   const lines = markdown.split("\n");
   const blocks: Block[] = [];
   let lineIndex = 0;
-  const readLinesUntil = (endIndex: number) => {
+  const readLinesUntil = (endIndex: number): string => {
     const source = lines.slice(lineIndex, endIndex).join("\n").trim();
     lineIndex = endIndex;
     return source;

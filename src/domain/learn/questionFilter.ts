@@ -68,7 +68,8 @@ export function selectSessionQuestions(
   questions: Question[],
   progressById: ProgressByQuestionId,
 ): Question[] {
-  const getMarkedTime = ({ id }: Question) => Date.parse(progressById[id]?.markedAt ?? "") || 0;
+  const getMarkedTime = ({ id }: Question): number =>
+    Date.parse(progressById[id]?.markedAt ?? "") || 0;
   const orderedQuestions = groupByTopic(questions)
     .flatMap((group) => group.questions.map((question, index) => ({ question, index })))
     .sort(

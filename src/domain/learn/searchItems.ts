@@ -20,12 +20,19 @@ export function createSearchEntries(sources: SearchSources): SearchEntry<SearchI
   ];
 }
 
-function createLessonEntry({ id, title, category, summary, bodyMd, samples }: Lesson) {
+function createLessonEntry({
+  id,
+  title,
+  category,
+  summary,
+  bodyMd,
+  samples,
+}: Lesson): SearchEntry<SearchItem> {
   const texts = [summary, stripMarkdown(bodyMd), ...samples.map((sample) => sample.code)];
   return createEntry({ kind: "lesson", id, title, category }, texts);
 }
 
-function createExerciseEntry({ id, title, taskMd }: Exercise) {
+function createExerciseEntry({ id, title, taskMd }: Exercise): SearchEntry<SearchItem> {
   return createEntry({ kind: "exercise", id, title }, [stripMarkdown(taskMd)]);
 }
 
@@ -33,7 +40,14 @@ function createNoteEntry(note: Note): SearchEntry<SearchItem> {
   return { ...getNoteEntry(note), item: { kind: "note", id: note.id, title: note.title } };
 }
 
-function createQuestionEntry({ id, topic, prompt, detailMd, sample, answerMd }: Question) {
+function createQuestionEntry({
+  id,
+  topic,
+  prompt,
+  detailMd,
+  sample,
+  answerMd,
+}: Question): SearchEntry<SearchItem> {
   const texts = [stripMarkdown(detailMd), sample?.code ?? "", stripMarkdown(answerMd), topic];
   return createEntry({ kind: "question", id, title: stripMarkdown(prompt), topic }, texts);
 }

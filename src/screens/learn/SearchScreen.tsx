@@ -45,6 +45,7 @@ export function SearchScreen(): ReactElement {
           variant="plain"
           iconSize={24}
           onPress={navigateBack}
+          style={styles.back}
         />
         <View style={styles.field}>
           <SearchField autoFocus label="Search the course" value={query} onChangeText={setQuery} />
@@ -130,7 +131,8 @@ function Suggestions({ onSelect }: { onSelect: (query: string) => void }): React
 }
 
 const styles = StyleSheet.create({
-  header: { ...columnStyle, flexDirection: "row", paddingLeft: 2, paddingVertical: 8 },
+  header: { ...columnStyle, flexDirection: "row", paddingVertical: 8 },
+  back: { marginLeft: -18 },
   field: { flex: 1 },
   suggestions: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginTop: -8 },
 });

@@ -106,7 +106,8 @@ function describeTarget(bookmark: Bookmark): { origin?: string; body?: string | 
 }
 
 function removeWithUndo(bookmark: Bookmark): void {
-  const undo = () => runAction("Could not restore the bookmark", () => saveBookmark(bookmark));
+  const undo = (): void =>
+    runAction("Could not restore the bookmark", () => saveBookmark(bookmark));
   runAction("Could not remove the bookmark", async () => {
     await removeBookmark(bookmark.id);
     showToast("Bookmark removed", { action: { label: "Undo", onPress: undo } });

@@ -46,9 +46,9 @@ export function FilterSheet({ isOpen, filter, onChange, onClose }: FilterSheetPr
         onChange={(mark) => onChange({ ...filter, mark })}
       />
       <OptionGroup
-        label="Up to Java version"
+        label="Up to version"
         options={JAVA_VERSIONS}
-        getOptionLabel={(version) => version}
+        getOptionLabel={(version) => `Java ${version}`}
         value={filter.javaVersion}
         onChange={(javaVersion) => onChange({ ...filter, javaVersion })}
       />

@@ -17,7 +17,7 @@ export function MarkCounts({ counts }: { counts: Record<QuestionMark, number> })
   return (
     <Card style={styles.card}>
       {COLUMNS.map(({ mark, color }) => (
-        <View key={mark} accessible testID={`count-${mark}`} style={styles.column}>
+        <View key={mark} accessible style={styles.column}>
           <Text variant="pageTitle" color={color}>
             {counts[mark]}
           </Text>

@@ -72,7 +72,7 @@ function Session({ filter }: { filter: QuestionFilter }): ReactElement {
     );
   }
 
-  const addResult = (result: QuestionResult) => setResults([...results, result]);
+  const addResult = (result: QuestionResult): void => setResults([...results, result]);
   return (
     <>
       <StackHeader title={title} subtitle={`${results.length + 1} of ${questions.length}`}>

@@ -17,7 +17,8 @@ export type QuestionResult = {
 type SessionSummaryProps = { results: QuestionResult[]; onRestart: () => void };
 
 export function SessionSummary({ results, onRestart }: SessionSummaryProps): ReactElement {
-  const countMark = (mark: QuestionMark) => results.filter((result) => result.mark === mark).length;
+  const countMark = (mark: QuestionMark): number =>
+    results.filter((result) => result.mark === mark).length;
   const scoredCount = results.filter(({ isCorrect }) => isCorrect !== null).length;
   const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
   const message =
@@ -39,7 +40,7 @@ export function SessionSummary({ results, onRestart }: SessionSummaryProps): Rea
         />
       </ScreenScrollView>
       <ScreenFooter>
-        <Button size="large" label="Keep practising" onPress={onRestart} />
+        <Button size="large" label="Keep going" onPress={onRestart} />
         <Button size="large" variant="secondary" label="Done" onPress={navigateBack} />
       </ScreenFooter>
     </>
