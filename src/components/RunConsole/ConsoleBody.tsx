@@ -28,7 +28,7 @@ export function ConsoleBody({ projectId, actions }: RunConsoleProps): ReactEleme
 
   const { status, diagnostics, output } = record;
   return (
-    <View style={styles.body(bottom)}>
+    <View style={[styles.body(bottom), output.length > 0 && styles.scrollEdge]}>
       <RunList record={record} actions={actions} />
       {PROGRAM_ERROR_STATUSES.includes(status) && (
         <Button
@@ -76,7 +76,8 @@ function IdleBody({ projectId, actions }: RunConsoleProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
+  scrollEdge: { borderTopWidth: 1, borderTopColor: theme.colors.border },
   body: (bottomInset: number) => ({ flex: 1, paddingBottom: Math.max(bottomInset, 12) }),
   idleContent: {
     flexGrow: 1,
@@ -85,4 +86,4 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.screen,
   },
   askButton: { marginHorizontal: spacing.screen, marginTop: 4 },
-});
+}));

@@ -69,7 +69,7 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
       ListFooterComponent={<RunEnding record={record} paths={paths} actions={actions} />}
       tabIndex={0}
       style={LIST_STYLE}
-      contentContainerStyle={CONTENT_STYLE}
+      contentContainerStyle={{ ...CONTENT_STYLE, paddingTop: hasOutput ? 10 : 0 }}
     />
   );
 }

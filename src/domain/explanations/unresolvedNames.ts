@@ -130,7 +130,7 @@ function explainMissingImport(context: DiagnosticContext, name: string): Explana
   const file = context.files.find(({ path }) => path === context.diagnostic.file);
   const edit = file && otherNames.length === 0 && createImportEdit(file.content, qualifiedName);
   if (!edit) return explanation;
-  const label = `Import ${qualifiedName}`;
+  const label = "Add import";
   return { ...explanation, fix: { kind: "editText", label, path: file.path, edits: [edit] } };
 }
 
