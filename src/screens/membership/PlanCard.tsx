@@ -2,9 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { RadioCard } from "../../components/RadioCard";
 import type { PaidPlan } from "../../domain/entitlement";
-import { PressableCard } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { radius } from "../../ui/theme";
 import { PLAN_NAMES } from "./membershipText";
@@ -25,18 +24,7 @@ type PlanCardProps = {
 
 export function PlanCard({ plan, displayPrice, isSelected, onPress }: PlanCardProps): ReactElement {
   return (
-    <PressableCard
-      role="radio"
-      aria-checked={isSelected}
-      isHighlighted={isSelected}
-      onPress={onPress}
-      style={styles.card}
-    >
-      <Icon
-        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-        size={22}
-        color={isSelected ? "accent" : "textTertiary"}
-      />
+    <RadioCard isSelected={isSelected} onPress={onPress}>
       <View style={styles.content}>
         <View style={styles.texts}>
           <Text variant="rowTitle">{PLAN_NAMES[plan]}</Text>
@@ -50,12 +38,11 @@ export function PlanCard({ plan, displayPrice, isSelected, onPress }: PlanCardPr
           <Text variant="rowTitle">{displayPrice}</Text>
         )}
       </View>
-    </PressableCard>
+    </RadioCard>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { flexDirection: "row", alignItems: "center", gap: 12 },
   content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 12 },
   texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   priceSkeleton: {
