@@ -1,19 +1,31 @@
 import type { JavaVersion } from "../../src/domain/javaVersion";
+import type { Position } from "./analysis/position";
 import type { Candidate } from "./candidate";
-
-/** Where the word at the cursor stands. */
-export type Position = "member" | "statement" | "expression";
 
 const PRIMITIVES = "int double boolean char long float byte short";
 const TYPE_KEYWORDS = "class interface enum record";
 const MODIFIERS = "public private protected static final abstract synchronized sealed";
 
-/** The more common keywords come first. */
-const KEYWORDS: Record<Position, string> = {
-  member: `${MODIFIERS} void ${PRIMITIVES} ${TYPE_KEYWORDS} default volatile transient native`,
-  statement: `if else for while return new this super var ${PRIMITIVES} switch case default break
-    continue try catch finally throw do final yield assert synchronized ${TYPE_KEYWORDS}`,
-  expression: `new true false null this super ${PRIMITIVES} instanceof var final switch when`,
+const MEMBER_WORDS = `${MODIFIERS} void ${PRIMITIVES} ${TYPE_KEYWORDS} default volatile transient
+  native psvm`;
+const STATEMENT_WORDS = `if else for while return new this super var ${PRIMITIVES} switch case
+  default break continue try catch finally throw do final yield assert synchronized
+  ${TYPE_KEYWORDS} sout souf serr fori foreach trycatch`;
+const EXPRESSION_WORDS = `new true false null this super ${PRIMITIVES} instanceof var final switch
+  when`;
+
+/** Keywords and snippet names, separated by white space, the more common first. */
+const WORDS: Record<Position, string> = {
+  annotation: "",
+  constructorCall: PRIMITIVES,
+  member: MEMBER_WORDS,
+  afterTypeName: "extends implements permits",
+  afterParameters: "throws",
+  newName: "",
+  topLevel: `import ${STATEMENT_WORDS} ${MEMBER_WORDS} package`,
+  statement: STATEMENT_WORDS,
+  statementOrExpression: `${STATEMENT_WORDS} ${EXPRESSION_WORDS}`,
+  expression: EXPRESSION_WORDS,
 };
 
 const MINIMUM_VERSIONS = new Map([
@@ -25,70 +37,56 @@ const MINIMUM_VERSIONS = new Map([
   ["when", 21],
 ]);
 
-type Snippet = { name: string; detail: string; template: string; position: Position };
+type Snippet = { name: string; detail: string; template: string };
 
 const SNIPPETS: Snippet[] = [
   {
     name: "sout",
     detail: "Print a line",
     template: "System.out.println(${});",
-    position: "statement",
   },
   {
     name: "souf",
     detail: "Print formatted",
     template: 'System.out.printf("${}");',
-    position: "statement",
   },
   {
     name: "serr",
     detail: "Print an error",
     template: "System.err.println(${});",
-    position: "statement",
   },
   {
     name: "fori",
     detail: "Counting loop",
     template: "for (int i = 0; i < ${count}; i++) {\n\t${}\n}",
-    position: "statement",
   },
   {
     name: "foreach",
     detail: "Loop over items",
     template: "for (${String} ${item} : ${items}) {\n\t${}\n}",
-    position: "statement",
   },
   {
     name: "trycatch",
     detail: "Catch an exception",
     template: "try {\n\t${}\n} catch (Exception e) {\n\te.printStackTrace();\n}",
-    position: "statement",
   },
   {
     name: "psvm",
     detail: "main method",
     template: "public static void main(String[] args) {\n\t${}\n}",
-    position: "member",
   },
 ];
 
-/** `names` is separated by white space. */
-export function createKeywordCandidates(names: string, javaVersion: JavaVersion): Candidate[] {
-  return names
-    .split(/\s+/)
-    .filter((name) => Number(javaVersion) >= (MINIMUM_VERSIONS.get(name) ?? 0))
-    .map((name, index) => ({ kind: "keyword", name, relevance: 60 - index / 10 }));
-}
-
 export function listKeywordsAndSnippets(position: Position, javaVersion: JavaVersion): Candidate[] {
-  const snippets = SNIPPETS.filter((snippet) => snippet.position === position).map(
-    ({ name, detail, template }, index): Candidate => ({
-      kind: "snippet",
-      name,
-      detail,
-      template,
-      relevance: 55 - index / 10,
-    }),
-  );
-  return [...createKeywordCandidates(KEYWORDS[position], javaVersion), ...snippets];
+  return [...new Set(WORDS[position].match(/\w+/g))]
+    .filter((name) => Number(javaVersion) >= (MINIMUM_VERSIONS.get(name) ?? 0))
+    .map((name, index) => {
+      const snippet = SNIPPETS.find((candidate) => candidate.name === name);
+      return {
+        ...snippet,
+        kind: snippet ? "snippet" : "keyword",
+        name,
+        relevance: 60 - index / 10,
+      };
+    });
 }

@@ -1,10 +1,11 @@
 import type { SyntaxNode } from "@lezer/common";
 
-import { type CursorContext, PLACEHOLDER } from "./analysis/cursor";
+import type { CursorContext } from "./analysis/cursor";
+import { getPosition } from "./analysis/position";
 import type { TypeInferrer } from "./analysis/TypeInferrer";
 import { findAncestorNode, iterateVariableDefinitions } from "./analysis/variables";
 import type { Candidate } from "./candidate";
-import { createKeywordCandidates, listKeywordsAndSnippets } from "./keywords";
+import { listKeywordsAndSnippets } from "./keywords";
 import { createMemberCandidates, isAccessible } from "./memberCandidates";
 import { listMembers } from "./model/hierarchy";
 import { formatType, type NameFilter } from "./model/types";
@@ -78,95 +79,36 @@ function listConstructorCandidates(request: WordRequest): Candidate[] {
   const { node, scope, inferrer, filter, areParenthesesInserted } = request;
   const creation = findAncestorNode(node, ["ObjectCreationExpression", "ArrayCreationExpression"]);
   const expectedType = creation && inferrer.inferExpectedType(creation);
-  const primitives = createKeywordCandidates(
-    "int double boolean char long float byte short",
-    scope.project.library.javaVersion,
-  );
   const types = listTypeCandidates(scope, filter);
-  if (!areParenthesesInserted || expectedType?.name === "[]") return [...primitives, ...types];
-  return [
-    ...primitives,
-    ...types.map((candidate) =>
-      createConstructorCandidate(
-        candidate,
-        scope.findType(candidate.importName ?? candidate.name),
-        expectedType,
-      ),
+  if (!areParenthesesInserted || expectedType?.name === "[]") return types;
+  return types.map((candidate) =>
+    createConstructorCandidate(
+      candidate,
+      scope.findType(candidate.importName ?? candidate.name),
+      expectedType,
     ),
-  ];
-}
-
-function isInMemberHeader({ node, code }: WordRequest): boolean {
-  const container = findAncestorNode(node, [
-    "Block",
-    "ConstructorBody",
-    "ClassBody",
-    "VariableDeclarator",
-  ]);
-  if (container?.name === "VariableDeclarator")
-    return container.from === node.from && container.parent?.name === "FieldDeclaration";
-  return container ? container.name === "ClassBody" : !code.slice(0, node.from).includes("=");
-}
-
-function listHeaderCandidates({ precedingText, scope, filter }: WordRequest): Candidate[] {
-  const { javaVersion } = scope.project.library;
-  const modifiers =
-    /(?:^|[(,<@]|@\w+|\b(?:public|private|protected|static|final|abstract|synchronized|default|sealed|volatile|transient|native|extends|implements|permits|throws|super)|^[^(]*\s<.*>)\s*$/;
-  if (modifiers.test(precedingText)) {
-    return [
-      ...listKeywordsAndSnippets("member", javaVersion),
-      ...listTypeCandidates(scope, filter),
-    ];
-  }
-  if (/\b(?:class|interface|enum|record)\s+\S/.test(precedingText)) {
-    return createKeywordCandidates("extends implements permits", javaVersion);
-  }
-  // After a parameter list only `throws` can follow; after a type, a new name.
-  return /\)\s*$/.test(precedingText) ? createKeywordCandidates("throws", javaVersion) : [];
+  );
 }
 
 /** Lists what a word without a dot before it can be. */
 export function listUnqualifiedCandidates(request: WordRequest): Candidate[] {
-  const { node, scope, filter, precedingText } = request;
-  const { javaVersion } = scope.project.library;
-  if (/@$/.test(precedingText)) return listTypeCandidates(scope, filter);
-  if (/\bnew\s+$/.test(precedingText)) return listConstructorCandidates(request);
-
-  const isTopLevel =
-    scope.enclosingTypes[0]?.simpleName === "" &&
-    node.parent?.parent?.parent?.name === "ClassContent";
-  const isTopLevelHeader =
-    isTopLevel &&
-    /^(?:public|private|static|final|abstract|sealed|class|interface|enum|record)\b/.test(
-      precedingText,
-    );
-  if (isTopLevelHeader || isInMemberHeader(request)) return listHeaderCandidates(request);
-  if (node.name === "Definition" && request.inferrer.getText(node) === PLACEHOLDER) return [];
-
-  const enumLabels = /\bcase\s[\w\s,]*$/.test(precedingText) ? listEnumLabels(request) : [];
-  if (enumLabels.length > 0) return enumLabels;
-
-  const isStatementStart =
-    /(?:^|\belse|\bdo|->|:|\))\s*$/.test(precedingText) &&
-    node.parent?.name !== "TernaryExpression" &&
-    node.parent?.name !== "ForSpec";
-  const keywords = [
-    ...listKeywordsAndSnippets(isStatementStart ? "statement" : "expression", javaVersion),
-    // A lambda body, a switch rule and a cast also accept a value.
-    ...(isStatementStart && precedingText !== ""
-      ? createKeywordCandidates("true false null", javaVersion)
-      : []),
-    ...(isTopLevel && precedingText === ""
-      ? [
-          ...listKeywordsAndSnippets("member", javaVersion),
-          ...createKeywordCandidates("import package", javaVersion),
-        ]
-      : []),
-  ];
-  const uniqueKeywords = new Map(keywords.map((keyword) => [keyword.name, keyword]));
-  return [
-    ...listValueCandidates(request),
-    ...uniqueKeywords.values(),
-    ...listTypeCandidates(scope, filter),
-  ];
+  const { scope, filter, precedingText } = request;
+  const position = getPosition(request, precedingText);
+  const keywords = listKeywordsAndSnippets(position, scope.project.library.javaVersion);
+  switch (position) {
+    case "newName":
+    case "afterTypeName":
+    case "afterParameters":
+      return keywords;
+    case "annotation":
+    case "member":
+      return [...keywords, ...listTypeCandidates(scope, filter)];
+    case "constructorCall":
+      return [...keywords, ...listConstructorCandidates(request)];
+    default: {
+      const enumLabels = /\bcase\s[\w\s,]*$/.test(precedingText) ? listEnumLabels(request) : [];
+      if (enumLabels.length > 0) return enumLabels;
+      return [...listValueCandidates(request), ...keywords, ...listTypeCandidates(scope, filter)];
+    }
+  }
 }

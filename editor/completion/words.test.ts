@@ -49,6 +49,8 @@ it.each([
   ["import java.util.Sc‸", "Scanner"],
   ["import static java.lang.Math.sq‸", "sqrt"],
   ["sou‸", "sout"],
+  ["final int limit = 1; final int copy = lim‸", "limit"],
+  ["class A { static <T> Opti‸ }", "Optional"],
 ])("ranks first for %s: %s", (source, expectedName) => {
   expect(completeNames(source)[0]).toBe(expectedName);
 });

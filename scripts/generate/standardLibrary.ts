@@ -10,6 +10,7 @@ const PACKAGE_NAMES = `
   java.nio.file java.util.concurrent java.util.concurrent.atomic java.util.concurrent.locks
   java.util.regex java.text java.time.format java.time.temporal java.net java.net.http
   java.nio.charset java.nio java.util.random java.lang.annotation java.lang.reflect java.lang.ref
+  com.sun.net.httpserver
 `
   .trim()
   .split(/\s+/);

@@ -5,7 +5,9 @@ import { maskCommentsAndLiterals } from "./mask";
 import { getDeclaredType, listOutlineEntries } from "./outline";
 import { getNodeText, hasSyntaxError, IDENTIFIER_PATTERN, parseMembers } from "./parser";
 
-const MAX_HEADER_LENGTH = 2000;
+// Past either limit the runner decides, so that the check stays quick.
+const MAX_HEADER_LENGTH = 1000;
+const MAX_PARSED_HEADER_COUNT = 20;
 
 function decodeUnicodeLetters(source: string): string {
   return source.replace(/\\u+(00(?:[46][1-9a-f]|[57][0-9a]))/gi, (_escape, digits: string) =>
@@ -42,7 +44,10 @@ function isMainHeader(modifiers: string, signature: string): boolean {
  */
 export function hasMainMethod(source: string): boolean {
   const masked = maskCommentsAndLiterals(decodeUnicodeLetters(source));
+  let headerCount = 0;
   for (const match of masked.matchAll(/\bvoid\s+main\s*\([^{;]*/g)) {
+    headerCount += 1;
+    if (headerCount > MAX_PARSED_HEADER_COUNT || match[0].length > MAX_HEADER_LENGTH) return true;
     const precedingText = masked.slice(Math.max(0, match.index - MAX_HEADER_LENGTH), match.index);
     if (isMainHeader(precedingText.split(/[;{}]/).pop() ?? "", match[0])) return true;
   }

@@ -19,7 +19,7 @@ export function getRequiredFileName(source: string): string {
   const entries = listOutlineEntries(maskCommentsAndLiterals(source));
   const types = entries.filter(getDeclaredType);
   // In a compact source file, every type is a member of the implicit class.
-  const isCompact = entries.some((entry) => !types.includes(entry) && hasMainMethod(entry.header));
+  const isCompact = hasMainMethod(entries.map((entry) => entry.header).join(";"));
   const namesake =
     types.find((entry) => /\bpublic\b/.test(entry.header)) ??
     types.find((entry) => hasMainMethod(source.slice(entry.from, entry.to)));
