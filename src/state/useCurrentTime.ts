@@ -8,7 +8,7 @@ export function useCurrentTime(): Date {
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
-    const updateTime = () => setNow(new Date());
+    const updateTime = (): void => setNow(new Date());
     const interval = setInterval(updateTime, UPDATE_INTERVAL_MS);
     const subscription = AppState.addEventListener("change", updateTime);
     return () => {
