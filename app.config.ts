@@ -8,6 +8,13 @@ import { themes } from "./src/ui/theme";
 
 const { light, dark } = themes;
 
+const IMPORT_MIME_TYPES = [
+  "text/x-java",
+  "text/x-java-source",
+  "application/zip",
+  "application/x-zip-compressed",
+];
+
 /** Expo sets NODE_ENV to "production" when it bundles a release. */
 function getApiBaseUrl(): string | undefined {
   const url = process.env.DEMITASSE_API_URL;
@@ -30,10 +37,28 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: "app.demitasse",
     supportsTablet: true,
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: "Java source or project zip",
+          CFBundleTypeRole: "Viewer",
+          LSHandlerRank: "Alternate",
+          LSItemContentTypes: ["com.sun.java-source", "public.zip-archive"],
+        },
+      ],
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
     icon: { light: "./assets/icons/icon.png", dark: "./assets/icons/mark-dark.png" },
   },
   android: {
     package: "app.demitasse",
+    intentFilters: [
+      {
+        action: "VIEW",
+        category: ["DEFAULT"],
+        data: IMPORT_MIME_TYPES.map((mimeType) => ({ scheme: "content", mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: "./assets/icons/adaptive-foreground.png",
       monochromeImage: "./assets/icons/adaptive-foreground.png",
@@ -52,6 +77,22 @@ const config: ExpoConfig = {
       },
     ],
     "expo-secure-store",
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          appGroupId: "group.app.demitasse",
+          activationRule: { supportsFileWithMaxCount: 20 },
+        },
+        android: {
+          enabled: true,
+          // File managers label a .java file that they do not recognize as octet-stream.
+          singleShareMimeTypes: [...IMPORT_MIME_TYPES, "application/octet-stream"],
+          multipleShareMimeTypes: ["text/x-java", "text/x-java-source"],
+        },
+      },
+    ],
     [
       "expo-camera",
       {

@@ -106,9 +106,7 @@ test("offers the files with a main method when the main file has none", async ({
   await addFile(page, "Other.java", OTHER_MAIN);
   await runProject(page);
 
-  await getConsole(page)
-    .getByRole("button", { name: "Choose a file" })
-    .click();
+  await getConsole(page).getByRole("button", { name: "Choose a file" }).click();
   await chooseMenuItem(page, "Other.java");
 
   await expect(getConsole(page).getByText("other", { exact: true })).toBeVisible();

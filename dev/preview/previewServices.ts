@@ -1,6 +1,7 @@
 import type { Services } from "../../src/services/services";
 import { getDevApiBaseUrl } from "../apiAddress";
 import { createFakeBillingClient } from "../billing.fake";
+import { browserFileTransfer } from "./browserFileTransfer";
 import { IframeEditorHost } from "./IframeEditorHost";
 import { indexedDbFileStore } from "./indexedDbFileStore";
 import { localStorageSecretStore } from "./localStorageSecretStore";
@@ -15,6 +16,7 @@ export function createPreviewServices(): Services {
     apiBaseUrl: harnessApiUrl ?? getDevApiBaseUrl(location.hostname),
     billing: createFakeBillingClient(),
     fileStore: indexedDbFileStore,
+    fileTransfer: browserFileTransfer,
     secretStore: localStorageSecretStore,
     EditorHost: IframeEditorHost,
     TabNavigator: PreviewTabNavigator,

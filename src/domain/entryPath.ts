@@ -26,7 +26,7 @@ function validateSyntax(path: string, kind: TreeEntry["kind"]): string | null {
 export function validateEntryPath(
   path: string,
   kind: TreeEntry["kind"],
-  entries: readonly TreeEntry[],
+  entries: readonly Pick<TreeEntry, "kind" | "path">[],
   currentPath?: string,
 ): string | null {
   if (path === currentPath) return null;

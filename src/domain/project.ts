@@ -36,7 +36,8 @@ export const sourceFileSchema = z.object({
   path: z.string(),
   /** Always LF and without a BOM. `lineEnding` and `hasBom` restore the original on export. */
   content: z.string(),
-  lineEnding: z.enum(["lf", "crlf"]),
+  /** "lf", "crlf" or "cr". A mixed file lists runs, of which the last repeats: "crlf*12 lf". */
+  lineEnding: z.string().regex(/^(?:(?:lf|crlf|cr)\*\d{1,6} )*(?:lf|crlf|cr)$/),
   hasBom: z.boolean(),
   updatedAt: z.iso.datetime(),
 });

@@ -2,6 +2,7 @@ import type { ComponentType } from "react";
 
 import type { BillingClient } from "./billing/billingClient";
 import type { EditorHostProps } from "./editorHost";
+import type { FileTransfer } from "./fileTransfer";
 import type { SecretStore } from "./secretStore";
 import type { FileStore } from "./storage/fileStore";
 
@@ -10,6 +11,7 @@ export type Services = {
   apiBaseUrl: string;
   billing: BillingClient;
   fileStore: FileStore;
+  fileTransfer: FileTransfer;
   secretStore: SecretStore;
   EditorHost: ComponentType<EditorHostProps>;
   TabNavigator: ComponentType;

@@ -8,6 +8,7 @@ import { findProject } from "../../state/projects/projectStore";
 import { FloatingBar, FloatingBarItem } from "../../ui/FloatingBar";
 import { bookmarkActiveFile } from "./bookmarkActiveFile";
 import { showVersionMenu } from "./editorMenus";
+import { showExportMenu } from "./exportMenu";
 import type { WorkspaceState } from "./useWorkspace";
 
 type EditorToolbarProps = {
@@ -38,6 +39,11 @@ export function EditorToolbar({
           icon="bookmark-outline"
           label="Bookmark"
           onPress={() => bookmarkActiveFile(workspace, null)}
+        />
+        <FloatingBarItem
+          icon="share-outline"
+          label="Export"
+          onPress={() => showExportMenu(workspace)}
         />
       </FloatingBar>
     </View>

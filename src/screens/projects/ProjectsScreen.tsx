@@ -4,8 +4,10 @@ import type { ReactElement } from "react";
 import { listProjects } from "../../state/projects/projectStore";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
+import { IconButton } from "../../ui/IconButton";
 import { Screen, ScreenScrollView } from "../../ui/Screen";
 import { TabHeader } from "../../ui/TabHeader";
+import { pickImport } from "../import/pickImport";
 import { openNewProject, openQuickRunEditor } from "./projectCommands";
 import { ProjectList } from "./ProjectList";
 
@@ -14,6 +16,7 @@ export function ProjectsScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Projects">
+        <IconButton icon="download-outline" label="Import" onPress={() => pickImport("push")} />
         {projectCount > 0 && (
           <Button label="New" aria-label="New project" icon="add" onPress={openNewProject} />
         )}

@@ -4,6 +4,7 @@ import { formatCount } from "../../domain/formatCount";
 import type { Project } from "../../domain/project";
 import { validateProjectName } from "../../domain/projectName";
 import { ensureProjectAllowed } from "../../state/limits";
+import { shareProjectZip } from "../../state/projects/exports";
 import {
   deleteProject,
   duplicateProject,
@@ -69,6 +70,11 @@ export function showProjectMenu(project: Project): void {
       icon: "copy-outline",
       onPress: () =>
         runAction("Could not duplicate the project.", () => duplicateWithinLimit(project)),
+    },
+    {
+      label: "Export as zip",
+      icon: "share-outline",
+      onPress: () => runAction("Could not export the project.", () => shareProjectZip(project.id)),
     },
     {
       label: "Delete",

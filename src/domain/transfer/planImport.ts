@@ -1,0 +1,145 @@
+import { validateEntryPath } from "../entryPath";
+import {
+  getBaseName,
+  getParentPath,
+  isPathWithin,
+  listAncestorPaths,
+  type TreeEntry,
+} from "../fileTree";
+import { findMainFile } from "../java/mainMethod";
+import { getRequiredFileName } from "../java/sourceFile";
+import { validateNewFileName } from "../newFileContent";
+import { MAX_FILE_BYTES, MAX_PROJECT_FILE_COUNT } from "../project";
+import { type ImportedFile, type ImportEntry, ImportError, type ImportPlan } from "./importTypes";
+import { createPathMapper, stripDirectory } from "./projectLayout";
+import { MANIFEST_FILE_NAME, manifestSchema, type ProjectManifest } from "./projectManifest";
+import { normalizeEntryPath, readEntries } from "./readEntries";
+import { listZipEntries } from "./zipEntries";
+
+const DEFAULT_PROJECT_NAME = "Imported project";
+
+function normalizeEntries(entries: ImportEntry[]): ImportEntry[] {
+  // A name that ends in a backslash is a directory that JSZip did not recognize.
+  return entries
+    .map((entry) => ({ ...entry, name: normalizeEntryPath(entry.name) }))
+    .filter(({ name }) => !name.endsWith("/"));
+}
+
+/** Gives each file its path in the project, and refuses one whose path is invalid or taken. */
+function assignPaths(
+  files: ImportedFile[],
+  getProjectPath: (file: ImportedFile) => string,
+): Pick<ImportPlan, "files" | "refused"> {
+  const result: Pick<ImportPlan, "files" | "refused"> = { files: [], refused: [] };
+  const treeEntries = new Map<string, Pick<TreeEntry, "kind" | "path">>();
+  for (const file of files) {
+    // macOS stores names decomposed, and javac compares them with the composed class name.
+    const path = getProjectPath(file).normalize("NFC");
+    const reason = path.includes("\uFFFD")
+      ? "Its name is not UTF-8. Rename it, or zip it with another tool."
+      : validateEntryPath(path, "file", [...treeEntries.values()]);
+    if (reason) {
+      result.refused.push({ path: file.path, reason });
+      continue;
+    }
+    result.files.push({ ...file, path });
+    treeEntries.set(path, { kind: "file", path });
+    for (const directory of listAncestorPaths(path))
+      treeEntries.set(directory, { kind: "directory", path: directory });
+  }
+  return result;
+}
+
+async function planForeignFiles(
+  entries: ImportEntry[],
+  sourceName: string,
+  getPathMapper: (files: ImportedFile[]) => (file: ImportedFile) => string,
+): Promise<Omit<ImportPlan, "name">> {
+  const {
+    files: readFiles,
+    skipped,
+    refused,
+  } = await readEntries(entries, { sourceName, isFromOtherTool: true });
+  const { files, refused: misnamed } = assignPaths(readFiles, getPathMapper(readFiles));
+  const mainFile = findMainFile(files)?.path ?? "";
+  return {
+    javaVersion: null,
+    mainFile,
+    directories: [],
+    files,
+    skipped,
+    refused: [...refused, ...misnamed],
+  };
+}
+
+async function readManifest(entry: ImportEntry, zipName: string): Promise<ProjectManifest> {
+  const message = `${MANIFEST_FILE_NAME} in ${zipName} is damaged, or comes from a newer version of the app.`;
+  if (entry.sizeBytes > MAX_FILE_BYTES) throw new ImportError(message);
+  const bytes = await entry.readBytes();
+  try {
+    return manifestSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
+  } catch (cause) {
+    throw new ImportError(message, { cause });
+  }
+}
+
+async function planOwnExport(
+  entries: ImportEntry[],
+  manifestEntry: ImportEntry,
+  zipName: string,
+): Promise<ImportPlan> {
+  const { name, javaVersion, mainFile, directories } = await readManifest(manifestEntry, zipName);
+  const sourceEntries = entries.filter((entry) => entry !== manifestEntry);
+  const result = await readEntries(sourceEntries, { sourceName: zipName, isFromOtherTool: false });
+  const { files, refused } = assignPaths(result.files, ({ path }) =>
+    stripDirectory(path, getParentPath(manifestEntry.name)),
+  );
+  const isUsableDirectory = (path: string): boolean =>
+    validateEntryPath(path, "directory", []) === null &&
+    !files.some((file) => isPathWithin(path, file.path));
+  return {
+    name: name.trim() || DEFAULT_PROJECT_NAME,
+    javaVersion,
+    mainFile: (files.find(({ path }) => path === mainFile) ?? findMainFile(files))?.path ?? "",
+    directories: directories.slice(0, MAX_PROJECT_FILE_COUNT).filter(isUsableDirectory),
+    files,
+    skipped: result.skipped,
+    refused: [...result.refused, ...refused],
+  };
+}
+
+async function planZip(zip: ImportEntry): Promise<ImportPlan> {
+  const entries = normalizeEntries(await listZipEntries(zip));
+  // An export that was unpacked and zipped again has its manifest inside one wrapper directory.
+  const manifestEntry = entries.find(
+    ({ name }) => getBaseName(name) === MANIFEST_FILE_NAME && listAncestorPaths(name).length <= 1,
+  );
+  if (manifestEntry) return planOwnExport(entries, manifestEntry, zip.name);
+  const name = zip.name.replace(/(?:-main|-master)?\.zip$/i, "").trim() || DEFAULT_PROJECT_NAME;
+  return { ...(await planForeignFiles(entries, zip.name, createPathMapper)), name };
+}
+
+/** A download such as "Main (1).java" gets the name that its class requires. */
+function getLooseFilePath({ path, content }: ImportedFile): string {
+  return validateNewFileName(path) === null ? path : getRequiredFileName(content);
+}
+
+async function planLooseFiles(looseFiles: ImportEntry[]): Promise<ImportPlan> {
+  const plan = await planForeignFiles(
+    normalizeEntries(looseFiles),
+    "Your selection",
+    () => getLooseFilePath,
+  );
+  const name =
+    (plan.mainFile || plan.files[0]?.path)?.replace(/\.\w+$/, "") ?? DEFAULT_PROJECT_NAME;
+  return { ...plan, name };
+}
+
+/** Works out the project that one zip or several loose files make. Stores nothing. */
+export async function planImport(incomingFiles: ImportEntry[]): Promise<ImportPlan> {
+  const zip = incomingFiles.find(({ name }) => /\.zip$/i.test(name));
+  if (!zip) return planLooseFiles(incomingFiles);
+  if (incomingFiles.length > 1)
+    throw new ImportError(`Import ${zip.name} on its own, without other files.`);
+  return planZip(zip);
+}

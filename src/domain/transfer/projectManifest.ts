@@ -1,0 +1,12 @@
+import { z } from "zod";
+
+import { projectSchema } from "../project";
+
+/** The file at the root of an exported zip that holds what the sources do not say. */
+export const MANIFEST_FILE_NAME = "demitasse.json";
+
+export const manifestSchema = projectSchema
+  .pick({ name: true, javaVersion: true, mainFile: true, directories: true })
+  .extend({ schemaVersion: z.literal(1) });
+
+export type ProjectManifest = z.infer<typeof manifestSchema>;

@@ -1,0 +1,114 @@
+import { listAncestorPaths } from "../fileTree";
+import { MAX_PROJECT_BYTES, MAX_PROJECT_FILE_COUNT } from "../project";
+import { countUtf8Bytes } from "../utf8";
+import {
+  type ExcludedFile,
+  type ImportedFile,
+  type ImportEntry,
+  ImportError,
+  type ImportPlan,
+} from "./importTypes";
+import { findToolFile, findUnusableFile, needsTestLibrary, TEST_SOURCE_REASON } from "./skipRules";
+import { decodeSourceText, MAX_ENCODED_FILE_BYTES, OVERSIZED_REASON } from "./sourceText";
+
+// Tests and refused files are read but not kept, so reading may pass the limits by this factor.
+const READ_LIMIT_FACTOR = 3;
+const ESCAPING_PATH = /^\/|^[a-z]:|(?:^|\/)\.\.(?:\/|$)/i;
+const TEST_DIRECTORY = /^(?:.*\/)?src\/test\//;
+
+type ReadResult = Pick<ImportPlan, "files" | "skipped" | "refused">;
+
+type ReadOptions = {
+  /** Names the import in error messages. */
+  sourceName: string;
+  /** False for this app's own export, in which every source file belongs to the project. */
+  isFromOtherTool: boolean;
+};
+
+/** Uses "/" as the separator, drops "." segments, and puts a known extension in lower case. */
+export function normalizeEntryPath(name: string): string {
+  return name
+    .split(/[\\/]+/)
+    .filter((segment) => segment !== ".")
+    .join("/")
+    .replace(/\.(?:java|txt|class)$/i, (extension) => extension.toLowerCase());
+}
+
+function assertWithinLimits(
+  sourceName: string,
+  fileCount: number,
+  sizeBytes: number,
+  factor: number,
+): void {
+  if (fileCount > MAX_PROJECT_FILE_COUNT * factor) {
+    throw new ImportError(
+      `${sourceName} has more than ${MAX_PROJECT_FILE_COUNT} source and text files, the limit for a project.`,
+    );
+  }
+  if (sizeBytes > MAX_PROJECT_BYTES * factor) {
+    throw new ImportError(
+      `${sourceName} unpacks to more than ${MAX_PROJECT_BYTES / 1024 / 1024} MB of text, the limit for a project.`,
+    );
+  }
+}
+
+/** Sorts the entries by path and declared size, without reading any. */
+function selectEntries(
+  entries: ImportEntry[],
+  isFromOtherTool: boolean,
+): Omit<ReadResult, "files"> & { selected: ImportEntry[] } {
+  const directories = new Set(entries.flatMap(({ name }) => listAncestorPaths(name)));
+  const skippedByPath = new Map<string, ExcludedFile>();
+  const refused: ExcludedFile[] = [];
+  const selected: ImportEntry[] = [];
+  for (const entry of entries) {
+    const path = entry.name;
+    const skip =
+      (isFromOtherTool ? findToolFile(path, directories) : null) ?? findUnusableFile(path);
+    if (ESCAPING_PATH.test(path))
+      refused.push({ path, reason: "Its path leads outside the project." });
+    else if (skip) skippedByPath.set(skip.path, skip);
+    else if (entry.sizeBytes > MAX_ENCODED_FILE_BYTES)
+      refused.push({ path, reason: OVERSIZED_REASON });
+    else selected.push(entry);
+  }
+  return { selected, refused, skipped: [...skippedByPath.values()] };
+}
+
+/** A test's helpers and data go with it when they share its src/test directory. */
+function findTestFiles(files: ImportedFile[]): Set<ImportedFile> {
+  const tests = files.filter(
+    ({ path, content }) => path.endsWith(".java") && needsTestLibrary(content),
+  );
+  const testDirectories = [
+    ...new Set(tests.flatMap(({ path }) => TEST_DIRECTORY.exec(path) ?? [])),
+  ];
+  return new Set([
+    ...tests,
+    ...files.filter(({ path }) => testDirectories.some((directory) => path.startsWith(directory))),
+  ]);
+}
+
+/** Reads the entries that belong in a project. Their names must be normalized. */
+export async function readEntries(
+  entries: ImportEntry[],
+  { sourceName, isFromOtherTool }: ReadOptions,
+): Promise<ReadResult> {
+  const { selected, skipped, refused } = selectEntries(entries, isFromOtherTool);
+  const declaredBytes = selected.reduce((total, entry) => total + entry.sizeBytes, 0);
+  assertWithinLimits(sourceName, selected.length, declaredBytes, READ_LIMIT_FACTOR);
+
+  const decodedFiles: ImportedFile[] = [];
+  for (const { name: path, readBytes } of selected) {
+    const text = decodeSourceText(await readBytes());
+    if ("reason" in text) refused.push({ path, reason: text.reason });
+    else decodedFiles.push({ path, ...text });
+  }
+
+  const testFiles = isFromOtherTool ? findTestFiles(decodedFiles) : new Set<ImportedFile>();
+  for (const { path } of testFiles) skipped.push({ path, reason: TEST_SOURCE_REASON });
+  const files = decodedFiles.filter((file) => !testFiles.has(file));
+  const sizeBytes = files.reduce((total, file) => total + countUtf8Bytes(file.content), 0);
+  assertWithinLimits(sourceName, files.length, sizeBytes, 1);
+  return { files, skipped, refused };
+}

@@ -1,0 +1,77 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, Paths } from "expo-file-system";
+import { getResolvedSharedPayloadsAsync, getSharedPayloads, shareAsync } from "expo-sharing";
+
+import { deviceFileTransfer } from "./deviceFileTransfer";
+
+jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({
+  getResolvedSharedPayloadsAsync: jest.fn(),
+  getSharedPayloads: jest.fn(),
+  shareAsync: jest.fn(),
+}));
+
+const SHARE_URL = "demitasse://expo-sharing";
+
+function writeCacheFile(name, text) {
+  const file = new File(Paths.cache, name);
+  file.write(text);
+  return file.uri;
+}
+
+async function describeEntries(entries) {
+  return Promise.all(
+    entries.map(async ({ name, readBytes }) => [name, Buffer.from(await readBytes()).toString()]),
+  );
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+it("returns a picked file under its original name", async () => {
+  getDocumentAsync.mockResolvedValue({
+    assets: [{ uri: writeCacheFile("1f3a", "code"), name: "Main.java" }],
+  });
+
+  expect(await describeEntries(await deviceFileTransfer.pickFiles())).toEqual([
+    ["Main.java", "code"],
+  ]);
+});
+
+it("returns no file when the picker is cancelled", async () => {
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+
+  expect(await deviceFileTransfer.pickFiles()).toEqual([]);
+});
+
+it("receives a file that is opened with the app", async () => {
+  const entries = await deviceFileTransfer.receiveFiles(writeCacheFile("Lab.java", "code"));
+
+  expect(await describeEntries(entries)).toEqual([["Lab.java", "code"]]);
+});
+
+it("receives a file from the share sheet", async () => {
+  getSharedPayloads.mockReturnValue([{ shareType: "file" }]);
+  getResolvedSharedPayloadsAsync.mockResolvedValue([
+    { contentUri: writeCacheFile("copy", "code"), originalName: "Main.java" },
+  ]);
+
+  expect(await describeEntries(await deviceFileTransfer.receiveFiles(SHARE_URL))).toEqual([
+    ["Main.java", "code"],
+  ]);
+});
+
+it("does not resolve a shared web address", async () => {
+  getSharedPayloads.mockReturnValue([{ shareType: "url" }]);
+
+  await deviceFileTransfer.receiveFiles(SHARE_URL);
+
+  expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+});
+
+it("hands the share sheet a file with the exported bytes", async () => {
+  await deviceFileTransfer.shareFile({ name: "Lab.zip", bytes: new TextEncoder().encode("zip") });
+
+  const [uri, options] = shareAsync.mock.calls[0];
+  expect(await new File(uri).text()).toBe("zip");
+  expect(options.mimeType).toBe("application/zip");
+});
