@@ -1,10 +1,13 @@
 import os
 
 # Without a host or user, asyncpg connects as psql does: local socket first, as the current user.
-_LOCAL_DEFAULTS = {
+_CONNECTION_DEFAULTS = {
     "DATABASE_URL": "postgresql:///demitasse",
     "REDIS_URL": "redis://127.0.0.1:6379",
-    # A quick start and a quiet laptop matter more here than the last milliseconds.
+}
+
+# A quick start and an idle CPU matter more in development than the last milliseconds of a run.
+_WORKER_DEFAULTS = {
     "COMPILER_COUNT": "1",
     "COMPILER_WARMUP_COUNT": "5",
     "RUN_POOL_SIZE": "1",
@@ -12,6 +15,9 @@ _LOCAL_DEFAULTS = {
 }
 
 
+def apply_connection_defaults() -> None:
+    os.environ.update(_CONNECTION_DEFAULTS | dict(os.environ))
+
+
 def apply_local_defaults() -> None:
-    for name, value in _LOCAL_DEFAULTS.items():
-        os.environ.setdefault(name, value)
+    os.environ.update(_CONNECTION_DEFAULTS | _WORKER_DEFAULTS | dict(os.environ))

@@ -33,7 +33,6 @@ class Program:
 @dataclass(frozen=True)
 class StartedProgram:
     process: Process
-    is_pooled: bool
     # For a pooled JVM, the program's files precede its input.
     pending_stdin: bytes
 
@@ -55,13 +54,13 @@ class JvmPool:
             self._needs_refill.set()
             if process.is_alive:
                 files_message = encode_message(flatten_files(program.files))
-                return StartedProgram(process, True, files_message + program.stdin)
+                return StartedProgram(process, files_message + program.stdin)
             await process.close()
 
         arguments = [*self._get_options(program.jdk), program.main_class, *program.arguments]
         archive = self._artifacts.archives[program.jdk]
         launch = Launch(program.jdk, "program", arguments, [archive], program.files)
-        return StartedProgram(self._launcher.start_process(launch), False, program.stdin)
+        return StartedProgram(self._launcher.start_process(launch), program.stdin)
 
     async def keep_filled(self) -> None:
         while True:

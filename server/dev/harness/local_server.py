@@ -1,4 +1,5 @@
 import asyncio
+import json
 import os
 import secrets
 import socket
@@ -33,6 +34,10 @@ class ServerProcess:
     def read_log(self) -> str:
         return self._log_path.read_text()
 
+    def read_ended_run_ids(self) -> list[str]:
+        entries = map(json.loads, self.read_log().splitlines())
+        return [entry["run_id"] for entry in entries if entry["message"] == "run ended"]
+
     async def wait_for_log(self, text: str) -> None:
         def has_text() -> bool:
             has_exited = self.popen.poll() is not None
@@ -57,6 +62,7 @@ class LocalServer:
         self.port = find_free_port()
         self.url = f"http://127.0.0.1:{self.port}"
         self.processes: list[ServerProcess] = []
+        self.workers: list[ServerProcess] = []
         self._log_directory = log_directory
         self._environment = {
             "REDIS_KEY_PREFIX": self.key_prefix,
@@ -72,6 +78,7 @@ class LocalServer:
 
     async def start_worker(self, **environment: str) -> ServerProcess:
         process = self._start_process(["dev.worker"], environment)
+        self.workers.append(process)
         await process.wait_for_log("worker ready")
         return process
 

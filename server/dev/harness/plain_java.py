@@ -2,6 +2,7 @@
 
 import shlex
 import subprocess
+from collections.abc import Sequence
 from pathlib import Path
 
 from demitasse.run_worker.jdks import Jdk
@@ -10,7 +11,7 @@ from demitasse.runs.schemas import RunRequest
 _ENVIRONMENT = {"LANG": "C.UTF-8"}
 
 
-def write_project(request: RunRequest, directory: Path) -> list[Path]:
+def _write_project(request: RunRequest, directory: Path) -> list[Path]:
     """Returns the paths of the sources."""
     for file in request.files:
         path = directory / "project" / file.path
@@ -19,12 +20,21 @@ def write_project(request: RunRequest, directory: Path) -> list[Path]:
     return [directory / "project" / file.path for file in request.files if file.is_source]
 
 
-def compile_project(request: RunRequest, jdk: Jdk, directory: Path) -> None:
+def compile_project(
+    request: RunRequest, jdk: Jdk, directory: Path, jvm_options: Sequence[str] = ()
+) -> None:
     # The javac of JDK 8 has no --release option, and needs none for its own version.
     release_options = ["--release", request.java_version] if jdk.version > 8 else []
-    command = [str(jdk.home / "bin/javac"), "-g", *release_options, "-d", "classes"]
+    command = [
+        str(jdk.home / "bin/javac"),
+        *(f"-J{option}" for option in jvm_options),
+        "-g",
+        *release_options,
+        "-d",
+        "classes",
+    ]
     (directory / "classes").mkdir()
-    sources = map(str, write_project(request, directory))
+    sources = map(str, _write_project(request, directory))
     result = subprocess.run(
         [*command, *sources], cwd=directory, env=_ENVIRONMENT, capture_output=True, text=True
     )

@@ -14,7 +14,6 @@ import java.util.List;
 import java.util.Locale;
 import javax.tools.Diagnostic;
 import javax.tools.JavaCompiler;
-import javax.tools.JavaFileManager;
 import javax.tools.JavaFileObject;
 
 /** One javac task. It shares no symbol table with any other. */
@@ -32,15 +31,15 @@ final class Compilation implements TaskListener {
 
     Compilation(
             JavaCompiler compiler,
-            JavaFileManager baseFileManager,
+            PlatformFileManager platform,
             int release,
             String mainFile,
             List<SourceFile> sources) {
         // The two lint categories replace javac's "Recompile with -Xlint" notes with positions.
         List<String> options = List.of(
-                "--release", String.valueOf(release), "-proc:none", "-g",
-                "-Xlint:-options,deprecation,unchecked");
-        fileManager = new MemoryFileManager(baseFileManager);
+                "-source", String.valueOf(release), "-target", String.valueOf(release),
+                "-proc:none", "-g", "-Xlint:-options,deprecation,unchecked");
+        fileManager = new MemoryFileManager(platform);
         task = (BasicJavacTask) compiler.getTask(
                 Writer.nullWriter(), fileManager, this::addDiagnostic, options, null, sources);
         mainClassFinder = new MainClassFinder(task, release, mainFile);

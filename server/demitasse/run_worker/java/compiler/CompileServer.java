@@ -9,11 +9,11 @@ import java.io.FileOutputStream;
 import java.io.IOException;
 import java.net.URISyntaxException;
 import java.util.ArrayList;
+import java.util.HashMap;
 import java.util.List;
+import java.util.Map;
 import java.util.Queue;
 import javax.tools.JavaCompiler;
-import javax.tools.StandardJavaFileManager;
-import javax.tools.StandardLocation;
 import javax.tools.ToolProvider;
 
 /**
@@ -29,9 +29,7 @@ public final class CompileServer {
                 new DataOutputStream(new BufferedOutputStream(new FileOutputStream(FileDescriptor.out)));
 
         JavaCompiler compiler = ToolProvider.getSystemJavaCompiler();
-        StandardJavaFileManager fileManager = compiler.getStandardFileManager(null, null, null);
-        // javac also searches the class path for sources, so both are empty.
-        fileManager.setLocation(StandardLocation.CLASS_PATH, List.of());
+        Map<Integer, PlatformFileManager> platforms = new HashMap<>();
 
         while (true) {
             Queue<byte[]> request = Messages.readMessage(input);
@@ -41,7 +39,11 @@ public final class CompileServer {
             while (!request.isEmpty()) {
                 sources.add(new SourceFile(Messages.takeText(request), Messages.takeText(request)));
             }
-            Compilation compilation = new Compilation(compiler, fileManager, release, mainFile, sources);
+            if (!platforms.containsKey(release)) {
+                platforms.put(release, new PlatformFileManager(release));
+            }
+            Compilation compilation =
+                    new Compilation(compiler, platforms.get(release), release, mainFile, sources);
             Messages.writeMessage(output, compilation.run());
         }
     }
