@@ -1,15 +1,31 @@
 import { expect, test } from "@playwright/test";
 
 import { expectCode, getCompletions, openCode } from "./support/editor";
-import { addFile, createMainSource, getButton, getCodeArea } from "./support/projects";
+import {
+  addFile,
+  createMainSource,
+  getButton,
+  getCodeArea,
+  getEditorFrame,
+} from "./support/projects";
 
 const STRING_LIST = "java.util.List<String> names = null;";
 
 test("a dot after a call chain offers the members of its type", async ({ page }) => {
   await openCode(page, createMainSource(STRING_LIST, "names.get(0)‸"));
   await getButton(page, "Dot").click();
-  await getCompletions(page).filter({ hasText: "toUpperCase()" }).click();
-  await expectCode(page, createMainSource(STRING_LIST, "names.get(0).toUpperCase()"));
+  await getCompletions(page).filter({ hasText: "length()" }).click();
+  await expectCode(page, createMainSource(STRING_LIST, "names.get(0).length()"));
+});
+
+test("the end of a long list leads to its next rows", async ({ page }) => {
+  await openCode(page, createMainSource('"text"‸'));
+  await getButton(page, "Dot").click();
+  await expect(getCompletions(page).first()).toContainText("length()");
+  const list = getEditorFrame(page).getByRole("listbox");
+  await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
+  await list.click({ position: { x: 100, y: (await list.boundingBox()).height - 20 } });
+  await expect(getCompletions(page).first()).not.toContainText("length()");
 });
 
 test("the list narrows as the word grows", async ({ page }) => {

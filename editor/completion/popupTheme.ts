@@ -46,7 +46,6 @@ const styles = EditorView.theme({
       alignItems: "center",
       gap: "10px",
       height: "44px",
-      contentVisibility: "auto",
       padding: "0 12px",
       borderRadius: "10px",
     },
