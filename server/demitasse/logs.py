@@ -5,7 +5,9 @@ import logging
 import time
 import traceback
 from datetime import UTC, datetime
+from typing import Literal
 
+from pydantic_settings import BaseSettings
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 logger = logging.getLogger(__name__)
@@ -42,10 +44,14 @@ def _describe_exception(error: BaseException) -> dict[str, object]:
     }
 
 
-def configure_logging(level: int = logging.INFO) -> None:
+class LogSettings(BaseSettings):
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+
+
+def configure_logging() -> None:
     handler = logging.StreamHandler()
     handler.setFormatter(JsonFormatter())
-    logging.basicConfig(level=level, handlers=[handler], force=True)
+    logging.basicConfig(level=LogSettings().log_level, handlers=[handler], force=True)
     # At INFO these log every job and every URL, which can hold a sync key or a purchase token.
     for name in ("arq", "httpx", "httpx2", "openai", "uvicorn.access"):
         logging.getLogger(name).setLevel(logging.WARNING)

@@ -66,6 +66,7 @@ class LocalServer:
         self._log_directory = log_directory
         self._environment = {
             "REDIS_KEY_PREFIX": self.key_prefix,
+            "LOG_LEVEL": "INFO",
             "RUNS_PER_MINUTE_PER_INSTALL": "1000000",
             "RUNS_PER_MINUTE_PER_ADDRESS": "1000000",
             **environment,
