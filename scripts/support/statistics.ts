@@ -9,3 +9,7 @@ export function formatPercentiles(durationsMs: number[]): string {
   const p95 = getPercentile(durationsMs, 0.95).toFixed(1);
   return `median ${median} ms, p95 ${p95} ms (${durationsMs.length} samples)`;
 }
+
+export function getMedian(values: number[]): number {
+  return getPercentile(values, 0.5);
+}

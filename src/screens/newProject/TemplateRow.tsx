@@ -2,10 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { RadioCard } from "../../components/RadioCard";
 import type { Template } from "../../domain/content/types";
 import { formatCount } from "../../domain/formatCount";
-import { PressableCard } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 
 type TemplateRowProps = { template: Template; isSelected: boolean; onPress: () => void };
@@ -16,18 +15,7 @@ export function TemplateRow({ template, isSelected, onPress }: TemplateRowProps)
     template.javaVersion !== "8" && `Needs Java ${template.javaVersion}`,
   ].filter(Boolean);
   return (
-    <PressableCard
-      role="radio"
-      aria-checked={isSelected}
-      isHighlighted={isSelected}
-      onPress={onPress}
-      style={styles.card}
-    >
-      <Icon
-        name={isSelected ? "checkmark-circle" : "ellipse-outline"}
-        size={22}
-        color={isSelected ? "accent" : "textTertiary"}
-      />
+    <RadioCard isSelected={isSelected} onPress={onPress}>
       <View style={styles.texts}>
         <Text variant="rowTitle">{template.name}</Text>
         <Text variant="caption" color="textSecondary">
@@ -39,11 +27,10 @@ export function TemplateRow({ template, isSelected, onPress }: TemplateRowProps)
           </Text>
         )}
       </View>
-    </PressableCard>
+    </RadioCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", alignItems: "center", gap: 12 },
   texts: { flex: 1, gap: 2 },
 });
