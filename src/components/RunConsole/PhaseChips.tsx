@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { RunRecord } from "../../domain/run/runRecord";
@@ -8,6 +8,9 @@ import { Icon, type IconName } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { type ColorRole, radius, spacing } from "../../ui/theme";
 import { TONE_COLORS, type Tone } from "../../ui/tones";
+
+/** A narrower screen drops the Queued chip once that phase is over, so that one row suffices. */
+const MIN_WIDTH_FOR_ALL_CHIPS = 360;
 
 const STEP_APPEARANCES: Record<
   PhaseStep["state"],
@@ -21,11 +24,12 @@ const STEP_APPEARANCES: Record<
 };
 
 export function PhaseChips({ status, phase }: Pick<RunRecord, "status" | "phase">): ReactElement {
-  const steps = listPhaseSteps({ status, phase });
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_CHIPS;
+  const steps = listPhaseSteps({ status, phase }).slice(isNarrow && phase !== "queued" ? 1 : 0);
   return (
     <View role="list" aria-label="Run progress" style={styles.row}>
       {steps.map((step, index) => (
-        <PhaseChip key={index} step={step} isResult={index === steps.length - 1} />
+        <PhaseChip key={step.label} step={step} isResult={index === steps.length - 1} />
       ))}
     </View>
   );

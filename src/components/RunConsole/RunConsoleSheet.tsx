@@ -21,7 +21,7 @@ import { ConsoleHeader } from "./ConsoleHeader";
 import { useResultFeedback } from "./useResultFeedback";
 
 const COLLAPSED_HEIGHT_RATIO = 0.5;
-const MIN_COLLAPSED_HEIGHT = 340;
+const MIN_COLLAPSED_HEIGHT = 376;
 /** The expanded sheet leaves the screen's header, and so Run, uncovered. */
 const SCREEN_HEADER_HEIGHT = 64;
 const ANIMATION_CONFIG = { duration: 200 };

@@ -76,9 +76,11 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
 
 function ErrorCount({ count }: { count: number }): ReactElement {
   return (
-    <Text variant="caption" color="textSecondary" style={styles.count}>
-      {count} errors. Start with the first: it can cause the others.
-    </Text>
+    <View style={styles.row}>
+      <Text variant="caption" color="textSecondary">
+        {count} errors. The first may cause the others.
+      </Text>
+    </View>
   );
 }
 
@@ -95,10 +97,10 @@ function ProjectDiagnostic({ projectId, ...props }: ProjectDiagnosticProps): Rea
   const javaVersion = useValue(() => findProject(projectId)?.javaVersion);
   if (!files || !javaVersion) return null;
   return (
-    <View style={styles.card}>
+    <View style={styles.row}>
       <DiagnosticCard {...props} files={files} javaVersion={javaVersion} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingBottom: 10 }, count: { paddingBottom: 8 } });
+const styles = StyleSheet.create({ row: { paddingBottom: 10 } });

@@ -4,7 +4,7 @@ import { FLOW_RULES } from "./flowRules";
 import { explainKeywordCase } from "./letterCase";
 import { explainFileNameMismatch, explainVersionMismatch } from "./projectSetup";
 import { explainMissingSemicolon, explainPastedCharacter } from "./punctuation";
-import { applyRules, removePackageNames } from "./rules";
+import { applyRules } from "./rules";
 import { RUNNER_RULES } from "./runnerRules";
 import { getSourceFromColumn } from "./sourcePosition";
 import { SYNTAX_RULES } from "./syntaxRules";
@@ -46,7 +46,7 @@ export function explainDiagnostic(context: DiagnosticContext): Explanation | nul
   }
   return applyRules(DIAGNOSTIC_RULES, {
     key,
-    message: removePackageNames(diagnostic.message),
+    message: diagnostic.message,
     source: getSourceFromColumn(diagnostic),
   });
 }

@@ -6,7 +6,7 @@ import {
 } from "../run/stackTrace";
 import { EXCEPTION_RULES } from "./exceptionRules";
 import type { Explanation } from "./explanation";
-import { applyRules, removePackageNames } from "./rules";
+import { applyRules } from "./rules";
 
 export interface ExceptionExplanation extends Explanation {
   /** The exception's class name and message, as Java printed them. */
@@ -55,6 +55,11 @@ function explainByClassName({ className, message }: JavaException): Explanation 
       lessonId: "stack-traces",
     }
   );
+}
+
+/** Turns "java.lang.String" into "String". */
+function removePackageNames(text: string): string {
+  return text.replace(/(^|[^\w.])(?:[a-z]\w*\.)+(?=[A-Z])/g, "$1");
 }
 
 function isOutOfInput({ className, message, frames }: JavaException): boolean {

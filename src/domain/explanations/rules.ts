@@ -30,11 +30,6 @@ export function applyRules(
   return null;
 }
 
-/** Turns "java.util.List<java.lang.String>" into "List<String>". */
-export function removePackageNames(text: string): string {
-  return text.replace(/(^|[^\w.])(?:[a-z]\w*\.)+(?=[A-Z])/g, "$1");
-}
-
 function fillTemplate(template: string, values: Record<string, string>): string {
   return template.replace(/\{(\w+)\}/g, (placeholder, name: string) => {
     const value = values[name] ?? placeholder;

@@ -3,7 +3,6 @@ import { listDeclaredNames, type SymbolKind } from "./declaredNames";
 import type { DiagnosticContext, Explanation } from "./explanation";
 import { explainLetterCase, findCaseVariant } from "./letterCase";
 import { listLibraryMembers } from "./libraryMembers";
-import { removePackageNames } from "./rules";
 import { getSourceFromColumn } from "./sourcePosition";
 
 interface UnresolvedSymbol {
@@ -78,7 +77,6 @@ function explainUnresolvedMember(
   { kind, name }: UnresolvedSymbol,
   ownerType: string,
 ): Explanation {
-  const owner = removePackageNames(ownerType);
   const correctName = findCaseVariant(name, listMemberNames(context, kind, ownerType));
   if (correctName !== undefined) {
     return explainLetterCase(context, {
@@ -89,10 +87,10 @@ function explainUnresolvedMember(
   }
   const isLengthName = name === "length" || name === "size";
   return {
-    title: `${owner} has no ${kind === "variable" ? "field" : kind} ${name}`,
+    title: `${ownerType} has no ${kind === "variable" ? "field" : kind} ${name}`,
     body: isLengthName
       ? "An array has `length`, a string has `length()`, and a list, set or map has `size()`."
-      : `Java found no matching \`${name}\` in \`${owner}\`. Check the spelling. A method call needs \`()\`, and a field takes none.`,
+      : `Java found no matching \`${name}\` in \`${ownerType}\`. Check the spelling. A method call needs \`()\`, and a field takes none.`,
     lessonId: kind === "class" ? "packages-and-imports" : "classes-and-objects",
   };
 }
@@ -108,15 +106,16 @@ function listMemberNames(
       .filter(({ packageName }) => packageName === ownerType)
       .map(({ simpleName }) => simpleName);
   }
-  if (ownerType.startsWith("java.")) {
-    return listLibraryMembers(ownerType)
-      .filter((member) => member.kind === kind)
-      .map((member) => member.name);
-  }
   const ownerName = ownerType.split("<")[0]?.split(".").at(-1) ?? "";
-  return context.files
-    .filter(({ content }) => listDeclaredNames(content, "class").includes(ownerName))
-    .flatMap(({ content }) => listDeclaredNames(content, kind));
+  const ownerFile = context.files.find(({ content }) =>
+    listDeclaredNames(content, "class").includes(ownerName),
+  );
+  if (ownerFile) return listDeclaredNames(ownerFile.content, kind);
+  return listLibraryClasses(context.javaVersion)
+    .filter(({ simpleName }) => simpleName === ownerName)
+    .flatMap(({ packageName }) => listLibraryMembers(`${packageName}.${ownerName}`))
+    .filter((member) => member.kind === kind)
+    .map((member) => member.name);
 }
 
 function explainMissingImport(context: DiagnosticContext, name: string): Explanation | null {
