@@ -137,3 +137,15 @@ test("Check needs a connection", async ({ page, context }) => {
 
   await expect(page.getByText("Needs a connection")).toBeVisible();
 });
+
+test("a solved exercise leads on to the next lesson", async ({ page }) => {
+  await page.goto(`/lesson/${METHOD_EXERCISE.lessonId}`);
+  await page.getByRole("button", { name: METHOD_EXERCISE.title }).click();
+  await writeAttempt(page, METHOD_EXERCISE.solution);
+  await clickButton(page, "Check");
+  await expect(page.getByText("Solved · Java")).toBeVisible();
+
+  await clickButton(page, "Next: Arrays");
+
+  await expectHeading(page, "Arrays");
+});
