@@ -24,7 +24,16 @@ export function parseDiagram(svg: string): string {
   });
   parser.on("closetag", () => inheritedAttributes.pop());
   parser.write(svg).close();
-  return svg.replace(/>\s*\n\s*</g, "><").trim();
+  return svg.replace(/>\s*\n\s*</g, "><").replace(/(?<=>)[^<]*&[^<]*/g, convertToCdata).trim();
+}
+
+/** react-native-svg draws an entity such as `&lt;` literally, but it does read CDATA. */
+function convertToCdata(xmlText: string): string {
+  let text = "";
+  const parser = new SaxesParser({ fragment: true });
+  parser.on("text", (chunk) => (text += chunk));
+  parser.write(xmlText).close();
+  return `<![CDATA[${text}]]>`;
 }
 
 function validateElement(name: string, attributes: Attributes): void {
