@@ -9,6 +9,7 @@ import {
   getButton,
   getCodeArea,
   getConsole,
+  getEditorFrame,
   runProject,
   setCode,
   submitPrompt,
@@ -110,4 +111,10 @@ test("offers the files with a main method when the main file has none", async ({
   await chooseMenuItem(page, "Other.java");
 
   await expect(getConsole(page).getByText("other", { exact: true })).toBeVisible();
+});
+
+test("recolours the open editor when the system theme changes", async ({ page }) => {
+  await page.emulateMedia({ colorScheme: "dark" });
+
+  await expect(getEditorFrame(page).locator("html")).toHaveCSS("color-scheme", "dark");
 });

@@ -44,7 +44,8 @@ export const scenes: Scene[] = [
     async open(page) {
       await createProject(page);
       await getButton(page, "Args/Input").click();
-      await page.getByRole("textbox", { name: "Input" }).fill("72\n85\n91");
+      await page.getByRole("textbox", { name: "Input" }).click();
+      await page.keyboard.type("72\n85\n91");
     },
   },
   {

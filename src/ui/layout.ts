@@ -12,7 +12,8 @@ export function useIsWideLayout(): boolean {
 export const columnStyle = {
   width: "100%",
   maxWidth: MAX_READING_WIDTH + 2 * spacing.screen,
-  alignSelf: "center",
+  marginLeft: "auto",
+  marginRight: "auto",
   paddingLeft: spacing.screen,
   paddingRight: spacing.screen,
 } as const satisfies ViewStyle;

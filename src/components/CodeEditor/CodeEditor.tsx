@@ -68,7 +68,8 @@ type CodeEditorProps = {
 export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps): ReactElement {
   const { files, activeFileId, diagnostics, javaVersion, fontSize, isWordWrapEnabled } = props;
   const { EditorHost } = getServices();
-  const { theme } = useUnistyles();
+  // Unistyles subscribes to the theme only when a property of it is read during render.
+  const { isDark, colors, syntax } = useUnistyles().theme;
   const hostRef = useRef<EditorHostHandle>(null);
   const [session] = useState(() => new EditorSession());
   // Each request to find increments the count, which refocuses the field. Zero means closed.
@@ -76,7 +77,6 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
   const [searchResult, setSearchResult] = useState<SearchResult | null>(null);
 
   useLayoutEffect(() => {
-    const { isDark, colors, syntax } = theme;
     const settings = {
       theme: { isDark, colors, syntax },
       fontSize,
@@ -85,7 +85,18 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
       maxFileBytes: MAX_FILE_BYTES,
     };
     session.update({ files, activeFileId, diagnostics, settings });
-  }, [session, files, activeFileId, diagnostics, theme, fontSize, isWordWrapEnabled, javaVersion]);
+  }, [
+    session,
+    files,
+    activeFileId,
+    diagnostics,
+    isDark,
+    colors,
+    syntax,
+    fontSize,
+    isWordWrapEnabled,
+    javaVersion,
+  ]);
 
   useEffect(() => {
     // Android's back action hides the keyboard but leaves the page focused.

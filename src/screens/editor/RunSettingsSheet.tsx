@@ -67,12 +67,12 @@ function RunSettingsForm({ projectId, mode, onRun }: RunSettingsFormProps): Reac
         </>
       ) : (
         <Text color="textSecondary">
-          Type everything that it will ask for now, each answer on its own line.
+          It cannot ask while it runs, so type every answer now, one per line.
         </Text>
       )}
       <TextField
         label="Input"
-        hint="What System.in reads. It is sent whole when the run starts."
+        hint={mode === "settings" ? "Everything that System.in will read." : undefined}
         isCode
         multiline
         minHeight={104}
