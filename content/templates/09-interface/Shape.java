@@ -1,0 +1,7 @@
+public interface Shape {
+  double getArea();
+
+  default String getName() {
+    return getClass().getSimpleName();
+  }
+}

@@ -1,0 +1,2 @@
+record Add(Expr left, Expr right)
+    implements Expr {}

@@ -1,0 +1,2 @@
+record Mul(Expr left, Expr right)
+    implements Expr {}

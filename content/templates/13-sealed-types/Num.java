@@ -1,0 +1,1 @@
+record Num(int value) implements Expr {}
