@@ -125,7 +125,7 @@ export class Workspace {
     const { isWordWrapEnabled, maxFileBytes } = this.getSettings();
     const extensions: Extension = [
       limitDocumentSize(maxFileBytes, () => postToHost({ type: "sizeLimitExceeded" })),
-      EditorView.contentAttributes.of({ "aria-label": `Code of ${file.path}` }),
+      EditorView.contentAttributes.of({ "aria-label": `Code of ${file.path}`, tabindex: "0" }),
       isWordWrapEnabled ? EditorView.lineWrapping : [],
       file.path.endsWith(".java") ? [javaSupport, this.completion.extension] : [],
     ];

@@ -1,3 +1,4 @@
+import { completionStatus } from "@codemirror/autocomplete";
 import { EditorView, tooltips } from "@codemirror/view";
 
 import type { CandidateKind } from "./candidate";
@@ -79,8 +80,15 @@ const styles = EditorView.theme({
   },
 });
 
+/** A region that scrolls must be focusable (WCAG 2.1.1). A tap still leaves focus in the code. */
+const focusableList = EditorView.updateListener.of(({ state, view }) => {
+  if (completionStatus(state) !== "active") return;
+  view.dom.querySelector("[role=listbox]:not([tabindex])")?.setAttribute("tabindex", "0");
+});
+
 export const popupTheme = [
   styles,
+  focusableList,
   tooltips({
     tooltipSpace: () => ({
       top: 8,
