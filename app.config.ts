@@ -15,6 +15,31 @@ const IMPORT_MIME_TYPES = [
   "application/x-zip-compressed",
 ];
 
+// The reasons are those that React Native and the Expo modules declare in their own manifests.
+const ACCESSED_API_REASONS = {
+  DiskSpace: ["E174.1", "85F4.1"],
+  FileTimestamp: ["C617.1", "3B52.1"],
+  SystemBootTime: ["35F9.1"],
+  UserDefaults: ["CA92.1"],
+};
+
+// What the server keeps or passes on, as listed in docs/privacy.md.
+const SENT_DATA_TYPES = ["DeviceID", "OtherUserContent", "PurchaseHistory"];
+
+const PRIVACY_MANIFEST = {
+  NSPrivacyTracking: false,
+  NSPrivacyAccessedAPITypes: Object.entries(ACCESSED_API_REASONS).map(([category, reasons]) => ({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: reasons,
+  })),
+  NSPrivacyCollectedDataTypes: SENT_DATA_TYPES.map((dataType) => ({
+    NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+    NSPrivacyCollectedDataTypeLinked: false,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ["NSPrivacyCollectedDataTypePurposeAppFunctionality"],
+  })),
+};
+
 /** Expo sets NODE_ENV to "production" when it bundles a release. */
 function getApiBaseUrl(): string | undefined {
   const url = process.env.DEMITASSE_API_URL;
@@ -37,6 +62,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: "app.demitasse",
     supportsTablet: true,
+    privacyManifests: PRIVACY_MANIFEST,
     infoPlist: {
       CFBundleDocumentTypes: [
         {
@@ -52,6 +78,13 @@ const config: ExpoConfig = {
   },
   android: {
     package: "app.demitasse",
+    // Added by the template or a library, for features that the app does not use.
+    blockedPermissions: [
+      "android.permission.ACCESS_WIFI_STATE",
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.WRITE_EXTERNAL_STORAGE",
+    ],
     intentFilters: [
       {
         action: "VIEW",
@@ -76,7 +109,8 @@ const config: ExpoConfig = {
         dark: { image: "./assets/icons/mark-dark.png", backgroundColor: dark.colors.background },
       },
     ],
-    "expo-secure-store",
+    // The plugin's own backup rules would leave the user's projects out of Android's backup.
+    ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-sharing",
       {
