@@ -139,6 +139,8 @@ test("deleting the synced copy leaves nothing for a device that joins", async ({
 });
 
 test.describe("two paired devices", () => {
+  // Each test launches the app up to ten times.
+  test.slow();
   test.beforeEach(async ({ phone, tablet }) => joinSync(tablet, await turnOnSync(phone)));
 
   test("an edit reaches the other device's open editor on foreground", async ({

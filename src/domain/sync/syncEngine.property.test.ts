@@ -8,6 +8,8 @@ const HOUR_MS = 3_600_000;
 const PATHS = ["Main.java", "Util.java", "notes.txt"];
 const NAMES = ["Alpha", "Beta", "Gamma"];
 
+jest.setTimeout(60_000);
+
 class InjectedFault extends Error {}
 
 const indexArbitrary = fc.nat({ max: 5 });
