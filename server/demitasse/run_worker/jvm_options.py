@@ -22,6 +22,8 @@ def get_program_options(jdk: Jdk, archive: Path) -> list[str]:
         "-XX:ReservedCodeCacheSize=64m",
         *get_archive_options(archive),
         "-Xshare:auto",
+        # Mapping the archive at a random address rewrites every pointer in it.
+        *(["-XX:ArchiveRelocationMode=0"] if jdk.version >= 17 else []),
     ]
 
 
@@ -36,7 +38,8 @@ def get_archive_options(archive: Path) -> list[str]:
 
 def _get_common_options(jdk: Jdk) -> list[str]:
     return [
-        "-XX:+UseSerialGC",
+        # Serial starts fastest, but on 17 only G1 can load the archived heap objects.
+        "-XX:+UseG1GC" if jdk.version == 17 else "-XX:+UseSerialGC",
         "-XX:ActiveProcessorCount=2",
         "-XX:CompressedClassSpaceSize=64m",
         "-XX:-UsePerfData",

@@ -15,6 +15,9 @@ from demitasse.serving import SHUTDOWN_TIMEOUT_SECONDS
 
 router = APIRouter(prefix="/runs", tags=["runs"])
 
+# The first stream and one reconnection.
+STREAMS_PER_RUN = 2
+
 RunId = Annotated[str, Path(alias="runId")]
 LastEventId = Annotated[str, Header(alias="Last-Event-ID", pattern=r"^[0-9]{1,18}-[0-9]{1,18}$")]
 
@@ -44,11 +47,17 @@ async def create_run(
 async def stream_run_events(
     run_id: RunId,
     install_id: InstallId,
+    address_id: AddressId,
+    settings: SettingsDependency,
+    rate_limiter: RateLimiterDependency,
     store: RunStoreDependency,
     last_event_id: LastEventId = "0-0",
 ) -> EventSourceResponse:
     """Streams the run's events from the start, or after Last-Event-ID, up to `done`."""
     await _get_own_run(store, run_id, install_id)
+    # Each open stream holds a Redis connection.
+    max_stream_count = settings.runs_per_minute_per_address * STREAMS_PER_RUN
+    await rate_limiter.consume(RateLimit("streams-per-address", max_stream_count, 60), address_id)
     return EventSourceResponse(
         generate_events(store, run_id, last_event_id),
         ping=5,

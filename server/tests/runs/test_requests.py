@@ -114,6 +114,15 @@ async def test_address_is_rate_limited_across_installs(client, settings, store):
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
 
 
+async def test_event_streams_are_rate_limited(client, settings, run_id):
+    settings.runs_per_minute_per_address = 1
+    await client.post(f"/runs/{run_id}/cancel")
+
+    responses = [await client.get(f"/runs/{run_id}/events") for _ in range(3)]
+
+    assert [response.status_code for response in responses] == [200, 200, 429]
+
+
 async def test_lecture_hall_behind_one_address_is_accepted(client, store):
     responses = [
         await client.post("/runs", json=BODY, headers=create_auth_headers()) for _ in range(300)

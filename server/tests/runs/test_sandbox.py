@@ -8,6 +8,7 @@ import tempfile
 import pytest
 
 from demitasse.run_worker.sandbox import MAX_DISK_BYTES, MAX_OPEN_FILE_COUNT, MAX_THREAD_COUNT
+from demitasse.runs.schemas import JAVA_VERSIONS
 from demitasse.runs.store import FINISHED_RUN_TTL_SECONDS
 from dev.harness.waiting import wait_until
 from tests.fixtures.runner import SLEEP, create_main_request, find_jvms, requires_sandbox
@@ -154,7 +155,7 @@ async def test_native_memory_is_bounded(run_main):
     assert error_name == "java.lang.OutOfMemoryError"
 
 
-@pytest.mark.parametrize("java_version", ["8", "25"])
+@pytest.mark.parametrize("java_version", JAVA_VERSIONS)
 async def test_thread_with_a_256_megabyte_stack_starts(run_main, java_version):
     transcript = await run_main(
         'new Thread(null, () -> System.out.print("ran"), "deep", 1 << 28).start();',
