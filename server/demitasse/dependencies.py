@@ -3,7 +3,6 @@
 from collections.abc import AsyncIterator
 from typing import Annotated, cast
 
-from arq import ArqRedis
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,10 +12,6 @@ from demitasse.settings import Settings
 
 async def get_settings(request: Request) -> Settings:
     return cast(Settings, request.app.state.settings)
-
-
-async def get_redis(request: Request) -> ArqRedis:
-    return cast(ArqRedis, request.app.state.redis)
 
 
 async def get_rate_limiter(request: Request) -> RateLimiter:
@@ -30,6 +25,5 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 
 SettingsDependency = Annotated[Settings, Depends(get_settings)]
-RedisDependency = Annotated[ArqRedis, Depends(get_redis)]
 RateLimiterDependency = Annotated[RateLimiter, Depends(get_rate_limiter)]
 SessionDependency = Annotated[AsyncSession, Depends(open_session, scope="function")]
