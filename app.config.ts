@@ -137,7 +137,9 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
-  extra: { apiBaseUrl: getApiBaseUrl() },
 };
 
-export default config;
+// A function, since Expo loads this module before it sets NODE_ENV.
+export default function getConfig(): ExpoConfig {
+  return { ...config, extra: { apiBaseUrl: getApiBaseUrl() } };
+}

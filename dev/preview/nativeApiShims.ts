@@ -5,6 +5,13 @@ export function installNativeApiShims(): void {
   // BottomSheetTextInput calls this on blur.
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
+  // react-native-web ignores `thumbColor` while a Switch is on.
+  const thumbSelector = "div:has(> input[role=switch]) > div:nth-child(2)";
+  document.head.insertAdjacentHTML(
+    "beforeend",
+    `<style>${thumbSelector} { background: white !important }</style>`,
+  );
+
   Appearance.setColorScheme = (colorScheme) => {
     document.documentElement.style.colorScheme =
       colorScheme === "unspecified" ? "light dark" : colorScheme;
