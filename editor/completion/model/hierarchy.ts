@@ -26,7 +26,7 @@ function getBindings({ declaration, arguments: typeArguments }: JavaType): Bindi
 }
 
 /** Lists `type` and its supertypes with their type arguments, nearest first and each once. */
-export function listAncestors(type: JavaType): JavaType[] {
+function listAncestors(type: JavaType): JavaType[] {
   const start = type.bound ?? type;
   const ancestors = new Map(start.declaration ? [[start.declaration, start]] : []);
   // A Map iterates over the entries that are added during the iteration.
