@@ -14,7 +14,7 @@ import { DiagnosticCard } from "./DiagnosticCard";
 import { OutputBlockView } from "./OutputBlockView";
 import { RunEnding } from "./RunEnding";
 
-const ESTIMATED_BLOCK_HEIGHT = 1000;
+const ESTIMATED_BLOCK_HEIGHT = 600;
 const LIST_STYLE = { flex: 1 };
 const CONTENT_STYLE = {
   paddingLeft: spacing.screen,

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 /** A block is one row of the virtualized list. These limits bound the cost of drawing one row. */
 export const MAX_BLOCK_LINE_COUNT = 50;
-export const MAX_BLOCK_LENGTH = 3000;
+export const MAX_BLOCK_LENGTH = 1200;
 
 const outputSegmentSchema = z.object({ stream: z.enum(["stdout", "stderr"]), text: z.string() });
 
