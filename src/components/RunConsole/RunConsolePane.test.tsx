@@ -21,6 +21,8 @@ jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 
+const FRAME_INTERVAL_MS = 16;
+const LAYOUT_FRAME_COUNT = 20;
 const STACK_TRACE =
   'Exception in thread "main" java.lang.ArithmeticException: / by zero\n\tat Main.main(Main.java:7)\n';
 const COMPILE_ERROR = {
@@ -49,7 +51,7 @@ async function emitLayoutEvents() {
   const views = screen.root.findAll((node) => typeof node.type === "string" && node.props.onLayout);
   await act(async () => {
     for (const view of views) view.props.onLayout(event);
-    await jest.runOnlyPendingTimersAsync();
+    await jest.advanceTimersByTimeAsync(FRAME_INTERVAL_MS);
   });
 }
 
@@ -62,9 +64,9 @@ async function renderConsole(recordFields) {
   };
   setRunRecord(createRunRecordFixture({ projectId, phase: "running", ...recordFields }));
   render(<RunConsolePane projectId={projectId} actions={actions} />);
-  // The list draws its rows after its own layout, and accepts touches after theirs.
-  await emitLayoutEvents();
-  await emitLayoutEvents();
+  // The list draws its rows after its own layout, and accepts touches after theirs
+  // and its initial scroll.
+  for (let frame = 0; frame < LAYOUT_FRAME_COUNT; frame++) await emitLayoutEvents();
   return actions;
 }
 

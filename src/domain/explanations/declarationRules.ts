@@ -142,13 +142,13 @@ export const DECLARATION_RULES: ExplanationRule[] = [
     messagePattern: /^modifier (?<modifier>\S+)/,
     title: "{modifier} is not allowed here",
     body: "This kind of declaration cannot be `{modifier}`. Remove the word.",
-    lessonId: "encapsulation",
+    lessonId: "compiler-errors",
   },
   {
     keys: ["illegal.combination.of.modifiers"],
     messagePattern: /: (?<first>\S+) and (?<second>\S+)/,
     title: "These modifiers do not go together",
     body: "Nothing can be both `{first}` and `{second}`. Keep one of them.",
-    lessonId: "encapsulation",
+    lessonId: "compiler-errors",
   },
 ];

@@ -66,13 +66,13 @@ export const EXCEPTION_RULES: ExplanationRule[] = [
     messagePattern: /^For input string: (?<text>".*")/,
     title: "{text} is not a number",
     body: "`{text}` cannot be read as this type of number. Check for spaces, letters, or a decimal point in a whole number.",
-    lessonId: "type-conversions",
+    lessonId: "strings",
   },
   {
     keys: ["NumberFormatException"],
     title: "The text is not a number",
     body: "The text is empty, `null` or not written as a number. Check it before converting it.",
-    lessonId: "type-conversions",
+    lessonId: "strings",
   },
   {
     keys: ["InputMismatchException"],
@@ -199,7 +199,7 @@ export const EXCEPTION_RULES: ExplanationRule[] = [
     keys: ["IllegalArgumentException"],
     title: "A method refused an argument",
     body: "It was given a value that it does not accept. The message below says which.",
-    lessonId: "custom-exceptions",
+    lessonId: "stack-traces",
   },
   {
     keys: ["IllegalStateException"],

@@ -27,7 +27,7 @@ export function explainFileNameMismatch({
   const explanation = {
     title: `${typeName} belongs in ${typeName}.java`,
     body: `A public class and its file must have exactly the same name. Rename one of them, or remove \`public\` from \`${typeName}\`.`,
-    lessonId: "hello-world",
+    lessonId: "packages-and-imports",
   };
 
   const path = diagnostic.file;

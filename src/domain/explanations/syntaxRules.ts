@@ -104,7 +104,7 @@ export const SYNTAX_RULES: ExplanationRule[] = [
     keys: ["unclosed.str.lit"],
     title: "A string is not closed",
     body: 'Text that starts with `"` must end with `"` on the same line. Write `\\"` for a quote inside the text.',
-    lessonId: "strings",
+    lessonId: "compiler-errors",
   },
   {
     keys: ["unclosed.char.lit"],
@@ -135,7 +135,7 @@ export const SYNTAX_RULES: ExplanationRule[] = [
     keys: ["illegal.esc.char"],
     title: "This backslash starts no known escape",
     body: "In a string, `\\` starts an escape such as `\\n`. Write `\\\\` for a backslash itself.",
-    lessonId: "strings",
+    lessonId: "hello-world",
   },
   {
     keys: ["else.without.if"],
@@ -206,6 +206,6 @@ export const SYNTAX_RULES: ExplanationRule[] = [
     sourcePattern: /^(?<modifier>\w+)/,
     title: "A modifier is repeated",
     body: "`{modifier}` appears twice. Remove one.",
-    lessonId: "encapsulation",
+    lessonId: "compiler-errors",
   },
 ];

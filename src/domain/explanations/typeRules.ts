@@ -13,14 +13,14 @@ export const TYPE_RULES: ExplanationRule[] = [
     messagePattern: /: String cannot be converted to int$/,
     title: "String does not fit int",
     body: "Text is not a number, even when it holds digits. Convert it with `Integer.parseInt(text)`.",
-    lessonId: "type-conversions",
+    lessonId: "strings",
   },
   {
     keys: ["prob.found.req"],
     messagePattern: /: (?<found>int|long|double|float|char|boolean) cannot be converted to String$/,
     title: "{found} does not fit String",
     body: "Java does not turn `{found}` into text by itself. Convert it with `String.valueOf(value)`.",
-    lessonId: "type-conversions",
+    lessonId: "strings",
   },
   {
     keys: ["prob.found.req"],
@@ -105,7 +105,7 @@ export const TYPE_RULES: ExplanationRule[] = [
     messagePattern: /^(?<type>\S+) cannot/,
     title: "{type} has no methods",
     body: "`{type}` is not an object, so no dot can follow it. Compare numbers and characters with `==`, and get text with `String.valueOf(value)`.",
-    lessonId: "autoboxing",
+    lessonId: "type-conversions",
   },
   {
     keys: ["array.req.but.found"],
@@ -119,7 +119,7 @@ export const TYPE_RULES: ExplanationRule[] = [
     messagePattern: /found: +(?<type>.+)/,
     title: "A for-each loop cannot go over {type}",
     body: "The value after `:` must be an array or a collection. For a string use `toCharArray()`, and for a map use `entrySet()`.",
-    lessonId: "for-loops",
+    lessonId: "arrays",
   },
   {
     keys: ["type.found.req"],

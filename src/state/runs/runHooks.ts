@@ -2,7 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { useEffect, useMemo } from "react";
 
 import { findCurrentPosition } from "../../domain/explanations/sourcePosition";
-import { isRunActive, type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
+import { type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
 import type { RunSummary } from "../../domain/run/runSummary";
 import { findLoadedFiles } from "../projects/projectStore";
 import { findRunRecord, loadRunRecord, runSummaries$ } from "./runStore";
@@ -42,12 +42,5 @@ export function useLastRunSummary(projectId: string): RunSummary | undefined {
   return useValue(() => {
     const summary = runSummaries$[projectId]?.get();
     return summary && { ...summary };
-  });
-}
-
-export function useIsRunActive(projectId: string): boolean {
-  return useValue(() => {
-    const record = findRunRecord(projectId);
-    return record !== undefined && isRunActive(record);
   });
 }
