@@ -11,10 +11,11 @@ MAX_FILE_COUNT = 10_000
 # Past this CPU time a program yields to the short ones.
 FULL_PRIORITY_CPU_SECONDS = 1
 NICENESS_INCREMENT = 10
+MAX_FAILED_CHECK_COUNT = 30
 
 
 class SandboxError(Exception):
-    """bubblewrap ended without an exit code from the JVM."""
+    """The sandbox failed, as opposed to the program in it."""
 
 
 class SandboxedProcess(Process):
@@ -23,6 +24,7 @@ class SandboxedProcess(Process):
     ) -> None:
         super().__init__(command, Path("/"), [*descriptors, status_file.fileno()])
         self._status_file = status_file
+        self._failed_check_count = 0
 
     def enforce_limits(self) -> ExceededLimit | None:
         pid = self._read_status().get("child-pid")
@@ -34,8 +36,11 @@ class SandboxedProcess(Process):
                 niceness = os.getpriority(os.PRIO_PROCESS, 0) + NICENESS_INCREMENT
                 os.setpriority(os.PRIO_PGRP, os.getpgid(pid), niceness)
             file_count = _count_files(pid)
-        except (FileNotFoundError, ProcessLookupError):
-            # The JVM has just exited.
+        except (FileNotFoundError, PermissionError, ProcessLookupError) as error:
+            # Expected while the sandbox starts or exits. A program must not stay unobservable.
+            self._failed_check_count += 1
+            if self._failed_check_count > MAX_FAILED_CHECK_COUNT:
+                raise SandboxError(f"process {pid} cannot be inspected") from error
             return None
         if cpu_seconds > MAX_CPU_SECONDS:
             return "time"

@@ -1,6 +1,7 @@
 """The runner in this process, where a test can choose its launcher and its JDKs."""
 
 import asyncio
+import os
 from contextlib import AsyncExitStack
 
 import pytest
@@ -66,6 +67,19 @@ async def test_program_past_the_cpu_limit_times_out_before_the_wall_clock_limit(
     result, _ = await execute_main(runner, "Thread.sleep(5000);")
 
     assert result.status == "timedOut"
+
+
+@requires_sandbox
+async def test_program_that_cannot_be_inspected_is_stopped(create_runner, monkeypatch):
+    def deny_access(_path):
+        raise PermissionError
+
+    runner = await create_runner(SandboxLauncher())
+    monkeypatch.setattr(os, "statvfs", deny_access)
+    monkeypatch.setattr(sandboxed_process, "MAX_FAILED_CHECK_COUNT", 1)
+
+    with pytest.RaisesGroup(sandboxed_process.SandboxError):
+        await execute_main(runner, "Thread.sleep(5000);")
 
 
 @pytest.mark.parametrize("args", ["", "unpooled"])

@@ -1,4 +1,3 @@
-
 import pytest
 
 from demitasse.errors import ConfigurationError

@@ -88,6 +88,15 @@ async def test_project_with_the_most_files_runs(run_client, args):
     assert transcript.stdout == "298"
 
 
+@pytest.mark.parametrize("args", ["", "argument"])
+async def test_program_with_the_most_classes_runs(run_main, args):
+    classes = " ".join(f"static class C{index} {{}}" for index in range(1999))
+
+    transcript = await run_main("System.out.print(C1998.class.getName());", classes, args=args)
+
+    assert transcript.stdout == "Main$C1998"
+
+
 async def test_project_with_a_module_declaration_runs(run_client):
     source = "package app; " + wrap_in_main('System.out.print("modular");')
     files = {"app/Main.java": source, "module-info.java": "module app {}"}
