@@ -2,7 +2,13 @@ import type { JavaVersion } from "../javaVersion";
 import type { SourceText } from "./sourceText";
 
 /** A picked or shared file, or an entry of a zip. Its bytes are read only when needed. */
-export type ImportEntry = { name: string; sizeBytes: number; readBytes: () => Promise<Uint8Array> };
+export type ImportEntry = {
+  name: string;
+  sizeBytes: number;
+  /** The bytes of a symbolic link are the path of its target. */
+  isSymbolicLink?: boolean;
+  readBytes: () => Promise<Uint8Array>;
+};
 
 export type ImportedFile = SourceText & { path: string };
 

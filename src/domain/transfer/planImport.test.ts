@@ -1,3 +1,5 @@
+import JSZip from "jszip";
+
 import { planImport } from "./planImport";
 import { createEntry, createZipBytes, MAIN_SOURCE } from "./testing/zipFixture";
 
@@ -6,6 +8,13 @@ const TEST_SOURCE = "import org.junit.jupiter.api.Test;\nclass AppTest {}";
 
 async function planZip(contentsByPath, zipName = "lab.zip") {
   return planImport([createEntry(zipName, await createZipBytes(contentsByPath))]);
+}
+
+/** Overwrites a placeholder in the headers with a name that JSZip would not write. */
+async function planZipWithRawName(contentsByPath, placeholder, rawName) {
+  const text = (await createZipBytes(contentsByPath)).toString("latin1");
+  const bytes = Buffer.from(text.replaceAll(placeholder, rawName), "latin1");
+  return planImport([createEntry("lab.zip", bytes)]);
 }
 
 function listPaths(files) {
@@ -140,6 +149,55 @@ it.each([
   expect(listPaths(plan.files)).toEqual(["Main.java"]);
 });
 
+it.each([
+  ["before", { "../Main.java": "evil", "Main.java": MAIN_SOURCE }],
+  ["after", { "Main.java": MAIN_SOURCE, "../Main.java": "evil" }],
+])("tells Main.java from a ../Main.java that comes %s it", async (_order, contentsByPath) => {
+  expect(await planZip(contentsByPath)).toMatchObject({
+    files: [{ path: "Main.java", content: MAIN_SOURCE }],
+    refused: [{ path: "../Main.java" }],
+  });
+});
+
+it("refuses the second of two entries with one name", async () => {
+  const contentsByPath = { "Main.java": MAIN_SOURCE, "XXXX.java": "second" };
+
+  expect(await planZipWithRawName(contentsByPath, "XXXX", "Main")).toMatchObject({
+    files: [{ path: "Main.java", content: MAIN_SOURCE }],
+    refused: [{ path: "Main.java", reason: "Main.java already exists." }],
+  });
+});
+
+it("names a source after its class when its name is in a Windows code page", async () => {
+  const contentsByPath = { "src/shop/GrXXe.java": "package shop; public class Größe {}" };
+
+  const plan = await planZipWithRawName(contentsByPath, "XX", "\x94\xe1");
+
+  expect(listPaths(plan.files)).toEqual(["shop/Größe.java"]);
+});
+
+it("refuses a text file whose name is in a Windows code page", async () => {
+  const plan = await planZipWithRawName({ "GrXXe.txt": "" }, "XX", "\x94\xe1");
+
+  expect(plan.refused).toMatchObject([{ reason: expect.stringMatching(/name is not UTF-8/) }]);
+});
+
+it("refuses a symbolic link", async () => {
+  const zip = new JSZip().file("Link.java", "Main.java", { unixPermissions: 0o120777 });
+  const bytes = await zip.generateAsync({ type: "nodebuffer", platform: "UNIX" });
+
+  expect(await planImport([createEntry("lab.zip", bytes)])).toMatchObject({
+    files: [],
+    refused: [{ path: "Link.java", reason: expect.stringMatching(/link/) }],
+  });
+});
+
+it("refuses a zip with a path of 30,000 directories", async () => {
+  await expect(planZip({ [`${"a/".repeat(30_000)}A.java`]: "" })).rejects.toThrow(
+    "lab.zip has a path longer than 1024 characters",
+  );
+});
+
 it("refuses a zip of more than 300 files", async () => {
   const contentsByPath = Object.fromEntries(
     Array.from({ length: 301 }, (_, index) => [`f${index}.txt`, ""]),
@@ -165,4 +223,17 @@ it("makes one project of several loose files", async () => {
 it("names a repeated download after its class", async () => {
   const plan = await planImport([createEntry("Main (1).java", MAIN_SOURCE)]);
   expect(listPaths(plan.files)).toEqual(["Main.java"]);
+});
+
+it("does not let a renamed download displace Main.java", async () => {
+  const plan = await planImport([
+    createEntry("Item (1).java", "class Item {}"),
+    createEntry("Main.java", MAIN_SOURCE),
+  ]);
+  expect(listPaths(plan.files)).toEqual(["Item (1).java", "Main.java"]);
+});
+
+it("keeps the name of package-info.java", async () => {
+  const plan = await planImport([createEntry("package-info.java", "package shop;")]);
+  expect(listPaths(plan.files)).toEqual(["package-info.java"]);
 });

@@ -7,11 +7,14 @@ import {
   type TreeEntry,
 } from "../fileTree";
 import { findMainFile } from "../java/mainMethod";
-import { getRequiredFileName } from "../java/sourceFile";
-import { validateNewFileName } from "../newFileContent";
 import { MAX_FILE_BYTES, MAX_PROJECT_FILE_COUNT } from "../project";
 import { type ImportedFile, type ImportEntry, ImportError, type ImportPlan } from "./importTypes";
-import { createPathMapper, stripDirectory } from "./projectLayout";
+import {
+  createLoosePathMapper,
+  createZipPathMapper,
+  hasUndecodedBytes,
+  stripDirectory,
+} from "./projectLayout";
 import { MANIFEST_FILE_NAME, manifestSchema, type ProjectManifest } from "./projectManifest";
 import { normalizeEntryPath, readEntries } from "./readEntries";
 import { listZipEntries } from "./zipEntries";
@@ -33,9 +36,8 @@ function assignPaths(
   const result: Pick<ImportPlan, "files" | "refused"> = { files: [], refused: [] };
   const treeEntries = new Map<string, Pick<TreeEntry, "kind" | "path">>();
   for (const file of files) {
-    // macOS stores names decomposed, and javac compares them with the composed class name.
-    const path = getProjectPath(file).normalize("NFC");
-    const reason = path.includes("\uFFFD")
+    const path = getProjectPath(file);
+    const reason = hasUndecodedBytes(path)
       ? "Its name is not UTF-8. Rename it, or zip it with another tool."
       : validateEntryPath(path, "file", [...treeEntries.values()]);
     if (reason) {
@@ -100,7 +102,9 @@ async function planOwnExport(
   return {
     name: name.trim() || DEFAULT_PROJECT_NAME,
     javaVersion,
-    mainFile: (files.find(({ path }) => path === mainFile) ?? findMainFile(files))?.path ?? "",
+    mainFile:
+      (files.find(({ path }) => path === mainFile.normalize("NFC")) ?? findMainFile(files))?.path ??
+      "",
     directories: directories.slice(0, MAX_PROJECT_FILE_COUNT).filter(isUsableDirectory),
     files,
     skipped: result.skipped,
@@ -116,19 +120,14 @@ async function planZip(zip: ImportEntry): Promise<ImportPlan> {
   );
   if (manifestEntry) return planOwnExport(entries, manifestEntry, zip.name);
   const name = zip.name.replace(/(?:-main|-master)?\.zip$/i, "").trim() || DEFAULT_PROJECT_NAME;
-  return { ...(await planForeignFiles(entries, zip.name, createPathMapper)), name };
-}
-
-/** A download such as "Main (1).java" gets the name that its class requires. */
-function getLooseFilePath({ path, content }: ImportedFile): string {
-  return validateNewFileName(path) === null ? path : getRequiredFileName(content);
+  return { ...(await planForeignFiles(entries, zip.name, createZipPathMapper)), name };
 }
 
 async function planLooseFiles(looseFiles: ImportEntry[]): Promise<ImportPlan> {
   const plan = await planForeignFiles(
     normalizeEntries(looseFiles),
     "Your selection",
-    () => getLooseFilePath,
+    createLoosePathMapper,
   );
   const name =
     (plan.mainFile || plan.files[0]?.path)?.replace(/\.\w+$/, "") ?? DEFAULT_PROJECT_NAME;

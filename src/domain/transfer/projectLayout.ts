@@ -1,6 +1,9 @@
 import { getParentPath, isPathWithin } from "../fileTree";
-import { getPackageName } from "../java/sourceFile";
+import { getPackageName, getRequiredFileName, getRequiredPath } from "../java/sourceFile";
+import { validateNewFileName } from "../newFileContent";
 import type { FileContent } from "../project";
+
+type PathMapper = (file: FileContent) => string;
 
 const SOURCE_DIRECTORY_SUFFIX = /(?:^|\/)src(?:\/main\/java|\/main|\/java)?$/;
 
@@ -37,7 +40,7 @@ export function stripDirectory(path: string, ...directories: string[]): string {
  * relative to their source root. Text files become relative to the directory that the program was
  * run from, so that the paths in its code still resolve.
  */
-export function createPathMapper(files: FileContent[]): (file: FileContent) => string {
+function createLayoutMapper(files: FileContent[]): PathMapper {
   const sourceRoot = findCommonDirectory(
     files.filter(({ path }) => path.endsWith(".java")).map(getSourceRoot),
   );
@@ -48,4 +51,41 @@ export function createPathMapper(files: FileContent[]): (file: FileContent) => s
     path.endsWith(".java")
       ? stripDirectory(path, sourceRoot)
       : stripDirectory(path, resourceDirectory, workingDirectory, wrapperDirectory);
+}
+
+/** Gives a file its preferred path, or its original one if another file prefers the same. */
+function preferUniquePaths(
+  files: FileContent[],
+  getPreferredPath: PathMapper,
+  getOriginalPath: PathMapper,
+): PathMapper {
+  const preferredPaths = files.map(getPreferredPath);
+  return (file) => {
+    const path = getPreferredPath(file);
+    const isUnique = preferredPaths.indexOf(path) === preferredPaths.lastIndexOf(path);
+    return isUnique ? path : getOriginalPath(file);
+  };
+}
+
+export function hasUndecodedBytes(path: string): boolean {
+  return path.includes("\uFFFD");
+}
+
+/** Windows writes names in a code page that the zip does not identify. A source spells its own. */
+export function createZipPathMapper(files: FileContent[]): PathMapper {
+  const getLayoutPath = createLayoutMapper(files);
+  const getPreferredPath: PathMapper = (file) => {
+    const path = getLayoutPath(file);
+    return hasUndecodedBytes(path) && path.endsWith(".java") ? getRequiredPath(file.content) : path;
+  };
+  return preferUniquePaths(files, getPreferredPath, getLayoutPath);
+}
+
+/** A download such as "Main (1).java" gets the name that its class requires. */
+export function createLoosePathMapper(files: FileContent[]): PathMapper {
+  const getPreferredPath: PathMapper = ({ path, content }) =>
+    path === "package-info.java" || validateNewFileName(path) === null
+      ? path
+      : getRequiredFileName(content);
+  return preferUniquePaths(files, getPreferredPath, ({ path }) => path);
 }

@@ -27,7 +27,9 @@ type ReadOptions = {
 
 /** Uses "/" as the separator, drops "." segments, and puts a known extension in lower case. */
 export function normalizeEntryPath(name: string): string {
+  // macOS stores names decomposed, and javac compares them with composed class and package names.
   return name
+    .normalize("NFC")
     .split(/[\\/]+/)
     .filter((segment) => segment !== ".")
     .join("/")
@@ -68,6 +70,8 @@ function selectEntries(
     if (ESCAPING_PATH.test(path))
       refused.push({ path, reason: "Its path leads outside the project." });
     else if (skip) skippedByPath.set(skip.path, skip);
+    else if (entry.isSymbolicLink)
+      refused.push({ path, reason: "A link to another file, with no text of its own." });
     else if (entry.sizeBytes > MAX_ENCODED_FILE_BYTES)
       refused.push({ path, reason: OVERSIZED_REASON });
     else selected.push(entry);

@@ -1,8 +1,10 @@
 import { createEntry, createZipBytes } from "./testing/zipFixture";
 import { listZipEntries } from "./zipEntries";
 
+const LZMA_METHOD = 14;
 const CENTRAL_HEADER_SIGNATURE = "PK\x01\x02";
 const FLAGS_OFFSET = 8;
+const COMPRESSION_METHOD_OFFSET = 10;
 const UNCOMPRESSED_SIZE_OFFSET = 24;
 
 async function readFirstEntry(bytes) {
@@ -37,6 +39,13 @@ it("names a password as the cause for an encrypted zip", async () => {
   bytes[bytes.indexOf(CENTRAL_HEADER_SIGNATURE) + FLAGS_OFFSET] |= 1;
 
   await expect(readFirstEntry(bytes)).rejects.toThrow("lab.zip is protected by a password");
+});
+
+it("names the compression method as the cause for an LZMA zip", async () => {
+  const bytes = await createZipBytes({ "a.txt": "a" });
+  bytes[bytes.indexOf(CENTRAL_HEADER_SIGNATURE) + COMPRESSION_METHOD_OFFSET] = LZMA_METHOD;
+
+  await expect(readFirstEntry(bytes)).rejects.toThrow("lab.zip uses an unusual compression method");
 });
 
 it("rejects a truncated zip", async () => {
