@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { getChromiumLaunchOptions } from "./scripts/support/chromium";
@@ -8,7 +10,7 @@ export default defineConfig({
   globalSetup: "./e2e/support/globalSetup.ts",
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.max(2, availableParallelism()),
   timeout: 90_000,
   expect: { timeout: 20_000 },
   reporter: "list",
@@ -21,6 +23,6 @@ export default defineConfig({
   },
   projects: [
     { name: "e2e", testMatch: "*.spec.ts" },
-    { name: "screenshots", testMatch: "screenshots.ts", use: { deviceScaleFactor: 2 } },
+    { name: "screenshots", testMatch: "screenshots.ts" },
   ],
 });

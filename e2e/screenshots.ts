@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from "node:fs";
 
 import { test } from "@playwright/test";
 
+import { enlargeText } from "./support/largeText";
 import { captureStableScreenshot, COLOR_SCHEMES, loadScenes } from "./support/scenes";
 
 const VIEWPORTS = {
@@ -12,7 +13,7 @@ const VIEWPORTS = {
 
 for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
   test.describe(deviceName, () => {
-    test.use({ viewport });
+    test.use({ viewport, deviceScaleFactor: deviceName === "phone" ? 2 : 1 });
     for (const scene of loadScenes()) {
       test(scene.name, async ({ page }) => {
         await scene.open(page);
@@ -21,6 +22,12 @@ for (const [deviceName, viewport] of Object.entries(VIEWPORTS)) {
           const screenshot = await captureStableScreenshot(page, colorScheme);
           writeFileSync(`screenshots/${deviceName}/${scene.name}.${colorScheme}.png`, screenshot);
         }
+        if (deviceName !== "phone") return;
+        await enlargeText(page);
+        writeFileSync(
+          `screenshots/phone/${scene.name}.large-text.png`,
+          await captureStableScreenshot(page, "dark"),
+        );
       });
     }
   });

@@ -10,7 +10,7 @@ function createState(doc) {
   return state.update({}).state;
 }
 
-function reindent(source) {
+function reindentSource(source) {
   const state = createState(source);
   return computeReindentation(state).apply(state.doc).toString();
 }
@@ -117,12 +117,12 @@ void main() {
 }`,
   ],
 ])("re-indents %s", (_description, expectedSource) => {
-  expect(reindent(expectedSource.replace(/^ +/gm, ""))).toBe(expectedSource);
+  expect(reindentSource(expectedSource.replace(/^ +/gm, ""))).toBe(expectedSource);
 });
 
 it("leaves the lines of a text block as they are", () => {
   const source = 'class A {\n  String text = """\n a\n      \n       b\n """;\n}';
-  expect(reindent(source)).toBe(source);
+  expect(reindentSource(source)).toBe(source);
 });
 
 it("indents the line after an unclosed brace", () => {

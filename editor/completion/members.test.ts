@@ -1,4 +1,4 @@
-import { complete, completeNames, createProgram } from "./testing/complete";
+import { listCompletions, completeNames, createProgram } from "./testing/listCompletions";
 
 // Each name belongs to one type only, so offering it shows that the type was inferred.
 const STRING = "toUpperCase";
@@ -196,7 +196,7 @@ it("hides the private members of another class", () => {
 it.each(["int count = 0; count.‸", "double half = 0.‸", "missing.‸"])(
   "offers nothing for %s",
   (statements) => {
-    expect(complete(createProgram(statements))).toEqual([]);
+    expect(listCompletions(createProgram(statements))).toEqual([]);
   },
 );
 
@@ -212,7 +212,7 @@ it.each([
 });
 
 it("shows signatures with the receiver's type arguments", () => {
-  const rows = complete(createProgram("List<Integer> marks = null; marks.ad‸")).map(
+  const rows = listCompletions(createProgram("List<Integer> marks = null; marks.ad‸")).map(
     ({ name, suffix, detail }) => `${name}${suffix} ${detail}`,
   );
   expect(rows.slice(0, 3)).toEqual([
@@ -228,5 +228,5 @@ it.each([
   ["names.si‸()", undefined],
   ["names.stream().map(String::len‸)", undefined],
 ])("%s inserts the template %s", (statements, expectedTemplate) => {
-  expect(complete(createProgram(statements))[0].template).toBe(expectedTemplate);
+  expect(listCompletions(createProgram(statements))[0].template).toBe(expectedTemplate);
 });

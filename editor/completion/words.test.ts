@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { complete, completeNames, createProgram } from "./testing/complete";
+import { listCompletions, completeNames, createProgram } from "./testing/listCompletions";
 
 it.each([
   ["na‸", "names"],
@@ -66,7 +66,7 @@ it.each([
   "List<String> na‸",
   "for (String na‸",
 ])("offers nothing in %s", (statements) => {
-  expect(complete(createProgram(statements))).toEqual([]);
+  expect(listCompletions(createProgram(statements))).toEqual([]);
 });
 
 it.each([
@@ -75,7 +75,7 @@ it.each([
   "class A { void f(int co‸) {} }",
   "class St‸ {}",
 ])("offers nothing for the new name in %s", (source) => {
-  expect(complete(source)).toEqual([]);
+  expect(listCompletions(source)).toEqual([]);
 });
 
 it.each([
@@ -100,12 +100,12 @@ describe("imports", () => {
     ["class A { StringBuil‸ }", undefined],
     ["class A { Scann‸ } class Scanner {}", undefined],
   ])("%s needs the import %s", (source, expectedName) => {
-    expect(complete(source)[0].importName).toBe(expectedName);
+    expect(listCompletions(source)[0].importName).toBe(expectedName);
   });
 
   it("imports a project class of another package", () => {
     const otherSources = ["package shop; public class Cart {}"];
-    expect(complete("class A { Car‸ }", { otherSources })[0].importName).toBe("shop.Cart");
+    expect(listCompletions("class A { Car‸ }", { otherSources })[0].importName).toBe("shop.Cart");
   });
 });
 
@@ -114,7 +114,7 @@ it.each([
   ["var in = new Scann‸", "Scanner(${})"],
   ["Student[] group = new Stu‸", undefined],
 ])("%s inserts the template %s", (statements, expectedTemplate) => {
-  expect(complete(createProgram(statements))[0].template).toBe(expectedTemplate);
+  expect(listCompletions(createProgram(statements))[0].template).toBe(expectedTemplate);
 });
 
 it("never throws, wherever the cursor is in a damaged program", () => {
@@ -127,7 +127,7 @@ it("never throws, wherever the cursor is in a damaged program", () => {
     fc.property(offset, offset, fc.nat(20), insertion, (cursor, damageStart, length, inserted) => {
       const damaged = program.slice(0, damageStart) + program.slice(damageStart + length);
       const source = `${damaged.slice(0, cursor)}${inserted}‸${damaged.slice(cursor)}`;
-      expect(complete(source)).toBeInstanceOf(Array);
+      expect(listCompletions(source)).toBeInstanceOf(Array);
     }),
     { seed: 1, numRuns: 300 },
   );

@@ -5,7 +5,7 @@ import { Library } from "../model/Library";
 import { outlineSourceFile } from "../model/SourceFile";
 
 /** Returns the ranked candidates at the "‸" of `source`. */
-export function complete(source, { javaVersion = "21", otherSources = [] } = {}) {
+export function listCompletions(source, { javaVersion = "21", otherSources = [] } = {}) {
   const [, textBefore, prefix, textAfter] = /^([^]*?)(\w*)‸\w*([^]*)$/.exec(source);
   const library = new Library(index, javaVersion);
   const otherFiles = otherSources.map(outlineSourceFile);
@@ -16,7 +16,7 @@ export function complete(source, { javaVersion = "21", otherSources = [] } = {})
 }
 
 export function completeNames(source, options) {
-  return complete(source, options).map((candidate) => candidate.name);
+  return listCompletions(source, options).map((candidate) => candidate.name);
 }
 
 /** Puts `statements` into the main method of a file with a few typical classes. */
