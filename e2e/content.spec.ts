@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 
 import { listVerifications } from "../scripts/verify/verifications";
+import { DEFAULT_JAVA_VERSION, isJavaVersionAtLeast } from "../src/domain/javaVersion";
 import { getOutputText } from "../src/domain/run/output";
 import { getExercises, getLessons, getQuestions, getTemplates } from "../src/state/content";
 import { runOnServer } from "./explanations/runner";
@@ -12,7 +13,14 @@ const content = {
   templates: getTemplates(),
 };
 
-for (const { name, program, findMismatches } of listVerifications(content)) {
+// Everything but a question opens on the default version when that is newer than the stated one.
+const defaultVersionVerifications = listVerifications({ ...content, questions: [] })
+  .filter(({ program }) => !isJavaVersionAtLeast(program.javaVersion, DEFAULT_JAVA_VERSION))
+  .map((item) => ({ ...item, program: { ...item.program, javaVersion: DEFAULT_JAVA_VERSION } }));
+
+const verifications = [...listVerifications(content), ...defaultVersionVerifications];
+
+for (const { name, program, findMismatches } of verifications) {
   test(`${name} does what it states on Java ${program.javaVersion}`, async ({ request }) => {
     const { status, diagnostics, output, exitCode } = await runOnServer(request, program);
     const errors = diagnostics.filter(({ severity }) => severity === "error");

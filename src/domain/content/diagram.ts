@@ -1,4 +1,4 @@
-export const DIAGRAM_WIDTH = 320;
+const DIAGRAM_WIDTH = 320;
 
 export const DIAGRAM_COLOR_TOKENS = [
   "surface",

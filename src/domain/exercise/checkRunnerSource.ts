@@ -1,4 +1,4 @@
-export const CHECK_TIMEOUT_SECONDS = 3;
+const CHECK_TIMEOUT_SECONDS = 3;
 
 export const CHECK_RESULT_PREFIX = "check-result";
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const MAX_NOTE_TITLE_LENGTH = 120;
+const MAX_NOTE_TITLE_LENGTH = 120;
 
 export const noteLinkSchema = z.object({
   linkKind: z.enum(["none", "project", "file", "lesson"]),
