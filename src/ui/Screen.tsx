@@ -23,6 +23,7 @@ export function ScreenScrollView({
   const contentStyle = useScrollContentStyle();
   return (
     <KeyboardAwareScrollView
+      tabIndex={0}
       bottomOffset={48}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1 }}
