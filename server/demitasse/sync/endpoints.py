@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query
+from fastapi import APIRouter, Depends, Path, Query, Response
 
 from demitasse.dependencies import RateLimiterDependency, SessionDependency
 from demitasse.installs.identity import AddressId, InstallId, hash_secret
@@ -12,10 +12,15 @@ from demitasse.sync.settings import SyncSettingsDependency
 
 
 async def limit_request_rate(
-    install_id: InstallId, rate_limiter: RateLimiterDependency, settings: SyncSettingsDependency
+    install_id: InstallId,
+    address_id: AddressId,
+    rate_limiter: RateLimiterDependency,
+    settings: SyncSettingsDependency,
 ) -> None:
-    limit = RateLimit("sync_requests", settings.sync_requests_per_minute_per_install, 60)
-    await rate_limiter.consume(limit, install_id)
+    install_limit = RateLimit("sync_per_install", settings.sync_requests_per_minute_per_install, 60)
+    await rate_limiter.consume(install_limit, install_id)
+    address_limit = RateLimit("sync_per_address", settings.sync_requests_per_minute_per_address, 60)
+    await rate_limiter.consume(address_limit, address_id)
 
 
 async def get_key_hash(key: Annotated[str, Path(pattern=r"^[0-9a-f]{64}$")]) -> str:
@@ -31,9 +36,12 @@ router = APIRouter(prefix="/sync", tags=["sync"], dependencies=[Depends(limit_re
 async def read_sync_changes(
     key_hash: KeyHash,
     session: SessionDependency,
+    response: Response,
     since: Annotated[int, Query(ge=0, le=MAX_REVISION)] = 0,
     epoch: Annotated[UUID | None, Query(description="The epoch that `since` belongs to.")] = None,
 ) -> SyncChanges:
+    # A phone's HTTP cache would store the key, and could answer a repeated `since` from disk.
+    response.headers["Cache-Control"] = "no-store"
     return await service.read_changes(session, key_hash, epoch, since)
 
 

@@ -1,8 +1,8 @@
-from datetime import datetime
+from datetime import MAXYEAR, MINYEAR, datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AwareDatetime, Base64Bytes, Field, model_validator
+from pydantic import AwareDatetime, Base64Bytes, Field, field_validator, model_validator
 
 from demitasse.schemas import Schema
 
@@ -17,6 +17,14 @@ class SyncRecordWrite(Schema):
     id: RecordId
     updated_at: AwareDatetime
     ciphertext: Base64Bytes
+
+    @field_validator("updated_at")
+    @classmethod
+    def validate_year(cls, updated_at: datetime) -> datetime:
+        # In these years the conversion to UTC can overflow.
+        if updated_at.year in (MINYEAR, MAXYEAR):
+            raise ValueError(f"the year {updated_at.year} is out of range")
+        return updated_at
 
 
 class SyncWrite(Schema):

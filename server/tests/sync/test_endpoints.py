@@ -274,6 +274,27 @@ async def test_requests_are_rate_limited(app, client, sync):
     assert (await client.get(f"/sync/{sync.key}")).status_code == 429
 
 
+async def test_a_new_install_token_does_not_lift_the_rate_limit(app, client, sync):
+    override_settings(app, sync_requests_per_minute_per_address=1)
+    await sync.read()
+
+    headers = {"Authorization": f"Bearer {secrets.token_urlsafe(32)}"}
+    assert (await client.get(f"/sync/{sync.key}", headers=headers)).status_code == 429
+
+
+async def test_changes_are_not_cacheable(client, sync):
+    response = await client.get(f"/sync/{sync.key}")
+
+    assert response.headers["Cache-Control"] == "no-store"
+
+
+@pytest.mark.parametrize("updated_at", ["0001-01-01T00:00:00+14:00", "9999-12-31T23:59:59-12:00"])
+async def test_time_outside_the_supported_range_is_refused(sync, updated_at):
+    response = await sync.write("lab", [create_record("main") | {"updatedAt": updated_at}])
+
+    assert response.status_code == 422
+
+
 async def test_new_keys_are_rate_limited(app, client):
     override_settings(app, sync_new_keys_per_day_per_address=1)
     await SyncClient(client).write("lab")
