@@ -29,7 +29,7 @@ type LocalState = {
   contents: ContentMap;
 };
 
-/** Describes the project as it is now. Its version advances if it differs from the ledger's head. */
+/** Describes the loaded project as it is now. Its version advances if it differs from the ledger's head. */
 async function readLocalState(
   context: SyncContext,
   projectId: string,
@@ -40,7 +40,6 @@ async function readLocalState(
       ? head
       : { manifest, version: context.incrementVersion(head?.version ?? {}) };
 
-  await context.projects.loadFiles(projectId);
   // Read together, so that a deletion appears in both or in neither.
   const snapshot = context.projects.getSnapshot(projectId);
   const deletedIds = context.store.getDeletedIds()[projectId] ?? [];
@@ -117,6 +116,8 @@ export async function reconcileProject(
   downloadedContents: ContentMap,
 ): Promise<ReconcileResult> {
   const { projects, store } = context;
+  // Before the ledger is read: finding a damaged file removes it.
+  await projects.loadFiles(projectId);
   const ledger = store.getLedgers().get(projectId);
   const local = await readLocalState(context, projectId, ledger?.head);
   const contents = new Map([...downloadedContents, ...local.contents]);

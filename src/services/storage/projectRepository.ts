@@ -9,6 +9,7 @@ import {
   sourceFileSchema,
 } from "../../domain/project";
 import { createUniqueProjectName } from "../../domain/projectName";
+import { createEmitter } from "../createEmitter";
 import { getServices } from "../services";
 import { createRecordStore, type RecordStore } from "./recordStore";
 
@@ -33,11 +34,15 @@ export const runConfigStore = createRecordStore({
   label: "run setting",
 });
 
+/** Emits the id of a project with a damaged source file. Reading its files waits for the listeners. */
+export const projectDamage = createEmitter<string>();
+
 function getSourceFileStore(projectId: string): RecordStore<SourceFile> {
   return createRecordStore({
     directory: `${SOURCE_FILES_DIRECTORY}/${projectId}`,
     schema: sourceFileSchema,
     label: "source file",
+    onDamage: () => projectDamage.emit(projectId),
   });
 }
 

@@ -11,6 +11,8 @@ type RecordStoreOptions<Value> = {
   schema: z.ZodType<Value>;
   /** What a record is, in the user's words. Storage problems are reported with it. */
   label: string;
+  /** Awaited before an unreadable generation is set aside. */
+  onDamage?: () => Promise<void>;
 };
 
 /** Calls run in order. Ids consist of letters, digits, "_" and "-". */
@@ -54,6 +56,7 @@ export function createRecordStore<Value>(options: RecordStoreOptions<Value>): Re
         return value;
       } catch (error) {
         console.warn(`generation ${generation} of ${options.directory}/${id} is unreadable`, error);
+        await options.onDamage?.();
         await directory.quarantineGeneration(id, generation);
       }
     }

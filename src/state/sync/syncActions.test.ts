@@ -9,7 +9,12 @@ import { createSyncClient } from "../../services/sync/syncClient";
 import { installTestServices } from "../../testing/testServices";
 import { deleteEntry } from "../projects/fileActions";
 import { createProject, deleteProject, editFileContent } from "../projects/projectActions";
-import { getLoadedFiles, listProjectNames, projects$ } from "../projects/projectStore";
+import {
+  getLoadedFiles,
+  listProjectNames,
+  projects$,
+  sourceFiles$,
+} from "../projects/projectStore";
 import { keepBoth, keepCopy, keepOriginal } from "./conflictActions";
 import {
   addSyncTriggers,
@@ -187,7 +192,49 @@ describe("failures", () => {
   });
 });
 
+describe("storage", () => {
+  it("holds text that was typed during a sync before the server does", async () => {
+    const fetchChanges = server.fetchChanges.bind(server);
+    jest.spyOn(server, "fetchChanges").mockImplementationOnce((cursor) => {
+      editMain("typed");
+      return fetchChanges(cursor);
+    });
+    await requestSync();
+    expect(getContents(await readSourceFiles(projectId))["Main.java"]).toBe("typed");
+  });
+
+  it("does not overwrite the synced content with the older copy of a damaged file", async () => {
+    editMain("newest");
+    await jest.runAllTimersAsync();
+    const pairingCode = pairingCode$.get();
+    await turnOffSync();
+    const { id: fileId } = getLoadedFiles(projectId).find(({ path }) => path === "Main.java");
+    await fileStore.writeText(`source-files/${projectId}/${fileId}.2.json`, "damaged");
+    sourceFiles$.set({});
+
+    await joinSync(pairingCode);
+    await jest.runAllTimersAsync();
+
+    expect(await getOtherDeviceContents()).toEqual({
+      Lab: { "Main.java": "main", "Util.java": "util" },
+      "Lab (other device)": { "Main.java": "newest", "Util.java": "util" },
+    });
+  });
+});
+
 describe("turning sync off", () => {
+  it("stops the retries of two overlapping joins", async () => {
+    const fetchChanges = jest.spyOn(server, "fetchChanges");
+    fetchChanges.mockRejectedValue(new NetworkError("request failed"));
+    await Promise.all([joinSync(pairingCode$.get()), joinSync(pairingCode$.get())]);
+    await requestSync();
+    await turnOffSync();
+    fetchChanges.mockRestore();
+    server.requestCount = 0;
+    await jest.runAllTimersAsync();
+    expect(server.requestCount).toBe(0);
+  });
+
   it("stops making requests", async () => {
     await turnOffSync();
     server.requestCount = 0;

@@ -11,6 +11,7 @@ import {
 } from "../../domain/sync/pairingCode";
 import { INITIAL_CURSOR } from "../../domain/sync/syncContext";
 import { getServices } from "../../services/services";
+import { projectDamage } from "../../services/storage/projectRepository";
 import { sha256 } from "../../services/sync/cryptography";
 import {
   fileDeletions,
@@ -19,7 +20,7 @@ import {
   projectSaves,
 } from "../projects/projectStore";
 import { enqueueSyncTask, syncActivity$, SyncRunner } from "./syncRunner";
-import { recordDeletions, syncPreference } from "./syncStore";
+import { recordDeletions, removeLedger, syncPreference } from "./syncStore";
 
 const SECRET_KEY = "syncPairingCode";
 
@@ -34,6 +35,8 @@ export async function requestSync(): Promise<void> {
 }
 
 function startRunner(secret: Uint8Array, pairingCode: string): void {
+  // Two joins can overlap, and a runner that is not stopped goes on retrying.
+  runner?.stop();
   runner = new SyncRunner(secret);
   pairingCode$.set(pairingCode);
   void requestSync();
@@ -115,6 +118,11 @@ export function addSyncTriggers(): void {
     if (!runner || project.kind !== "project") return;
     recordDeletions(project.id, [project.id]);
     runner.scheduleUpload();
+  });
+  // The older copy that replaces a damaged file must not be taken for an edit.
+  projectDamage.subscribe(async (projectId) => {
+    await removeLedger(projectId);
+    runner?.scheduleUpload();
   });
   // Leaving the foreground also syncs: it is the last chance to upload before the app is suspended.
   AppState.addEventListener("change", (state) => {

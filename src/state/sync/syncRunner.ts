@@ -12,7 +12,6 @@ import {
   type SyncClient,
   UnreadableRecordError,
 } from "../../services/sync/syncClient";
-import { savePendingChanges } from "../projects/autosave";
 import { listProjects } from "../projects/projectStore";
 import { localProjects, ProjectSaveError } from "./localProjects";
 import { loadLedgers, syncPreference, syncStore } from "./syncStore";
@@ -101,8 +100,6 @@ export class SyncRunner {
     let isComplete = false;
     let failure: SyncFailure | null = null;
     try {
-      // A ledger must not describe content that storage lacks.
-      if (!(await savePendingChanges())) throw new ProjectSaveError();
       isComplete = await syncProjects({
         server: await this.getClient(),
         projects: localProjects,

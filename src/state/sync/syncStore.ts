@@ -5,6 +5,8 @@ import { type Ledger, ledgerSchema } from "../../domain/sync/ledger";
 import { INITIAL_CURSOR, type SyncStore } from "../../domain/sync/syncContext";
 import { createRecordStore } from "../../services/storage/recordStore";
 import { createPreference } from "../createPreference";
+import { savePendingChanges } from "../projects/autosave";
+import { ProjectSaveError } from "./localProjects";
 
 export const syncPreference = createPreference({
   key: "sync",
@@ -37,6 +39,12 @@ export async function loadLedgers(): Promise<void> {
   setLedgers(await ledgerStore.loadAll());
 }
 
+/** The project's next merge then has no base, so any difference from the server is a conflict. */
+export async function removeLedger(projectId: string): Promise<void> {
+  await ledgerStore.remove(projectId);
+  setLedgers([...ledgers$.peek().byId.values()].filter((ledger) => ledger.id !== projectId));
+}
+
 function setDeletedIds(projectId: string, ids: string[]): void {
   const deletedIds = { ...syncPreference.value$.deletedIds.peek(), [projectId]: ids };
   if (ids.length === 0) delete deletedIds[projectId];
@@ -54,6 +62,8 @@ export const syncStore: SyncStore = {
   saveCursor: async (cursor) => syncPreference.update({ cursor }),
   getLedgers: () => ledgers$.get().byId,
   async saveLedger(ledger) {
+    // If storage lacked content that the ledger describes, a restart would upload the older text.
+    if (!(await savePendingChanges())) throw new ProjectSaveError();
     await ledgerStore.save(ledger.id, ledger);
     setLedgers([...ledgers$.peek().byId.values(), ledger]);
   },
