@@ -18,13 +18,17 @@ describe("createThreadTitle", () => {
 });
 
 describe("createPreview", () => {
+  it("keeps only the text of a link", () => {
+    expect(createPreview("See [the API](https://example.com).")).toBe("See the API.");
+  });
+
   it("drops tables", () => {
     expect(createPreview("Sizes:\n\n| int | 32 |\n| - | - |")).toBe("Sizes:");
   });
 
-  it("drops code blocks and Markdown marks", () => {
+  it("drops headings, code blocks and Markdown marks", () => {
     expect(createPreview("## Fix\n\nUse **`equals`**:\n\n```java\na.equals(b)\n```\n- Done")).toBe(
-      "Fix Use equals: Done",
+      "Use equals: Done",
     );
   });
 });

@@ -63,7 +63,10 @@ export function createThreadTitle(questionText: string): string {
 
 /** Reduces Markdown to one short line of prose. */
 export function createPreview(markdown: string): string {
-  const prose = markdown.replace(/```[^]*?(```|$)/g, " ").replace(/^\|.*/gm, "");
+  const prose = markdown
+    .replace(/```[^]*?(```|$)/g, " ")
+    .replace(/^(\||#+ ).*/gm, "")
+    .replace(/\[([^\][]*)\]\(https?:[^)]*\)/g, "$1");
   return abbreviateText(stripMarkdown(prose), PREVIEW_LENGTH);
 }
 

@@ -16,7 +16,7 @@ const COMPOSER_MARGIN = 12;
 export function ThreadView({ threadId }: { threadId: string }): ReactElement {
   const { status, reload } = useHistoryStatus(threadId);
   const messages = useValue(() => findMessages(threadId));
-  const bottomMargin = Math.max(useSafeAreaInsets().bottom, COMPOSER_MARGIN);
+  const bottomInset = useSafeAreaInsets().bottom;
 
   if (status !== "loaded") return <HistoryFallback status={status} onReload={reload} />;
   return (
@@ -24,7 +24,7 @@ export function ThreadView({ threadId }: { threadId: string }): ReactElement {
       behavior="padding"
       automaticOffset
       // The open keyboard covers the bottom inset.
-      keyboardVerticalOffset={COMPOSER_MARGIN - bottomMargin}
+      keyboardVerticalOffset={-bottomInset}
       style={{ flex: 1 }}
     >
       {messages?.length ? (
@@ -32,7 +32,7 @@ export function ThreadView({ threadId }: { threadId: string }): ReactElement {
       ) : (
         <ThreadWelcome threadId={threadId} />
       )}
-      <Composer threadId={threadId} bottomMargin={bottomMargin} />
+      <Composer threadId={threadId} bottomMargin={bottomInset + COMPOSER_MARGIN} />
     </KeyboardAvoidingView>
   );
 }
