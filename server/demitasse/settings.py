@@ -20,3 +20,4 @@ class Settings(ConnectionSettings):
     # 300 students behind one address, each running every five seconds.
     runs_per_minute_per_address: int = 3600
     max_queued_run_count: int = 600
+    max_unfinished_runs_per_install: int = 4

@@ -37,7 +37,9 @@ async def create_run(
     await rate_limiter.consume(install_limit, install_id)
     address_limit = RateLimit("runs-per-address", settings.runs_per_minute_per_address, 60)
     await rate_limiter.consume(address_limit, address_id)
-    run_id = await store.enqueue_run(run, install_id, settings.max_queued_run_count)
+    run_id = await store.enqueue_run(
+        run, install_id, settings.max_queued_run_count, settings.max_unfinished_runs_per_install
+    )
     return RunCreated(run_id=run_id)
 
 

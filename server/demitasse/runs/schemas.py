@@ -1,5 +1,5 @@
+import re
 import shlex
-from pathlib import PurePosixPath
 from typing import Annotated, Literal, get_args
 
 from pydantic import Field, RootModel, ValidationInfo, field_validator
@@ -14,8 +14,7 @@ MAX_FILE_BYTES = 512 * 1024
 MAX_PROJECT_BYTES = 4 * 1024 * 1024
 MAX_STDIN_BYTES = 64 * 1024
 MAX_ARGS_BYTES = 16 * 1024
-MAX_PATH_BYTES = 1024
-MAX_PATH_SEGMENT_BYTES = 255
+MAX_PATH_BYTES = 255
 
 
 class RunFile(Schema):
@@ -30,8 +29,6 @@ class RunFile(Schema):
             raise ValueError("must be a relative path without empty, '.' or '..' segments")
         if any(character == "\\" or character < " " for character in path):
             raise ValueError("must not contain a backslash or a control character")
-        if any(len(segment.encode()) > MAX_PATH_SEGMENT_BYTES for segment in segments):
-            raise ValueError(f"has a segment longer than {MAX_PATH_SEGMENT_BYTES} bytes")
         if not path.endswith((".java", ".txt")):
             raise ValueError("must end in .java or .txt")
         return path
@@ -59,7 +56,8 @@ class RunRequest(Schema):
         paths = {file.path for file in files}
         if len(paths) < len(files):
             raise ValueError("two files have the same path")
-        if any(str(parent) in paths for path in paths for parent in PurePosixPath(path).parents):
+        directories = {path[: slash.start()] for path in paths for slash in re.finditer("/", path)}
+        if directories & paths:
             raise ValueError("one path is both a file and a directory")
         return files
 

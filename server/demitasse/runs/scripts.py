@@ -3,8 +3,15 @@
 _KEYS = "local run, events, lease, waiting, queue, worker = unpack(KEYS)"
 
 CREATE_RUN = f"""{_KEYS}
-local run_id, install_id, request, phase, max_count, queue_timeout, ttl = unpack(ARGV)
+local install_leases = KEYS[7]
+local run_id, install_id, request, phase, max_count, max_install_count, queue_timeout, ttl =
+  unpack(ARGV)
 if redis.call('EXISTS', worker) == 0 then return 'no_worker' end
+
+for _, other_lease in ipairs(redis.call('SMEMBERS', install_leases)) do
+  if redis.call('EXISTS', other_lease) == 0 then redis.call('SREM', install_leases, other_lease) end
+end
+if redis.call('SCARD', install_leases) >= tonumber(max_install_count) then return 'busy' end
 
 local now = redis.call('TIME')[1]
 redis.call('ZREMRANGEBYSCORE', waiting, '-inf', now - queue_timeout)
@@ -14,7 +21,8 @@ redis.call('ZADD', waiting, now, run_id)
 redis.call('HSET', run, 'install_id', install_id, 'request', request)
 redis.call('XADD', events, '*', 'name', 'phase', 'data', phase)
 redis.call('SET', lease, 1, 'EX', queue_timeout)
-for _, key in ipairs({{run, events, waiting}}) do redis.call('EXPIRE', key, ttl) end
+redis.call('SADD', install_leases, lease)
+for _, key in ipairs({{run, events, waiting, install_leases}}) do redis.call('EXPIRE', key, ttl) end
 return 'created'
 """
 

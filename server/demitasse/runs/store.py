@@ -12,6 +12,7 @@ from dataclasses import dataclass
 from arq import ArqRedis
 
 from demitasse.errors import DemitasseError, ServiceUnavailableError
+from demitasse.rate_limiter import RateLimitedError
 from demitasse.runs import scripts
 from demitasse.runs.schemas import DonePayload, PhasePayload, RunRequest, RunStatus
 from demitasse.schemas import Schema
@@ -57,22 +58,28 @@ class RunStore:
         self._append_script = redis.register_script(scripts.APPEND_EVENTS)
         self._finish_script = redis.register_script(scripts.FINISH_RUN)
 
-    async def enqueue_run(self, request: RunRequest, install_id: str, max_queued_count: int) -> str:
+    async def enqueue_run(
+        self, request: RunRequest, install_id: str, max_queued_count: int, max_unfinished_count: int
+    ) -> str:
         run_id = secrets.token_hex(16)
         outcome = await self._create_script(
-            self._get_keys(run_id),
+            [*self._get_keys(run_id), f"{self._key_prefix}:runs:leases:{install_id}"],
             [
                 run_id,
                 install_id,
                 request.model_dump_json(),
                 PhasePayload(phase="queued").model_dump_json(),
                 max_queued_count,
+                max_unfinished_count,
                 QUEUE_TIMEOUT_SECONDS,
                 ACTIVE_RUN_TTL_SECONDS,
             ],
         )
         if outcome == b"no_worker":
             raise ServiceUnavailableError("no run worker is available")
+        if outcome == b"busy":
+            message = f"this install has {max_unfinished_count} unfinished runs"
+            raise RateLimitedError(message, {"Retry-After": "5"})
         if outcome == b"full":
             raise QueueFullError(f"{max_queued_count} runs are waiting", {"Retry-After": "5"})
         # The job holds only the id, so no code can reach arq's keys or log lines.

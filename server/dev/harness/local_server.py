@@ -69,6 +69,7 @@ class LocalServer:
             "LOG_LEVEL": "INFO",
             "RUNS_PER_MINUTE_PER_INSTALL": "1000000",
             "RUNS_PER_MINUTE_PER_ADDRESS": "1000000",
+            "MAX_UNFINISHED_RUNS_PER_INSTALL": "1000000",
             **environment,
         }
 

@@ -96,6 +96,21 @@ async def test_full_queue_answers_429(client, settings, store):
     assert {response.status_code for response in responses} == {202, 429}
 
 
+async def test_install_with_too_many_unfinished_runs_is_refused(client, settings, run_id):
+    settings.max_unfinished_runs_per_install = 1
+
+    response = await client.post("/runs", json=BODY)
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+
+async def test_finished_run_does_not_count_against_its_install(client, settings, run_id):
+    settings.max_unfinished_runs_per_install = 1
+    await client.post(f"/runs/{run_id}/cancel")
+
+    assert (await client.post("/runs", json=BODY)).status_code == 202
+
+
 async def test_install_is_rate_limited(client, settings, store):
     settings.runs_per_minute_per_install = 1
     await client.post("/runs", json=BODY)
