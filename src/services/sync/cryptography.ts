@@ -41,7 +41,9 @@ export async function createRecordCipher(keyBytes: Uint8Array): Promise<RecordCi
       const plaintext = await aesDecryptAsync(sealedData, key, {
         additionalData: encoder.encode(recordId),
       });
-      return JSON.parse(new TextDecoder().decode(plaintext));
+      // On Android 9 and older, the result ends in as many zero bytes as the tag has.
+      const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+      return JSON.parse(new TextDecoder().decode(plaintext.subarray(0, byteCount)));
     },
   };
 }
