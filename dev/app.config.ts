@@ -10,6 +10,9 @@ const config: ExpoConfig = {
   version,
   platforms: ["ios", "android", "web"],
   userInterfaceStyle: "automatic",
+  // The ids of the root configuration. Expo needs them to open the development build.
+  ios: { bundleIdentifier: "app.demitasse" },
+  android: { package: "app.demitasse" },
   web: { output: "single" },
   experiments: { reactCompiler: true },
 };
