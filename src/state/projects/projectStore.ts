@@ -1,4 +1,4 @@
-import { observable } from "@legendapp/state";
+import { isObservable, observable } from "@legendapp/state";
 
 import type { Project, SourceFile } from "../../domain/project";
 import { createEmitter } from "../../services/createEmitter";
@@ -32,7 +32,10 @@ export async function loadProjects(): Promise<void> {
 }
 
 export function findProject(projectId: string): Project | undefined {
-  return projects$[projectId]?.get();
+  // A link can carry any id, and Legend State resolves "get" or "constructor" to a function.
+  const project$ = projects$[projectId];
+  const project = isObservable(project$) ? project$.get() : undefined;
+  return project?.id === projectId ? project : undefined;
 }
 
 export function getProject(projectId: string): Project {
