@@ -4,12 +4,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import { NavigationContext } from "expo-router/react-navigation";
+import { type ReactElement, type ReactNode, use, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { IconButton } from "./IconButton";
+import { getCoveredViewProps, useSheetStack } from "./overlays/sheetStack";
 import { SheetBackground, SheetHandle } from "./SheetParts";
 import { Text } from "./Text";
 import { spacing } from "./theme";
@@ -41,7 +43,14 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const navigation = use(NavigationContext);
+  const { isCovered } = useSheetStack(isOpen);
   useAndroidBack(isOpen, onClose);
+
+  // A link or a shared file can open another screen, above which the portal would stay.
+  useEffect(() => {
+    if (isOpen) return navigation?.addListener("blur", onClose);
+  }, [isOpen, navigation, onClose]);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;
@@ -78,6 +87,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
           role="dialog"
           aria-label={title}
           aria-modal
+          {...getCoveredViewProps(isCovered)}
           onAccessibilityEscape={onClose}
           style={styles.content(insets.bottom)}
         >

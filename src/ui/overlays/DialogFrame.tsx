@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
 
 import { Button } from "../Button";
@@ -29,6 +30,7 @@ export function DialogFrame({
   onCancel,
   children,
 }: DialogFrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
   useAndroidBack(true, onCancel);
   return (
     <View
@@ -36,7 +38,7 @@ export function DialogFrame({
       aria-label={title}
       aria-modal
       onAccessibilityEscape={onCancel}
-      style={styles.scrim}
+      style={styles.scrim(insets.top, insets.bottom)}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
@@ -69,14 +71,16 @@ export function DialogFrame({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  scrim: {
+  scrim: (paddingTop: number, paddingBottom: number) => ({
     position: "absolute",
     top: 0,
     right: 0,
     bottom: 0,
     left: 0,
     backgroundColor: theme.colors.scrim,
-  },
+    paddingTop,
+    paddingBottom,
+  }),
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: spacing.screen },
   dialog: {
     width: "100%",

@@ -8,6 +8,7 @@ import { ConfirmDialog } from "./ConfirmDialog";
 import { dialogQueue$, menu$ } from "./dialogs";
 import { MenuSheet } from "./MenuSheet";
 import { PromptDialog } from "./PromptDialog";
+import { getCoveredViewProps, useIsAnySheetOpen } from "./sheetStack";
 import { toast$ } from "./toasts";
 import { ToastView } from "./ToastView";
 
@@ -16,11 +17,14 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const [dialog] = useValue(dialogQueue$);
   const menu = useValue(menu$);
   const toast = useValue(toast$);
+  const isSheetOpen = useIsAnySheetOpen();
   return (
     <View style={styles.layer}>
       <View aria-hidden={dialog !== undefined} collapsable={false} style={styles.layer}>
         <BottomSheetModalProvider>
-          {children}
+          <View {...getCoveredViewProps(isSheetOpen)} style={styles.layer}>
+            {children}
+          </View>
           {menu && <MenuSheet key={menu.id} title={menu.title} actions={menu.actions} />}
         </BottomSheetModalProvider>
       </View>
