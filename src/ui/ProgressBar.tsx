@@ -10,6 +10,7 @@ export function ProgressBar({ value, total, label }: ProgressBarProps): ReactEle
   const percent = total === 0 ? 0 : Math.round((value / total) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

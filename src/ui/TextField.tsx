@@ -5,6 +5,7 @@ import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Text } from "./Text";
 import { fonts, radius } from "./theme";
+import { useIosAnnouncement } from "./useIosAnnouncement";
 
 const LITERAL_INPUT_PROPS: TextInputProps = {
   autoCapitalize: "none",
@@ -38,6 +39,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const { theme } = useUnistyles();
   const [isFocused, setIsFocused] = useState(false);
+  useIosAnnouncement(error);
   const isInsideSheet = useBottomSheetInternal(true) !== null;
   // BottomSheetTextInput takes the same props and forwards its ref to a TextInput.
   const Input = isInsideSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
