@@ -1,6 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import { useFocusEffect } from "expo-router";
 import { type ReactElement, type ReactNode, type RefObject, useCallback, useState } from "react";
+import { View } from "react-native";
 
 import type { Diagnostic } from "../../domain/diagnostic";
 import { DEFAULT_JAVA_VERSION } from "../../domain/javaVersion";
@@ -8,6 +9,7 @@ import { savePendingChanges } from "../../state/projects/autosave";
 import { editFileContent } from "../../state/projects/projectActions";
 import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
 import { settings$ } from "../../state/settings";
+import { useUncoveredBottomInset } from "../../ui/layout";
 import { CodeEditor, type CodeEditorHandle, type EditorSelection } from "../CodeEditor/CodeEditor";
 import { SymbolToolbar } from "../CodeEditor/SymbolToolbar";
 import { useActiveEditor } from "./useActiveEditor";
@@ -48,6 +50,7 @@ export function ProjectEditor({
   const [isFocused, setIsFocused] = useState(false);
   const [lastSelection, setLastSelection] = useState<EditorSelection | null>(null);
   const selection = lastSelection?.fileId === activeFileId ? lastSelection : null;
+  const uncoveredBottomInset = useUncoveredBottomInset();
   useActiveEditor(editorRef, projectId, activeFileId, selection);
 
   useFocusEffect(
@@ -80,7 +83,12 @@ export function ProjectEditor({
         onShortcut={(shortcut) => (shortcut === "run" ? onRun() : void savePendingChanges())}
       />
       {!isCovered && renderAccessory?.(selection)}
-      {!isCovered && (isFocused ? <SymbolToolbar editorRef={editorRef} /> : children)}
+      {!isCovered && isFocused && (
+        <View style={{ paddingBottom: uncoveredBottomInset }}>
+          <SymbolToolbar editorRef={editorRef} />
+        </View>
+      )}
+      {!isCovered && !isFocused && children}
     </>
   );
 }

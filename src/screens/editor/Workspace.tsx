@@ -9,7 +9,7 @@ import { RunConsoleSheet } from "../../components/RunConsole/RunConsoleSheet";
 import { getLoadedFiles } from "../../state/projects/projectStore";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
-import { useIsWideLayout } from "../../ui/layout";
+import { useIsHeightConstrained, useIsWideLayout } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
 import { Sheet } from "../../ui/Sheet";
 import { askAssistant } from "../assistant/askAssistant";
@@ -37,6 +37,7 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
   const controls = useRunControls(workspace);
 
   const isWide = useIsWideLayout();
+  const headerStyle = useIsHeightConstrained() && styles.hidden;
   const [isFileSheetOpen, setIsFileSheetOpen] = useState(false);
   const [isFilePaneOpen, setIsFilePaneOpen] = useState(true);
   const [consoleHeight, setConsoleHeight] = useState(0);
@@ -65,17 +66,19 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
 
   return (
     <Screen>
-      <WorkspaceHeader
-        projectId={projectId}
-        onRun={controls.requestRun}
-        onMenuPress={() =>
-          showEditorMenu(
-            workspace,
-            isWide || isConsoleSheetOpen ? null : () => controls.setIsConsoleOpen(true),
-          )
-        }
-      />
-      <ConflictLink projectId={projectId} />
+      <View style={headerStyle}>
+        <WorkspaceHeader
+          projectId={projectId}
+          onRun={controls.requestRun}
+          onMenuPress={() =>
+            showEditorMenu(
+              workspace,
+              isWide || isConsoleSheetOpen ? null : () => controls.setIsConsoleOpen(true),
+            )
+          }
+        />
+        <ConflictLink projectId={projectId} />
+      </View>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={[styles.panes, (isWide || isQuickRun) && styles.topBorder]}>
           {isWide && isFilePaneOpen && !isQuickRun && (
@@ -84,7 +87,11 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
             </ScrollView>
           )}
           <View style={styles.editorPane}>
-            {!isQuickRun && <FileTabs workspace={workspace} onFilesPress={showFiles} />}
+            {!isQuickRun && (
+              <View style={headerStyle}>
+                <FileTabs workspace={workspace} onFilesPress={showFiles} />
+              </View>
+            )}
             {activeFile ? (
               <ProjectEditor
                 editorRef={editorRef}
@@ -150,6 +157,7 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
 }
 
 const styles = StyleSheet.create((theme) => ({
+  hidden: { display: "none" },
   panes: { flex: 1, flexDirection: "row" },
   topBorder: { borderTopWidth: 1, borderColor: theme.colors.border },
   filePane: {

@@ -13,6 +13,7 @@ import { ensureProjectAllowed } from "../../state/limits";
 import { listProjectNames, listProjects } from "../../state/projects/projectStore";
 import { settings$ } from "../../state/settings";
 import { Button } from "../../ui/Button";
+import { useIsHeightConstrained } from "../../ui/layout";
 import { runAction, showToast } from "../../ui/overlays/toasts";
 import { Screen, ScreenFooter, ScreenScrollView } from "../../ui/Screen";
 import { SectionLabel } from "../../ui/SectionLabel";
@@ -30,6 +31,7 @@ export function NewProjectScreen(): ReactElement {
   const [typedName, setTypedName] = useState<string | null>(null);
   const [isCreating, setIsCreating] = useState(false);
 
+  const isHeightConstrained = useIsHeightConstrained();
   const suggestedName = template === BLANK_TEMPLATE ? "My Project" : template.name;
   const name = typedName ?? createUniqueProjectName(suggestedName, existingNames);
   const nameError = validateProjectName(name.trim(), existingNames);
@@ -88,7 +90,7 @@ export function NewProjectScreen(): ReactElement {
           ))}
         </View>
       </ScreenScrollView>
-      <KeyboardStickyView>
+      <KeyboardStickyView enabled={!isHeightConstrained}>
         <ScreenFooter>
           <Button label="Create" size="large" isLoading={isCreating} onPress={submitForm} />
         </ScreenFooter>

@@ -9,6 +9,9 @@ import { useUnistyles } from "react-native-unistyles";
 import { OverlayProvider } from "../../ui/overlays/OverlayProvider";
 import { useStartUp } from "./useStartUp";
 
+// From iOS 26 a swipe anywhere goes back, which would compete with scrolling code sideways.
+const CODE_SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactElement | null {
   const isReady = useStartUp();
   const { isDark, colors } = useUnistyles().theme;
@@ -28,6 +31,8 @@ export function RootLayout(): ReactElement | null {
           <OverlayProvider>
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="editor/[projectId]" options={CODE_SCREEN_OPTIONS} />
+              <Stack.Screen name="exercise/[exerciseId]" options={CODE_SCREEN_OPTIONS} />
             </Stack>
           </OverlayProvider>
         </ThemeProvider>
