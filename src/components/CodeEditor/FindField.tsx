@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
+import { revertSmartPunctuation } from "../../domain/smartPunctuation";
 import { fonts, MIN_TOUCH_TARGET, radius } from "../../ui/theme";
 
 type FindFieldProps = {
@@ -15,7 +16,13 @@ type FindFieldProps = {
   children?: ReactNode;
 };
 
-export function FindField({ label, onSubmit, children, ...props }: FindFieldProps): ReactElement {
+export function FindField({
+  label,
+  onChangeText,
+  onSubmit,
+  children,
+  ...props
+}: FindFieldProps): ReactElement {
   const { theme } = useUnistyles();
   return (
     <View style={styles.field}>
@@ -32,6 +39,9 @@ export function FindField({ label, onSubmit, children, ...props }: FindFieldProp
         spellCheck={false}
         selectTextOnFocus
         submitBehavior="submit"
+        onChangeText={(text) =>
+          onChangeText(Platform.OS === "ios" ? revertSmartPunctuation(props.value, text) : text)
+        }
         onSubmitEditing={onSubmit}
         maxFontSizeMultiplier={1.5}
         style={styles.input}

@@ -1,6 +1,13 @@
 import { useValue } from "@legendapp/state/react";
 import { useFocusEffect } from "expo-router";
-import { type ReactElement, type ReactNode, type RefObject, useCallback, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useState,
+} from "react";
 import { View } from "react-native";
 
 import type { Diagnostic } from "../../domain/diagnostic";
@@ -10,6 +17,7 @@ import { editFileContent } from "../../state/projects/projectActions";
 import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
 import { settings$ } from "../../state/settings";
 import { useUncoveredBottomInset } from "../../ui/layout";
+import { useIsAnySheetOpen } from "../../ui/overlays/sheetStack";
 import { CodeEditor, type CodeEditorHandle, type EditorSelection } from "../CodeEditor/CodeEditor";
 import { SymbolToolbar } from "../CodeEditor/SymbolToolbar";
 import { useActiveEditor } from "./useActiveEditor";
@@ -62,6 +70,12 @@ export function ProjectEditor({
       [editorRef],
     ),
   );
+
+  // A sheet would open behind the WebView's keyboard, which Keyboard.dismiss() does not close.
+  const isSheetOpen = useIsAnySheetOpen();
+  useEffect(() => {
+    if (isSheetOpen) editorRef.current?.blur();
+  }, [editorRef, isSheetOpen]);
 
   function handleFocusChange(hasFocus: boolean): void {
     setIsFocused(hasFocus);
