@@ -75,3 +75,9 @@ it("hands the share sheet a file with the exported bytes", async () => {
   expect(await new File(uri).text()).toBe("zip");
   expect(options.mimeType).toBe("application/zip");
 });
+
+it("escapes brackets in the address of an exported file", async () => {
+  await deviceFileTransfer.shareFile({ name: "notes [1].txt", bytes: Uint8Array.of(97) });
+
+  expect(shareAsync.mock.calls[0][0]).toMatch(/\/exports\/notes%20%5B1%5D\.txt$/);
+});

@@ -39,9 +39,10 @@ async function receiveOpenedFile(url: string): Promise<ImportEntry> {
   // An Android content URI can end in an encoded path, or in an id that has no extension.
   const name = file.name.replace(/^.*(?:[/:]|%2F|%3A)/i, "");
   if (/\.\w+$/.test(name)) return createImportEntry(file, name);
+  // `type` is null when the content provider reports none.
   return createImportEntry(
     file,
-    file.type.includes("zip") ? "Imported project.zip" : UNNAMED_SOURCE_NAME,
+    file.type?.includes("zip") ? "Imported project.zip" : UNNAMED_SOURCE_NAME,
   );
 }
 
@@ -59,7 +60,8 @@ export const deviceFileTransfer: FileTransfer = {
     const directory = new Directory(Paths.cache, "exports");
     if (directory.exists) directory.delete();
     directory.create();
-    const file = new File(directory, name);
+    // Joining would leave "[" and "]" unescaped, which Android's URI parser rejects.
+    const file = new File(`${directory.uri}/${encodeURIComponent(name)}`);
     file.write(bytes);
     const sourceType = name.endsWith(".java") ? SHARE_TYPES.java : SHARE_TYPES.text;
     await shareAsync(file.uri, name.endsWith(".zip") ? SHARE_TYPES.zip : sourceType);
