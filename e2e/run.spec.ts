@@ -6,6 +6,7 @@ import {
   INFINITE_LOOP,
   runSource,
   waitForChip,
+  waitUntilResultIsStored,
 } from "./support/console";
 import {
   createMainSource,
@@ -228,7 +229,7 @@ test("Run is blocked without a main method", async ({ page }) => {
 
 test("the project list shows the last result after a restart", async ({ page }) => {
   await runSource(page, MISSING_SEMICOLON_SOURCE);
-  await waitForChip(page, "Failed");
+  await waitUntilResultIsStored(page);
 
   await page.goto("/");
 
