@@ -69,6 +69,10 @@ async def reserve_question(
     max_count = limits.assistant_calls_per_hour_per_install
     limit = RateLimit("assistant_calls", max_count, window_seconds=3600)
     await _consume_rate_limit(rate_limiter, limit, caller.install_id)
+    if not caller.is_member:
+        max_count = limits.assistant_free_calls_per_day_per_address
+        limit = RateLimit("assistant_address_calls", max_count, window_seconds=24 * 3600)
+        await _consume_rate_limit(rate_limiter, limit, caller.address_id)
 
     await _increment_budget_usage(session, limits, caller.is_member, now.date())
     return Reservation(caller, usage.local_date, now.date())

@@ -11,6 +11,7 @@ class LimitSettings(BaseSettings):
     assistant_member_daily_budget: int = 50_000
     # A lecture hall of students behind one address.
     assistant_new_installs_per_day_per_address: int = 300
+    assistant_free_calls_per_day_per_address: int = 2000
     assistant_calls_per_hour_per_install: int = 120
     assistant_reports_per_hour_per_install: int = 5
     assistant_reports_per_hour_per_address: int = 30

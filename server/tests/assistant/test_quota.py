@@ -126,7 +126,16 @@ async def test_limits_new_installs_of_an_address(reserve_questions, limits):
         await reserve_questions(install_id="b")
 
 
-async def test_address_limit_exempts_members(reserve_questions, limits):
+async def test_limits_free_calls_of_an_address_across_installs(reserve_questions, limits):
+    limits.assistant_free_calls_per_day_per_address = 2
+    await reserve_questions(2, install_id="a")
+
+    with pytest.raises(AssistantBusyError):
+        await reserve_questions(install_id="b")
+
+
+async def test_address_limits_exempt_members(reserve_questions, limits):
+    limits.assistant_free_calls_per_day_per_address = 0
     limits.assistant_new_installs_per_day_per_address = 0
 
     assert await reserve_questions(is_member=True)

@@ -4,7 +4,7 @@ import { stripMarkdown } from "../search";
 import { attachmentSchema } from "./attachment";
 
 export const MAX_QUESTION_LENGTH = 4000;
-export const MAX_THREAD_TITLE_LENGTH = 60;
+const MAX_THREAD_TITLE_LENGTH = 60;
 
 const PREVIEW_LENGTH = 140;
 
