@@ -19,7 +19,7 @@ import { updateProject } from "../../state/projects/projectActions";
 import { findProject } from "../../state/projects/projectStore";
 import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
-import { columnStyle, useIsWideLayout } from "../../ui/layout";
+import { columnStyle, useIsHeightConstrained, useIsWideLayout } from "../../ui/layout";
 import { confirmAction, showAlert } from "../../ui/overlays/dialogs";
 import { runAction } from "../../ui/overlays/toasts";
 import { SegmentedControl } from "../../ui/SegmentedControl";
@@ -48,6 +48,7 @@ export function ExerciseWorkspace({ exercise }: { exercise: Exercise }): ReactEl
   const editorRef = useRef<CodeEditorHandle>(null);
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isHeightConstrained = useIsHeightConstrained();
   const [selectedPane, setSelectedPane] = useState<Pane>("task");
   const pane = isWide && selectedPane === "code" ? "task" : selectedPane;
   const isEditorCovered = !isWide && pane !== "code";
@@ -112,18 +113,20 @@ export function ExerciseWorkspace({ exercise }: { exercise: Exercise }): ReactEl
 
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
-      <StackHeader
-        title={exercise.title}
-        subtitle={`${isSolved ? "Solved" : "Exercise"} · Java ${javaVersion}`}
-      >
-        <IconButton
-          icon="refresh"
-          label="Reset code"
-          onPress={() => runAction("Could not reset the code", resetAttempt)}
-        />
-        <Button label="Check" icon="play" isLoading={isChecking} onPress={checkAttempt} />
-      </StackHeader>
-      {!isWide && paneSelector}
+      <View style={isHeightConstrained && styles.hidden}>
+        <StackHeader
+          title={exercise.title}
+          subtitle={`${isSolved ? "Solved" : "Exercise"} · Java ${javaVersion}`}
+        >
+          <IconButton
+            icon="refresh"
+            label="Reset code"
+            onPress={() => runAction("Could not reset the code", resetAttempt)}
+          />
+          <Button label="Check" icon="play" isLoading={isChecking} onPress={checkAttempt} />
+        </StackHeader>
+        {!isWide && paneSelector}
+      </View>
       <View style={styles.panes}>
         {pane !== "code" && (
           <View style={[styles.pane, isWide ? styles.sidePane : styles.coveringPane]}>
@@ -160,6 +163,7 @@ export function ExerciseWorkspace({ exercise }: { exercise: Exercise }): ReactEl
 
 const styles = StyleSheet.create((theme) => ({
   selector: { ...columnStyle, paddingBottom: 10 },
+  hidden: { display: "none" },
   panes: { flex: 1, flexDirection: "row" },
   pane: { backgroundColor: theme.colors.background },
   sidePane: { width: "42%", borderRightWidth: 1, borderRightColor: theme.colors.border },
