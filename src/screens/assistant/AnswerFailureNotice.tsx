@@ -7,6 +7,7 @@ import { hasDraftText } from "../../state/assistant/drafts";
 import { findMessages } from "../../state/assistant/threads";
 import { Button } from "../../ui/Button";
 import { Notice } from "../../ui/Notice";
+import { useIosAnnouncement } from "../../ui/useIosAnnouncement";
 import { submitRetry } from "./questionActions";
 
 type NoticeKind = AnswerFailure | "unanswered";
@@ -55,6 +56,7 @@ function getNoticeKind(threadId: string): NoticeKind | null {
 /** Says why the last question has no answer. Renders nothing when it has one or is waiting for it. */
 export function AnswerFailureNotice({ threadId }: { threadId: string }): ReactElement | null {
   const kind = useValue(() => getNoticeKind(threadId));
+  useIosAnnouncement(kind && NOTICES[kind].title);
   if (kind === null) return null;
   return (
     <Notice {...NOTICES[kind]}>

@@ -1,6 +1,6 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
-import { TextInput, useWindowDimensions, View } from "react-native";
+import { Platform, TextInput, useWindowDimensions, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { MAX_QUESTION_LENGTH } from "../../domain/assistant/thread";
@@ -34,7 +34,9 @@ export function Composer({ threadId, bottomMargin }: ComposerProps): ReactElemen
           aria-label="Your question"
           placeholder="Ask about Java…"
           placeholderTextColor={theme.colors.textTertiary}
-          selectionColor={theme.colors.accent}
+          // Android fills a selection with this colour as it is; iOS makes it translucent.
+          selectionColor={Platform.OS === "android" ? theme.colors.selection : theme.colors.accent}
+          cursorColor={theme.colors.accent}
           keyboardAppearance={theme.isDark ? "dark" : "light"}
           maxFontSizeMultiplier={2}
           multiline
