@@ -5,7 +5,7 @@ import { explainDiagnostic } from "./explainDiagnostic";
 // e2e/explanations.spec.ts checks every explanation against the runner. These tests cover what
 // happens between a run and the tap on a fix.
 
-function explain(diagnostic, content, overrides = {}) {
+function explainForSource(diagnostic, content, overrides = {}) {
   const files = [{ path: "Main.java", content }];
   return explainDiagnostic({
     diagnostic,
@@ -19,17 +19,19 @@ function explain(diagnostic, content, overrides = {}) {
 it("applies a fix to its line after edits above have moved it", () => {
   const content = "import java.util.List;\n\nint total = 1";
 
-  const { fix } = explain(createDiagnosticFixture(), content);
+  const { fix } = explainForSource(createDiagnosticFixture(), content);
 
   expect(applyTextEdits(content, fix.edits)).toBe(`${content};`);
 });
 
 it("withdraws a fix once its line has changed", () => {
-  expect(explain(createDiagnosticFixture(), "int total = 1;").fix).toBeUndefined();
+  expect(explainForSource(createDiagnosticFixture(), "int total = 1;").fix).toBeUndefined();
 });
 
 it("withdraws a fix when the moved line cannot be told from another", () => {
-  expect(explain(createDiagnosticFixture(), "\nint total = 1\nint total = 1").fix).toBeUndefined();
+  expect(
+    explainForSource(createDiagnosticFixture(), "\nint total = 1\nint total = 1").fix,
+  ).toBeUndefined();
 });
 
 it("withdraws an import fix once the class is imported", () => {
@@ -40,20 +42,20 @@ it("withdraws an import fix once the class is imported", () => {
     column: 1,
   });
 
-  expect(explain(diagnostic, "import java.util.*;\nList names;").fix).toBeUndefined();
+  expect(explainForSource(diagnostic, "import java.util.*;\nList names;").fix).toBeUndefined();
 });
 
 it("withdraws a version switch once the project has that version", () => {
   const diagnostic = createDiagnosticFixture({ suggestedJavaVersion: "11" });
 
-  expect(explain(diagnostic, "", { javaVersion: "11" }).fix).toBeUndefined();
+  expect(explainForSource(diagnostic, "", { javaVersion: "11" }).fix).toBeUndefined();
 });
 
 it("offers no semicolon on a line that has another error", () => {
   const diagnostic = createDiagnosticFixture();
   const diagnostics = [createDiagnosticFixture({ message: "not a statement" }), diagnostic];
 
-  expect(explain(diagnostic, "int total = 1", { diagnostics }).fix).toBeUndefined();
+  expect(explainForSource(diagnostic, "int total = 1", { diagnostics }).fix).toBeUndefined();
 });
 
 it("offers no rename onto an existing file", () => {
@@ -66,7 +68,7 @@ it("offers no rename onto an existing file", () => {
     { path: "Cart.java", content: "" },
   ];
 
-  expect(explain(diagnostic, "", { files }).fix).toBeUndefined();
+  expect(explainForSource(diagnostic, "", { files }).fix).toBeUndefined();
 });
 
 it("keeps curly quotes that are inside valid strings and comments", () => {
@@ -77,11 +79,25 @@ it("keeps curly quotes that are inside valid strings and comments", () => {
     column: 5,
   });
 
-  const { fix } = explain(diagnostic, content);
+  const { fix } = explainForSource(diagnostic, content);
 
   expect(applyTextEdits(content, fix.edits)).toBe('a = "it’s";\nb = "say “hi”"; // “note”');
 });
 
 it("returns null for an unknown diagnostic code", () => {
-  expect(explain(createDiagnosticFixture({ diagnosticCode: "compiler.err.other" }), "")).toBeNull();
+  expect(
+    explainForSource(createDiagnosticFixture({ diagnosticCode: "compiler.err.other" }), ""),
+  ).toBeNull();
+});
+
+it("offers the server's newest version when the selected one is unavailable", () => {
+  const diagnostic = createDiagnosticFixture({
+    diagnosticCode: "demitasse.err.version.unavailable",
+    suggestedJavaVersion: "17",
+  });
+
+  expect(explainForSource(diagnostic, "").fix).toMatchObject({
+    kind: "switchVersion",
+    javaVersion: "17",
+  });
 });

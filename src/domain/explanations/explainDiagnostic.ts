@@ -2,7 +2,11 @@ import { DECLARATION_RULES } from "./declarationRules";
 import type { DiagnosticContext, Explanation } from "./explanation";
 import { FLOW_RULES } from "./flowRules";
 import { explainKeywordCase } from "./letterCase";
-import { explainFileNameMismatch, explainVersionMismatch } from "./projectSetup";
+import {
+  explainFileNameMismatch,
+  explainUnavailableVersion,
+  explainVersionMismatch,
+} from "./projectSetup";
 import { explainMissingSemicolon, explainPastedCharacter } from "./punctuation";
 import { applyRules } from "./rules";
 import { RUNNER_RULES } from "./runnerRules";
@@ -40,7 +44,11 @@ const EXPLAINERS_BY_KEY: Record<string, Explainer[]> = {
 export function explainDiagnostic(context: DiagnosticContext): Explanation | null {
   const { diagnostic } = context;
   const key = diagnostic.diagnosticCode.replace("compiler.err.", "");
-  for (const explain of [explainVersionMismatch, ...(EXPLAINERS_BY_KEY[key] ?? [])]) {
+  for (const explain of [
+    explainUnavailableVersion,
+    explainVersionMismatch,
+    ...(EXPLAINERS_BY_KEY[key] ?? []),
+  ]) {
     const explanation = explain(context);
     if (explanation) return explanation;
   }

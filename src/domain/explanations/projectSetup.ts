@@ -18,6 +18,24 @@ export function explainVersionMismatch(context: DiagnosticContext): Explanation 
   };
 }
 
+/** For a development server whose newest JDK is older than the selected version. */
+export function explainUnavailableVersion({
+  diagnostic,
+  javaVersion,
+}: DiagnosticContext): Explanation | null {
+  const newestVersion = diagnostic.suggestedJavaVersion;
+  if (diagnostic.diagnosticCode !== "demitasse.err.version.unavailable" || !newestVersion)
+    return null;
+  const explanation = {
+    title: "This server cannot run that Java version",
+    body: `The code was not compiled. Choose Java ${newestVersion} or earlier.`,
+    lessonId: "hello-world",
+  };
+  if (isJavaVersionAtLeast(newestVersion, javaVersion)) return explanation;
+  const label = `Switch to Java ${newestVersion}`;
+  return { ...explanation, fix: { kind: "switchVersion", label, javaVersion: newestVersion } };
+}
+
 export function explainFileNameMismatch({
   diagnostic,
   files,

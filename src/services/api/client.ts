@@ -33,8 +33,9 @@ export async function callApi<Data>(
   const headers = { Authorization: `Bearer ${await getInstallToken()}` };
   const controller = new AbortController();
   if (signal?.aborted) controller.abort();
-  signal?.addEventListener("abort", () => controller.abort());
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  const abortRequest = (): void => controller.abort();
+  signal?.addEventListener("abort", abortRequest);
+  const timer = setTimeout(abortRequest, timeoutMs);
   // Expo's global fetch streams response bodies; React Native's own does not.
   const client = createClient<paths>({
     baseUrl: getServices().apiBaseUrl,
@@ -51,6 +52,7 @@ export async function callApi<Data>(
     })
     .finally(() => clearTimeout(timer));
 
+  if (!(data instanceof ReadableStream)) signal?.removeEventListener("abort", abortRequest);
   if (response.ok) return data as Data;
   const body = errorBodySchema.safeParse(error).data;
   throw new ApiError(

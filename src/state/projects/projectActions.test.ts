@@ -85,3 +85,27 @@ it("deletes a project on a full disk", async () => {
 
   expect(fileStore.files.size).toBe(0);
 });
+
+it("removes a project from the list before its files are deleted", async () => {
+  const { projectId } = await createProjectFixture();
+
+  const deletion = deleteProject(projectId);
+
+  expect(listProjects()).toEqual([]);
+  await deletion;
+});
+
+it("keeps a whole project when its deletion fails halfway", async () => {
+  const { projectId } = await createProjectFixture();
+  const deleteDirectory = fileStore.deleteDirectory.bind(fileStore);
+  jest.spyOn(fileStore, "deleteDirectory").mockImplementationOnce(async (directory) => {
+    await deleteDirectory(directory);
+    throw new Error("EIO");
+  });
+  await expect(deleteProject(projectId)).rejects.toThrow("EIO");
+  await savePendingChanges();
+
+  await restartProjects(fileStore);
+
+  expect(await loadProjectFiles(projectId)).toHaveLength(1);
+});

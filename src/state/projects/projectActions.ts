@@ -7,6 +7,7 @@ import { discardProject, writeNewProject } from "../../services/storage/projectR
 import { savePendingChanges, scheduleSave } from "./autosave";
 import {
   enqueueProjectTask,
+  findLoadedFiles,
   findProject,
   getLoadedFiles,
   getProject,
@@ -129,16 +130,27 @@ export async function duplicateProject(projectId: string, name?: string): Promis
   return copy;
 }
 
+/** The project leaves memory before this returns, so that nothing can be typed into it meanwhile. */
 export async function deleteProject(projectId: string): Promise<void> {
   const project = getProject(projectId);
+  const files = findLoadedFiles(projectId);
+  batch(() => {
+    projects$[projectId]?.delete();
+    sourceFiles$[projectId]?.delete();
+  });
   await enqueueProjectTask(async () => {
-    await discardProject(projectId);
+    try {
+      await discardProject(projectId);
+    } catch (error) {
+      // Part of it may be gone from storage, so the next save writes all of it again.
+      storedFilesByProjectId.set(projectId, []);
+      setProjectInMemory(project, files);
+      scheduleSave(projectId);
+      throw error;
+    }
     storedFilesByProjectId.delete(projectId);
-    batch(() => {
-      projects$[projectId]?.delete();
-      sourceFiles$[projectId]?.delete();
-      runConfigs$[projectId]?.delete();
-    });
+    sourceFiles$[projectId]?.delete();
+    runConfigs$[projectId]?.delete();
   });
   await projectDeletions.emit(project);
 }
