@@ -1,4 +1,5 @@
-import { addDays, isAfter } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { isAfter } from "date-fns/isAfter";
 import { z } from "zod";
 
 export const PAID_PLANS = ["monthly", "yearly", "lifetime"] as const;

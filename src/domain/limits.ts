@@ -1,4 +1,6 @@
-import { addDays, format, startOfDay } from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { format } from "date-fns/format";
+import { startOfDay } from "date-fns/startOfDay";
 import { z } from "zod";
 
 export const FREE_DAILY_QUESTION_LIMIT = 5;

@@ -1,4 +1,5 @@
-import { format, formatDistanceStrict } from "date-fns";
+import { format } from "date-fns/format";
+import { formatDistanceStrict } from "date-fns/formatDistanceStrict";
 
 import type { Entitlement, PaidPlan } from "../../domain/entitlement";
 import {
