@@ -1,8 +1,5 @@
 import { applyTextEdits, diffText, type TextEdit } from "../../domain/textEdit";
-
-function normalizeLineEndings(content: string): string {
-  return content.replace(/\r\n?/g, "\n");
-}
+import { normalizeLineEndings } from "../../domain/transfer/lineEndings";
 
 /** The app's copy of one document of the editor page. */
 export class FileMirror {

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { getBaseName } from "../fileTree";
 import { type JavaVersion, javaVersionSchema } from "../javaVersion";
 import type { FileContent } from "../project";
+import { truncateUtf8 } from "../utf8";
 
 export const MAX_ATTACHMENT_BYTES = 16 * 1024;
 
@@ -18,11 +19,6 @@ export type Attachment = z.infer<typeof attachmentSchema>;
 
 /** UTF-16 offsets into a file's content; `to` is exclusive. */
 type TextRange = { from: number; to: number };
-
-/** Returns the longest prefix of `text` that has at most `maxBytes` of UTF-8 and splits no character. */
-export function truncateUtf8(text: string, maxBytes: number): string {
-  return text.slice(0, new TextEncoder().encodeInto(text, new Uint8Array(maxBytes)).read);
-}
 
 export function createAttachment(
   label: string,

@@ -3,7 +3,8 @@ import { getBaseName } from "../fileTree";
 import type { JavaVersion } from "../javaVersion";
 import type { FileContent } from "../project";
 import { locateStackFrame, parseStackFrame } from "../run/stackTrace";
-import { type Attachment, createAttachment, truncateUtf8 } from "./attachment";
+import { truncateUtf8 } from "../utf8";
+import { type Attachment, createAttachment } from "./attachment";
 
 const CONTEXT_LINE_COUNT = 15;
 const MAX_LOCATION_COUNT = 5;
