@@ -45,7 +45,7 @@ const PRIVACY_SECTIONS: DocumentSection[] = [
   {
     heading: "Preventing abuse",
     paragraphs: [
-      "The app makes up a random token on first launch and sends it with each request. It says nothing about you or your device, and our server keeps only a hash of it. A hash of your network address is kept for up to a day to limit how fast requests arrive. Neither is logged.",
+      "The app makes up a random token the first time it contacts our server, and sends it with each request. It says nothing about you or your device, and our server keeps only a hash of it. A hash of your network address is kept for up to a day to limit how fast requests arrive. Neither is logged.",
     ],
   },
 ];
