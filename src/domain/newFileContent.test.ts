@@ -1,6 +1,6 @@
 import { createNewFileContent, validateNewFileName } from "./newFileContent";
 
-it("declares the package that the directory spells", () => {
+it("declares the package that matches the directory", () => {
   expect(createNewFileContent("shop/model/Item.java", [])).toBe(
     "package shop.model;\n\npublic class Item {\n\n}\n",
   );

@@ -60,7 +60,7 @@ it("receives a file from the share sheet", async () => {
   ]);
 });
 
-it("does not resolve a shared web address", async () => {
+it("does not resolve a shared URL", async () => {
   getSharedPayloads.mockReturnValue([{ shareType: "url" }]);
 
   await deviceFileTransfer.receiveFiles(SHARE_URL);
@@ -68,7 +68,7 @@ it("does not resolve a shared web address", async () => {
   expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
 });
 
-it("hands the share sheet a file with the exported bytes", async () => {
+it("passes the share sheet a file with the exported bytes", async () => {
   await deviceFileTransfer.shareFile({ name: "Lab.zip", bytes: new TextEncoder().encode("zip") });
 
   const [uri, options] = shareAsync.mock.calls[0];
@@ -76,7 +76,7 @@ it("hands the share sheet a file with the exported bytes", async () => {
   expect(options.mimeType).toBe("application/zip");
 });
 
-it("escapes brackets in the address of an exported file", async () => {
+it("escapes brackets in the URI of an exported file", async () => {
   await deviceFileTransfer.shareFile({ name: "notes [1].txt", bytes: Uint8Array.of(97) });
 
   expect(shareAsync.mock.calls[0][0]).toMatch(/\/exports\/notes%20%5B1%5D\.txt$/);

@@ -40,7 +40,7 @@ class ModelServer:
     base_url: str = ""
     # An HTTP status, or STALL to send no response.
     status: object = 200
-    # Frames to send, STALL to wait until the client leaves, or DISCONNECT to drop the connection.
+    # Frames to send, STALL to wait for the client's disconnect, or DISCONNECT to drop the connection.
     steps: list = field(default_factory=lambda: format_answer("Use ", "`equals`."))
     requests: list = field(default_factory=list)
     stalled: asyncio.Event = field(default_factory=asyncio.Event)
@@ -84,7 +84,8 @@ class ModelServer:
 async def read_request(reader):
     head = (await reader.readuntil(b"\r\n\r\n")).decode().strip()
     request_line, *header_lines = head.split("\r\n")
-    headers = {name.lower(): value for name, value in (h.split(": ", 1) for h in header_lines)}
+    header_fields = (line.split(": ", 1) for line in header_lines)
+    headers = {name.lower(): value for name, value in header_fields}
     body = await reader.readexactly(int(headers["content-length"]))
     return ReceivedRequest(request_line.split()[1], headers, json.loads(body))
 

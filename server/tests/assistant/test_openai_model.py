@@ -30,12 +30,18 @@ async def test_yields_each_content_delta(model_server):
     assert await read_answer(model_server) == [AnswerChunk("A record "), AnswerChunk("holds 数据.")]
 
 
-async def test_sends_the_configured_model_and_key(model_server):
+async def test_authenticates_with_the_configured_key(model_server):
+    await read_answer(model_server)
+
+    [request] = model_server.requests
+    assert request.headers["authorization"] == "Bearer test-key"
+
+
+async def test_requests_a_streamed_completion_of_the_configured_model(model_server):
     await read_answer(model_server)
 
     [request] = model_server.requests
     assert request.path == "/v1/chat/completions"
-    assert request.headers["authorization"] == "Bearer test-key"
     assert request.body == {
         "model": "test-model",
         "messages": [{"role": "user", "content": QUESTION}],
@@ -44,8 +50,9 @@ async def test_sends_the_configured_model_and_key(model_server):
     }
 
 
-async def test_skips_comments_and_chunks_without_choices(model_server):
-    model_server.steps = [": keep-alive\n\n", 'data: {"choices": []}\n\n', *format_answer("Yes")]
+@pytest.mark.parametrize("frame", [": keep-alive\n\n", 'data: {"choices": []}\n\n'])
+async def test_skips_a_frame_without_content(model_server, frame):
+    model_server.steps = [frame, *format_answer("Yes")]
 
     assert await read_answer(model_server) == [AnswerChunk("Yes")]
 

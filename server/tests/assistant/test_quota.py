@@ -83,7 +83,7 @@ def test_quota_date_is_at_most_one_day_ahead_of_the_first_zone(minutes, offset, 
     assert (get_quota_date(now, offset, initial_offset) - initial_zone_date).days <= 1
 
 
-async def test_refund_after_midnight_leaves_the_new_day_alone(reserve_questions, session):
+async def test_refund_after_midnight_does_not_change_the_new_count(reserve_questions, session):
     reservation = await reserve_questions()
     await reserve_questions(now=NOW + timedelta(days=1))
 
@@ -100,7 +100,7 @@ async def test_spent_budget_refuses_other_free_users(reserve_questions, limits):
         await reserve_questions(install_id="b")
 
 
-async def test_spent_free_budget_leaves_members_served(reserve_questions, limits):
+async def test_spent_free_budget_does_not_refuse_members(reserve_questions, limits):
     limits.assistant_free_daily_budget = 1
     limits.assistant_member_daily_budget = 1
     await reserve_questions()

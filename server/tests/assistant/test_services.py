@@ -34,7 +34,8 @@ def test_development_uses_a_configured_model(configured_environment):
     assert isinstance(create_dev_assistant_services().model, OpenAICompatibleModel)
 
 
-async def test_stand_in_names_itself_and_quotes_the_matching_lesson(tmp_path):
+@pytest.fixture
+async def stand_in_answer(tmp_path):
     (tmp_path / "basics").mkdir()
     for title in ["Arrays", "Loops"]:
         source = f'---\ntitle: {title}\n---\n\nText.\n\n```java run title="A"\nint a;\n```\n\nRest.'
@@ -42,7 +43,14 @@ async def test_stand_in_names_itself_and_quotes_the_matching_lesson(tmp_path):
 
     prompt = [PromptMessage("user", "How does a loop end?")]
     async with LessonExcerptModel(tmp_path).open_answer(prompt) as chunks:
-        notice, excerpt = "".join([chunk.text async for chunk in chunks]).split("\n\n", 1)
+        return "".join([chunk.text async for chunk in chunks])
 
-    assert "Development stand-in" in notice
+
+def test_stand_in_identifies_itself(stand_in_answer):
+    assert "Development stand-in" in stand_in_answer.splitlines()[0]
+
+
+def test_stand_in_quotes_the_matching_lesson(stand_in_answer):
+    _, excerpt = stand_in_answer.split("\n\n", 1)
+
     assert excerpt == "## Loops\n\nText.\n\n```java\nint a;\n```"

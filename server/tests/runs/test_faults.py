@@ -81,7 +81,7 @@ async def is_ready(client):
     return await get_readiness(client) == 204
 
 
-def has_grown(process):
+def has_memory_grown(process):
     """A compiler that takes much more memory than it did when idle is working on a request."""
     return read_process(process.pid).resident_kibibytes > process.resident_kibibytes + 1024
 
@@ -112,7 +112,7 @@ async def test_run_of_a_killed_compiler_fails(start_server):
     _, _, worker, client = await start_server()
     (compiler,) = find_jvms(worker, COMPILER_CLASS)
     run_id = await start_hanging_compilation(client)
-    await wait_until(lambda: has_grown(compiler))
+    await wait_until(lambda: has_memory_grown(compiler))
 
     os.kill(compiler.pid, signal.SIGKILL)
 
@@ -159,13 +159,13 @@ async def test_redis_restart_ends_the_stream_cleanly_and_stops_the_program(
     start_server, private_redis
 ):
     _, _, worker, client = await start_server(REDIS_URL=private_redis.url)
-    stream = await open_stream(client, await start_run(client, SLEEP, args="doomed"))
+    stream = await open_stream(client, await start_run(client, SLEEP, args="marker"))
 
     await private_redis.kill()
 
     assert (await stream).get_payloads("done") == []
     assert await get_readiness(client) == 503
-    await wait_until(lambda: not find_jvms(worker, "doomed"), timeout_seconds=5)
+    await wait_until(lambda: not find_jvms(worker, "marker"), timeout_seconds=5)
     await private_redis.start()
     await wait_until(lambda: is_ready(client))
     await assert_next_run_works(client)

@@ -53,7 +53,12 @@ async def run_id(client, store):
         (add_files("Main.java/Inner.java"), "files"),
         (add_files(*(f"{index}.txt" for index in range(schemas.MAX_FILE_COUNT))), "files"),
         (add_files("a.txt", content="x" * (schemas.MAX_FILE_BYTES + 1)), "files.1.content"),
-        (add_files(*(f"{n}.txt" for n in range(8)), content="x" * schemas.MAX_FILE_BYTES), "files"),
+        (
+            add_files(
+                *(f"{index}.txt" for index in range(8)), content="x" * schemas.MAX_FILE_BYTES
+            ),
+            "files",
+        ),
         ({"mainFile": "Missing.java"}, "mainFile"),
         ({**add_files("a.txt"), "mainFile": "a.txt"}, "mainFile"),
         ({"args": '"unbalanced'}, "args"),
@@ -138,7 +143,7 @@ async def test_event_streams_are_rate_limited(client, settings, run_id):
     assert [response.status_code for response in responses] == [200, 200, 429]
 
 
-async def test_lecture_hall_behind_one_address_is_accepted(client, store):
+async def test_300_installs_behind_one_address_are_accepted(client, store):
     responses = [
         await client.post("/runs", json=BODY, headers=create_auth_headers()) for _ in range(300)
     ]
@@ -179,7 +184,7 @@ async def test_run_cancelled_in_the_queue_cannot_be_claimed(client, store, run_i
     assert await store.claim_run(run_id) is None
 
 
-async def test_run_that_outwaits_its_lease_in_the_queue_fails(client, redis, settings, run_id):
+async def test_queued_run_whose_lease_expires_fails(client, redis, settings, run_id):
     await redis.delete(f"{settings.redis_key_prefix}:run:{run_id}:lease")
 
     response = await client.get(f"/runs/{run_id}/events")

@@ -19,7 +19,7 @@ pytestmark = requires_sandbox
 def count_until_failure(statement):
     """Prints how often `statement` succeeded, and the type of its failure."""
     return f"""
-        List<Object> kept = new ArrayList<>();
+        List<Object> retained = new ArrayList<>();
         int count = 0;
         try {{ for (; count < 100_000; count++) {{ {statement} }} }}
         catch (Throwable error) {{
@@ -125,17 +125,19 @@ async def test_child_process_cannot_start(run_main, java_version):
     assert "Operation not permitted" in transcript.stderr
 
 
-async def test_seccomp_is_on_and_capabilities_are_off(run_main):
+@pytest.mark.parametrize(
+    "expected_line", ["Seccomp:\t2", "NoNewPrivs:\t1", "CapEff:\t0000000000000000"]
+)
+async def test_process_status_shows_the_restriction(run_main, expected_line):
     transcript = await run_main(
         'Files.lines(Paths.get("/proc/self/status")).forEach(System.out::println);'
     )
 
-    expected_lines = {"Seccomp:\t2", "NoNewPrivs:\t1", "CapEff:\t0000000000000000"}
-    assert expected_lines <= set(transcript.stdout.splitlines())
+    assert expected_line in transcript.stdout.splitlines()
 
 
 async def test_heap_is_bounded(run_main):
-    transcript = await run_main(count_until_failure("kept.add(new byte[16 << 20]);"))
+    transcript = await run_main(count_until_failure("retained.add(new byte[16 << 20]);"))
 
     count, error_name = parse_failure(transcript)
     assert 8 <= count <= 16
@@ -176,7 +178,9 @@ async def test_threads_are_bounded(run_main):
 
 
 async def test_open_files_are_bounded(run_main):
-    transcript = await run_main(count_until_failure('kept.add(new FileInputStream("Main.java"));'))
+    transcript = await run_main(
+        count_until_failure('retained.add(new FileInputStream("Main.java"));')
+    )
 
     count, error_name = parse_failure(transcript)
     assert 200 < count < MAX_OPEN_FILE_COUNT
@@ -214,7 +218,7 @@ async def test_busy_program_loses_priority(run_client, shared_worker):
 
 
 async def test_file_does_not_outlive_its_run(run_main):
-    source = 'System.out.print(new File("/tmp/left.txt").createNewFile());'
+    source = 'System.out.print(new File("/tmp/marker.txt").createNewFile());'
     await run_main(source)
 
     assert (await run_main(source)).stdout == "true"

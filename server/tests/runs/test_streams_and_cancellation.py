@@ -15,7 +15,7 @@ async def test_finished_run_replays_from_the_start(run_client):
     assert await run_client.read_transcript(run_id) == live_transcript
 
 
-async def test_dropped_client_resumes_after_its_last_event(run_client):
+async def test_disconnected_client_resumes_after_its_last_event(run_client):
     run_id = await run_client.submit_run(create_main_request(SLOW_OUTPUT))
     first_event = await run_client.wait_for_event(run_id, "stdout")
 

@@ -12,6 +12,7 @@ from demitasse.logs import JsonFormatter
 from demitasse.sync.models import SyncGroup, SyncRecord
 from demitasse.sync.service import MAX_PAGE_BYTES, MAX_PAGE_RECORD_COUNT
 from demitasse.sync.settings import SyncSettings, get_sync_settings
+from tests.fixtures.api import create_auth_headers
 
 
 def create_record(record_id, ciphertext=b"ciphertext"):
@@ -134,7 +135,9 @@ async def test_one_of_several_concurrent_first_writes_creates_the_key(sync):
 
 async def test_reader_skips_no_concurrent_write(sync, receipt):
     project_ids = {f"project-{index}" for index in range(30)}
-    writes = asyncio.gather(*(sync.write(id, epoch=receipt["epoch"]) for id in project_ids))
+    writes = asyncio.gather(
+        *(sync.write(project_id, epoch=receipt["epoch"]) for project_id in project_ids)
+    )
 
     received_ids = set()
     since = receipt["revision"]
@@ -274,11 +277,11 @@ async def test_requests_are_rate_limited(app, client, sync):
     assert (await client.get(f"/sync/{sync.key}")).status_code == 429
 
 
-async def test_a_new_install_token_does_not_lift_the_rate_limit(app, client, sync):
+async def test_address_is_rate_limited_across_installs(app, client, sync):
     override_settings(app, sync_requests_per_minute_per_address=1)
     await sync.read()
 
-    headers = {"Authorization": f"Bearer {secrets.token_urlsafe(32)}"}
+    headers = create_auth_headers()
     assert (await client.get(f"/sync/{sync.key}", headers=headers)).status_code == 429
 
 

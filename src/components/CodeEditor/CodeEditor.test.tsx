@@ -83,7 +83,7 @@ it("reports a selection with its text", () => {
   expect(onSelectionChange).toHaveBeenLastCalledWith({ ...selection, text: "int" });
 });
 
-it("holds a request until the page has loaded its files", () => {
+it("queues a request until the page has loaded its files", () => {
   renderEditor().ref.current.revealPosition("main", 1, 4);
   expect(listSentMessages()).toEqual([]);
   loadPage();
@@ -140,7 +140,7 @@ it("repeats a cursor key while it is held", () => {
   jest.useRealTimers();
 });
 
-it("gives up focus when the keyboard hides, on Android only", () => {
+it("blurs the page when the keyboard hides, on Android only", () => {
   const addListener = jest.spyOn(Keyboard, "addListener");
   renderEditor();
   loadPage();

@@ -72,7 +72,7 @@ it("does not revert typing when props echo an older content", () => {
   expect(harness.getPageContent()).toBe("abc");
 });
 
-it("merges an outside change with typing that is still in flight", () => {
+it("merges an external change with typing that is still in flight", () => {
   const harness = createHarness("int a\n");
   harness.typeAtEnd("int b;");
   harness.replaceStoredContent("int a;\n");
@@ -80,14 +80,14 @@ it("merges an outside change with typing that is still in flight", () => {
   expect(harness.storedContent).toBe("int a;\nint b;");
 });
 
-it("does not report an outside change back to the store", () => {
+it("does not report an external change back to the store", () => {
   const harness = createHarness("old");
   harness.replaceStoredContent("new");
   harness.settle();
   expect([harness.getPageContent(), harness.reportCount]).toEqual(["new", 0]);
 });
 
-it("ends with the later of two quick outside changes", () => {
+it("ends with the later of two quick external changes", () => {
   const harness = createHarness("a");
   harness.replaceStoredContent("ab");
   harness.replaceStoredContent("abc");
@@ -95,14 +95,14 @@ it("ends with the later of two quick outside changes", () => {
   expect([harness.getPageContent(), harness.storedContent]).toEqual(["abc", "abc"]);
 });
 
-it("keeps offsets right in content with CRLF line endings", () => {
+it("keeps offsets correct in content with CRLF line endings", () => {
   const harness = createHarness("a\r\nb\r\nc");
   harness.typeAtEnd("d");
   harness.settle();
   expect(harness.storedContent).toBe("a\nb\ncd");
 });
 
-it("resolves a flush that the page never answers", async () => {
+it("resolves a flush that the page never acknowledges", async () => {
   jest.useFakeTimers();
   const flushed = createHarness("a").session.flush();
   jest.runAllTimers();
@@ -110,7 +110,7 @@ it("resolves a flush that the page never answers", async () => {
   jest.useRealTimers();
 });
 
-it("converges under any interleaving of typing, outside changes and deliveries", () => {
+it("converges under any interleaving of typing, external changes and deliveries", () => {
   const action = fc.constantFrom("type", "replace", "deliverToPage", "deliverToHost", "render");
   fc.assert(
     fc.property(fc.array(action, { maxLength: 40, size: "max" }), (actions) => {

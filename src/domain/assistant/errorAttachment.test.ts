@@ -18,7 +18,7 @@ describe("createErrorAttachment", () => {
     );
   });
 
-  it("includes 15 lines on each side of the diagnostic and no other file", () => {
+  it("includes only the 15 lines on each side of the diagnostic", () => {
     const lines = attachError({ diagnostics: [diagnostic] }).code.split("\n");
 
     expect([lines[3], lines.at(-1)]).toEqual(["35 | line35", "65 | line65"]);

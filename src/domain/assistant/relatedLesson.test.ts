@@ -26,14 +26,14 @@ describe("createLessonMatcher", () => {
     expect(matchLesson("为什么 HashMap 没有顺序?", answer)).toBe("maps");
   });
 
-  it("offers nothing for a topic that no lesson covers", () => {
+  it("returns null for a topic that no lesson covers", () => {
     const answer =
       "Add the spring-boot-starter-parent to pom.xml, then annotate the class with SpringBootApplication.";
 
     expect(matchLesson("How do I configure Spring Boot with Maven?", answer)).toBeNull();
   });
 
-  it("offers nothing for a greeting", () => {
+  it("returns null for a greeting", () => {
     expect(matchLesson("Hello", "Hello. What would you like to learn?")).toBeNull();
   });
 });

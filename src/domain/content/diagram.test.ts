@@ -1,11 +1,18 @@
 import { applyDiagramTheme, getDiagramAspectRatio } from "./diagram";
 
-it("replaces colour and font tokens in attributes and leaves text as it is", () => {
-  const theme = { colors: { accent: "#AD4A08" }, fonts: { mono: "Mono-Regular" } };
-  const svg = '<text fill="var(--accent)" font-family="mono">var(--accent)</text>';
-  expect(applyDiagramTheme(svg, theme)).toBe(
-    '<text fill="#AD4A08" font-family="Mono-Regular">var(--accent)</text>',
-  );
+const THEME = { colors: { accent: "#AD4A08" }, fonts: { mono: "Mono-Regular" } };
+
+it("replaces a colour token in an attribute", () => {
+  expect(applyDiagramTheme('<rect fill="var(--accent)"/>', THEME)).toBe('<rect fill="#AD4A08"/>');
+});
+
+it("replaces a font token in an attribute", () => {
+  expect(applyDiagramTheme('<text font-family="mono"/>', THEME)).toBe('<text font-family="Mono-Regular"/>');
+});
+
+it("does not replace a token in text content", () => {
+  const svg = "<text>var(--accent)</text>";
+  expect(applyDiagramTheme(svg, THEME)).toBe(svg);
 });
 
 it("reads the aspect ratio from the viewBox", () => {

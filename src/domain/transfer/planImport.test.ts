@@ -152,12 +152,15 @@ it.each([
 it.each([
   ["before", { "../Main.java": "evil", "Main.java": MAIN_SOURCE }],
   ["after", { "Main.java": MAIN_SOURCE, "../Main.java": "evil" }],
-])("tells Main.java from a ../Main.java that comes %s it", async (_order, contentsByPath) => {
-  expect(await planZip(contentsByPath)).toMatchObject({
-    files: [{ path: "Main.java", content: MAIN_SOURCE }],
-    refused: [{ path: "../Main.java" }],
-  });
-});
+])(
+  "distinguishes Main.java from a ../Main.java that comes %s it",
+  async (_order, contentsByPath) => {
+    expect(await planZip(contentsByPath)).toMatchObject({
+      files: [{ path: "Main.java", content: MAIN_SOURCE }],
+      refused: [{ path: "../Main.java" }],
+    });
+  },
+);
 
 it("refuses the second of two entries with one name", async () => {
   const contentsByPath = { "Main.java": MAIN_SOURCE, "XXXX.java": "second" };

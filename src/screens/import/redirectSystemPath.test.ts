@@ -16,6 +16,6 @@ it.each(["file:///inbox/Main.java", "content://downloads/7", "demitasse://expo-s
   },
 );
 
-it("leaves a link to a screen as it is", () => {
+it("returns a link to a screen unchanged", () => {
   expect(redirectSystemPath({ path: "demitasse://lesson/loops" })).toBe("demitasse://lesson/loops");
 });
