@@ -6,7 +6,7 @@ import type { FileContent } from "./project";
 const IDENTIFIER = new RegExp(`^(?:${IDENTIFIER_PATTERN})$`);
 const SOURCE_ROOT = /^src(?:\/main\/java)?(?:\/|$)/;
 
-/** The package of a Java file in the same directory, else the one that the directory spells. */
+/** The package of a Java file in the same directory, else the one derived from `directory`. */
 function inferPackageName(directory: string, files: readonly FileContent[]): string {
   const sibling = files.find(
     ({ path }) => path.endsWith(".java") && getParentPath(path) === directory,

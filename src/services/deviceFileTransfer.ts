@@ -20,7 +20,7 @@ function createImportEntry(file: File, name: string): ImportEntry {
 
 async function receiveSharedFiles(): Promise<ImportEntry[]> {
   const payloads = getSharedPayloads();
-  // Resolving a shared web address would fetch it.
+  // Resolving a shared URL would fetch it.
   if (payloads.some(({ shareType }) => shareType === "url")) return [];
   return (await getResolvedSharedPayloadsAsync()).map(({ contentUri, originalName, value }) => {
     if (contentUri) {
@@ -34,7 +34,7 @@ async function receiveSharedFiles(): Promise<ImportEntry[]> {
 
 async function receiveOpenedFile(url: string): Promise<ImportEntry> {
   const file = new File(url);
-  // iOS leaves a copy in Documents/Inbox for good; the system purges the cache directory.
+  // iOS never deletes the copy in Documents/Inbox; the system purges the cache directory.
   if (url.includes("/Documents/Inbox/")) await file.move(Paths.cache, { overwrite: true });
   // An Android content URI can end in an encoded path, or in an id that has no extension.
   const name = file.name.replace(/^.*(?:[/:]|%2F|%3A)/i, "");

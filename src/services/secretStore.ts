@@ -6,7 +6,7 @@ export type SecretStore = {
   remove: (key: string) => Promise<void>;
 };
 
-// A backup that is restored to another device does not bring the secret along.
+// Excludes the secret from a backup that is restored to another device.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** The iOS Keychain or the Android Keystore. */

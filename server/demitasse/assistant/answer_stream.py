@@ -30,7 +30,7 @@ MODEL_FAILED_MESSAGE = "the model gave no complete answer"
 class AnswerStream:
     """One model call and the question that was reserved for it.
 
-    The question is refunded when the model fails, or when the client leaves before any text.
+    The question is refunded when the model fails, or when the client disconnects before any text.
     """
 
     def __init__(

@@ -87,7 +87,7 @@ async def report_answer(
 
 @asynccontextmanager
 async def _cancel_on_disconnect(request: Request) -> AsyncIterator[None]:
-    """Starlette lets an endpoint run on after its client has left. The body must have been read."""
+    """Starlette does not cancel an endpoint on a disconnect. The body must have been read."""
 
     async def expire_on_disconnect(deadline: asyncio.Timeout) -> None:
         while (await request.receive())["type"] != "http.disconnect":
@@ -102,4 +102,6 @@ async def _cancel_on_disconnect(request: Request) -> AsyncIterator[None]:
             finally:
                 listener.cancel()
     except TimeoutError as error:
-        raise ClientDisconnectedError("the client left before the model answered") from error
+        raise ClientDisconnectedError(
+            "the client disconnected before the model responded"
+        ) from error

@@ -34,7 +34,7 @@ class ChatModel(Protocol):
     def open_answer(
         self, prompt: Sequence[PromptMessage]
     ) -> AbstractAsyncContextManager[AsyncIterator[AnswerChunk]]:
-        """Start a model call. Leaving the context cancels it.
+        """Starts a model call. Exiting the context cancels it.
 
         Entering and iterating both raise `ModelError`.
         """

@@ -69,7 +69,7 @@ def _append_attachment(text: str, context_code: str | None) -> str:
 
 
 def _trim_history(history: list[PromptMessage], budget_bytes: int) -> list[PromptMessage]:
-    """Return the newest whole messages within `budget_bytes`, starting with a user message."""
+    """Returns the newest whole messages within `budget_bytes`, starting with a user message."""
     start_index = len(history)
     used_bytes = 0
     for index in reversed(range(len(history))):
@@ -82,7 +82,7 @@ def _trim_history(history: list[PromptMessage], budget_bytes: int) -> list[Promp
 
 
 def _merge_adjacent_roles(messages: list[PromptMessage]) -> list[PromptMessage]:
-    """Join neighbours of one role, since many chat templates require alternating roles."""
+    """Joins adjacent messages of one role, since many chat templates require alternating roles."""
     merged: list[PromptMessage] = []
     for message in messages:
         if merged and merged[-1].role == message.role:

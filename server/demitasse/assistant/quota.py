@@ -126,7 +126,7 @@ def _increment_usage(usage: QuestionUsage, caller: Caller, now: datetime) -> Non
 async def _increment_budget_usage(
     session: AsyncSession, limits: LimitSettings, is_member: bool, utc_date: date
 ) -> None:
-    call_count = await session.execute(
+    result = await session.execute(
         insert(BudgetUsage)
         .values(utc_date=utc_date, is_member=is_member, call_count=1)
         .on_conflict_do_update(
@@ -138,7 +138,7 @@ async def _increment_budget_usage(
     budget = (
         limits.assistant_member_daily_budget if is_member else limits.assistant_free_daily_budget
     )
-    if call_count.scalar_one() > budget:
+    if result.scalar_one() > budget:
         raise AssistantBusyError("the server's daily budget of model calls is spent")
 
 

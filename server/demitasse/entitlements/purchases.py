@@ -12,7 +12,7 @@ from demitasse.entitlements.models import Purchase, PurchaseInstall
 from demitasse.entitlements.verifier import PurchaseState, Store
 
 MAX_INSTALL_COUNT = 10
-# The app verifies weekly, so an install that is silent for this long is most likely deleted.
+# The app verifies weekly, so an install that is idle for this long was most likely deleted.
 INSTALL_IDLE_PERIOD = timedelta(days=30)
 
 REFRESH_INTERVAL = timedelta(days=1)

@@ -1,4 +1,4 @@
-"""HTTP plumbing that the App Store and Google Play clients share."""
+"""HTTP helpers that the App Store and Google Play clients share."""
 
 import asyncio
 from typing import TypeVar

@@ -39,7 +39,7 @@ class SyncWrite(Schema):
     deleted_file_ids: list[RecordId] = Field(max_length=MAX_FILE_COUNT)
 
     @model_validator(mode="after")
-    def check_ids_are_distinct(self) -> Self:
+    def validate_distinct_ids(self) -> Self:
         ids = [self.project.id, *(file.id for file in self.files), *self.deleted_file_ids]
         if len(set(ids)) != len(ids):
             raise ValueError("the ids in project, files and deletedFileIds must be distinct")

@@ -4,7 +4,7 @@ import type { TextEdit } from "../../domain/textEdit";
 import { FileMirror } from "./FileMirror";
 import type { EditorSettings, HostMessage, PageMessage } from "./protocol";
 
-// A suspended or dead page never answers, and saving must not wait for it.
+// A suspended or terminated page never responds, and saving must not wait for it.
 const FLUSH_TIMEOUT_MS = 1000;
 
 export type EditorFile = Pick<SourceFile, "id" | "path" | "content">;
@@ -27,7 +27,7 @@ export class EditorSession {
   private readonly replacingFileIds = new Set<string>();
   private nextRequestId = 1;
 
-  /** Starts over with a newly loaded page. */
+  /** Resets the session for a newly loaded page. */
   connect(postToPage: (message: HostMessage) => void): void {
     this.postToPage = postToPage;
     this.mirrors.clear();

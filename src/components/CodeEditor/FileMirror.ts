@@ -28,7 +28,7 @@ export class FileMirror {
     return true;
   }
 
-  /** Tells a late echo of a reported content from a change made outside the editor. */
+  /** Distinguishes a late echo of reported content from a change made outside the editor. */
   observeStoredContent(storedContent: string): void {
     if (storedContent === this.storedContent) return;
     this.storedContent = storedContent;

@@ -9,7 +9,7 @@ type MergeInput<T> = { base: T | undefined; local: T; remote: T };
 
 export type MergeResult = {
   merged: Manifest;
-  /** Set when the sides' file contents clash. `merged` has the local content and this the remote. */
+  /** Set when the sides' file contents conflict. `merged` has the local content and this the remote. */
   conflictCopy: Manifest | null;
 };
 

@@ -92,7 +92,7 @@ async function pushUpload({ server, store }: SyncContext, upload: Upload): Promi
   return true;
 }
 
-/** A refused project does not hold up the others. Its error is thrown after they are uploaded. */
+/** A refused project does not block the others. Its error is thrown after they are uploaded. */
 async function pushUploads(context: SyncContext, uploads: Upload[]): Promise<boolean> {
   uploads.sort((first, second) => getUploadPriority(first) - getUploadPriority(second));
   const idsWithRefusedCopy = new Set<string>();
@@ -112,7 +112,7 @@ async function pushUploads(context: SyncContext, uploads: Upload[]): Promise<boo
   return true;
 }
 
-/** Pulls, merges and pushes once. Returns false if an edit or another device's write got in the way. */
+/** Pulls, merges and pushes once. Returns false if a concurrent edit or upload interrupts it. */
 async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<boolean> {
   const { projects, store } = context;
   const { cursor, commits, contents } = await pullChanges(context, startCursor);

@@ -62,7 +62,7 @@ async function planForeignFiles(
     skipped,
     refused,
   } = await readEntries(entries, { sourceName, isFromOtherTool: true });
-  const { files, refused: misnamed } = assignPaths(readFiles, getPathMapper(readFiles));
+  const { files, refused: invalidPathFiles } = assignPaths(readFiles, getPathMapper(readFiles));
   const mainFile = findMainFile(files)?.path ?? "";
   return {
     javaVersion: null,
@@ -70,7 +70,7 @@ async function planForeignFiles(
     directories: [],
     files,
     skipped,
-    refused: [...refused, ...misnamed],
+    refused: [...refused, ...invalidPathFiles],
   };
 }
 
@@ -134,7 +134,7 @@ async function planLooseFiles(looseFiles: ImportEntry[]): Promise<ImportPlan> {
   return { ...plan, name };
 }
 
-/** Works out the project that one zip or several loose files make. Stores nothing. */
+/** Plans the project for one zip or several loose files. Stores nothing. */
 export async function planImport(incomingFiles: ImportEntry[]): Promise<ImportPlan> {
   const zip = incomingFiles.find(({ name }) => /\.zip$/i.test(name));
   if (!zip) return planLooseFiles(incomingFiles);

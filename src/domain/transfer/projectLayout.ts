@@ -17,7 +17,7 @@ function findCommonDirectory(directories: string[]): string {
   return commonDirectory;
 }
 
-/** The file's directory without the part that its package declaration spells. */
+/** The file's directory without the segments of its declared package. */
 function getSourceRoot({ path, content }: FileContent): string {
   const directory = getParentPath(path);
   const packageDirectory = getPackageName(content).replaceAll(".", "/");
@@ -71,7 +71,7 @@ export function hasUndecodedBytes(path: string): boolean {
   return path.includes("\uFFFD");
 }
 
-/** Windows writes names in a code page that the zip does not identify. A source spells its own. */
+/** Windows writes names in a code page that the zip does not identify. A source's content gives its name. */
 export function createZipPathMapper(files: FileContent[]): PathMapper {
   const getLayoutPath = createLayoutMapper(files);
   const getPreferredPath: PathMapper = (file) => {

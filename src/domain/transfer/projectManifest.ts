@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { projectSchema } from "../project";
 
-/** The file at the root of an exported zip that holds what the sources do not say. */
+/** The file at the root of an exported zip that holds the project's settings. */
 export const MANIFEST_FILE_NAME = "demitasse.json";
 
 export const manifestSchema = projectSchema

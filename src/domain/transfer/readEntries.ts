@@ -11,7 +11,7 @@ import {
 import { findToolFile, findUnusableFile, needsTestLibrary, TEST_SOURCE_REASON } from "./skipRules";
 import { decodeSourceText, MAX_ENCODED_FILE_BYTES, OVERSIZED_REASON } from "./sourceText";
 
-// Tests and refused files are read but not kept, so reading may pass the limits by this factor.
+// Tests and refused files are read but not kept, so reading may exceed the limits by this factor.
 const READ_LIMIT_FACTOR = 3;
 const ESCAPING_PATH = /^\/|^[a-z]:|(?:^|\/)\.\.(?:\/|$)/i;
 const TEST_DIRECTORY = /^(?:.*\/)?src\/test\//;
@@ -54,7 +54,7 @@ function assertWithinLimits(
   }
 }
 
-/** Sorts the entries by path and declared size, without reading any. */
+/** Classifies the entries by path and declared size, without reading any. */
 function selectEntries(
   entries: ImportEntry[],
   isFromOtherTool: boolean,

@@ -14,7 +14,7 @@ type StatusSummary = { title: string; message?: string; icon: IconName; tone: To
 
 function getStatusSummary(): StatusSummary {
   const { isSyncing, failure } = syncActivity$.get();
-  // A failure stays on show during its retries, so that the status does not flicker.
+  // A failure stays visible during its retries, so that the status does not flicker.
   if (failure === "offline") {
     return { ...FAILURE_TEXTS.offline, icon: "cloud-offline", tone: "neutral" };
   }

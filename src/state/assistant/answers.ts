@@ -42,7 +42,7 @@ export async function sendDraft(threadId: string): Promise<void> {
   void removeDraft(threadId);
 
   const failure = await requestAnswer(threadId);
-  // A question that the server never took returns to the composer, unless that is in use again.
+  // A question that the server never accepted returns to the composer, unless that is in use again.
   if ((failure === "offline" || failure === "quotaExceeded") && !hasDraftText(threadId)) {
     batch(() => {
       updateDraft(threadId, { text: draft.text, attachment: draft.attachment });

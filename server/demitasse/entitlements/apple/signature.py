@@ -31,7 +31,9 @@ def verify_signed_payload(
     try:
         header = JwsHeader.model_validate(jws.get_unverified_header(token))
         # The third certificate is the sender's copy of the root, which proves nothing.
-        leaf, intermediate = (x509.load_der_x509_certificate(b64decode(c)) for c in header.x5c[:2])
+        leaf, intermediate = (
+            x509.load_der_x509_certificate(b64decode(encoded)) for encoded in header.x5c[:2]
+        )
         payload = payload_type.model_validate_json(jws.get_unverified_claims(token))
         verify_certificate_chain(leaf, intermediate, root_certificate, payload.signed_date)
         public_key = leaf.public_key().public_bytes(Encoding.PEM, PublicFormat.SubjectPublicKeyInfo)
