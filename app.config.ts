@@ -61,6 +61,7 @@ const config: ExpoConfig = {
   icon: "./assets/icons/icon.png",
   ios: {
     bundleIdentifier: "app.demitasse",
+    buildNumber: "1",
     supportsTablet: true,
     privacyManifests: PRIVACY_MANIFEST,
     infoPlist: {
@@ -78,6 +79,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: "app.demitasse",
+    versionCode: 1,
     // Added by the template or a library, for features that the app does not use.
     blockedPermissions: [
       "android.permission.ACCESS_WIFI_STATE",
