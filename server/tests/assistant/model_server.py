@@ -40,7 +40,7 @@ class ModelServer:
     base_url: str = ""
     # An HTTP status, or STALL to send no response.
     status: object = 200
-    # Frames to send, STALL to wait for the client's disconnect, or DISCONNECT to drop the connection.
+    # Frames to send, STALL to wait until the client disconnects, or DISCONNECT to close.
     steps: list = field(default_factory=lambda: format_answer("Use ", "`equals`."))
     requests: list = field(default_factory=list)
     stalled: asyncio.Event = field(default_factory=asyncio.Event)
