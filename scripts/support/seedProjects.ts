@@ -3,11 +3,16 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 
 import type { Project, SourceFile } from "../../src/domain/project";
-import { serializeRecord } from "../../src/services/storage/recordFormat";
+import {
+  createPreviewFile,
+  openProjectList,
+  type PreviewFile,
+  writePreviewFiles,
+} from "./previewRecords";
 
 type ProjectSeed = Partial<Project> & { name: string; contentsByPath: Record<string, string> };
 
-function createRecords({ contentsByPath, ...fields }: ProjectSeed): [string, string][] {
+function createProjectFiles({ contentsByPath, ...fields }: ProjectSeed): PreviewFile[] {
   const updatedAt = fields.updatedAt ?? new Date().toISOString();
   const project: Project = {
     id: randomUUID(),
@@ -20,7 +25,7 @@ function createRecords({ contentsByPath, ...fields }: ProjectSeed): [string, str
     updatedAt,
     ...fields,
   };
-  const fileRecords = Object.entries(contentsByPath).map(([path, content]): [string, string] => {
+  const sourceFiles = Object.entries(contentsByPath).map(([path, content]) => {
     const file: SourceFile = {
       id: randomUUID(),
       projectId: project.id,
@@ -30,20 +35,13 @@ function createRecords({ contentsByPath, ...fields }: ProjectSeed): [string, str
       hasBom: false,
       updatedAt,
     };
-    return [`source-files/${project.id}/${file.id}.1.json`, serializeRecord(file)];
+    return createPreviewFile(`source-files/${project.id}`, file);
   });
-  return [[`projects/${project.id}.1.json`, serializeRecord(project)], ...fileRecords];
+  return [createPreviewFile("projects", project), ...sourceFiles];
 }
 
 /** Writes projects into the preview's file store. The app reads them at its next page load. */
 export async function seedProjects(page: Page, seeds: ProjectSeed[]): Promise<void> {
-  await page.goto("/");
-  await page.getByRole("heading", { name: "Projects", exact: true }).waitFor();
-  await page.evaluate(async (records) => {
-    const request = indexedDB.open("demitasse");
-    await new Promise((resolve) => request.addEventListener("success", resolve));
-    const transaction = request.result.transaction("files", "readwrite");
-    for (const [path, text] of records) transaction.objectStore("files").put(text, path);
-    await new Promise((resolve) => transaction.addEventListener("complete", resolve));
-  }, seeds.flatMap(createRecords));
+  await openProjectList(page);
+  await writePreviewFiles(page, seeds.flatMap(createProjectFiles));
 }
