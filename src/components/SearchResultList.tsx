@@ -3,7 +3,8 @@ import { type ReactElement, useEffect, useRef } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import type { SearchEntry } from "../domain/search";
+import { formatCount } from "../domain/formatCount";
+import { parseSearchTerms, searchEntries, type SearchEntry } from "../domain/search";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { columnStyle, useScrollContentStyle } from "../ui/layout";
@@ -14,14 +15,18 @@ const ESTIMATED_ROW_HEIGHT = 120;
 type SearchResultListProps<Item> = {
   entries: SearchEntry<Item>[];
   query: string;
-  title: string;
+  /** What the heading counts, in the singular. */
+  noun: string;
   getKey: (item: Item) => string;
-  renderEntry: (entry: SearchEntry<Item>) => ReactElement;
+  renderEntry: (entry: SearchEntry<Item>, terms: string[]) => ReactElement;
   onClearQuery: () => void;
 };
 
+/** Lists the `entries` that match `query`, or all of them when it is empty. */
 export function SearchResultList<Item>(props: SearchResultListProps<Item>): ReactElement {
-  const { entries, query, title, getKey, renderEntry, onClearQuery } = props;
+  const { entries, query, noun, getKey, renderEntry, onClearQuery } = props;
+  const terms = parseSearchTerms(query);
+  const matches = searchEntries(entries, terms);
   const { paddingBottom } = useScrollContentStyle();
   const listRef = useRef<LegendListRef>(null);
 
@@ -32,11 +37,11 @@ export function SearchResultList<Item>(props: SearchResultListProps<Item>): Reac
   return (
     <LegendList
       ref={listRef}
-      data={entries}
+      data={matches}
       // A row's highlights depend on the query, also when its entry stays the same.
       extraData={query}
       keyExtractor={(entry) => getKey(entry.item)}
-      renderItem={({ item }) => <View style={columnStyle}>{renderEntry(item)}</View>}
+      renderItem={({ item }) => <View style={columnStyle}>{renderEntry(item, terms)}</View>}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       recycleItems
       keyboardDismissMode="on-drag"
@@ -44,7 +49,7 @@ export function SearchResultList<Item>(props: SearchResultListProps<Item>): Reac
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={
         <View testID={`results:${query}`} aria-live="polite" style={styles.title}>
-          {entries.length > 0 && <SectionLabel>{title}</SectionLabel>}
+          {matches.length > 0 && <SectionLabel>{formatCount(matches.length, noun)}</SectionLabel>}
         </View>
       }
       ListEmptyComponent={

@@ -7,7 +7,7 @@ import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
 import { StoreLoader } from "../../components/StoreLoader";
 import { createSearchEntries, type SearchItem } from "../../domain/learn/searchItems";
-import { getExcerpt, parseSearchTerms, searchEntries } from "../../domain/search";
+import { getExcerpt } from "../../domain/search";
 import { getExercises, getLessons, getQuestions } from "../../state/content";
 import { useRecords } from "../../state/lazyStore";
 import { noteStore } from "../../state/notes";
@@ -20,7 +20,6 @@ import { Screen, ScreenScrollView } from "../../ui/Screen";
 import { SearchField } from "../../ui/SearchField";
 import { SectionLabel } from "../../ui/SectionLabel";
 import { Text } from "../../ui/Text";
-import { formatCount } from "../../domain/formatCount";
 import { CATEGORIES } from "./categories";
 
 const STORES = [noteStore];
@@ -72,18 +71,16 @@ function SearchResults({ query, onChangeQuery }: SearchResultsProps): ReactEleme
       }),
     [notesById],
   );
-  const terms = parseSearchTerms(query);
-  if (terms.length === 0) return <Suggestions onSelect={onChangeQuery} />;
+  if (query.trim() === "") return <Suggestions onSelect={onChangeQuery} />;
 
-  const matches = searchEntries(entries, terms);
   return (
     <SearchResultList
-      entries={matches}
+      entries={entries}
       query={query}
-      title={formatCount(matches.length, "result")}
+      noun="result"
       getKey={({ kind, id }) => `${kind}:${id}`}
       onClearQuery={() => onChangeQuery("")}
-      renderEntry={(entry) => (
+      renderEntry={(entry, terms) => (
         <SearchResultCard
           icon={KIND_ICONS[entry.item.kind]}
           caption={getCaption(entry.item)}

@@ -4,15 +4,8 @@ import type { ReactElement } from "react";
 
 import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
-import { formatCount } from "../../domain/formatCount";
 import type { Bookmark } from "../../domain/library/bookmark";
-import {
-  createSearchEntry,
-  getExcerpt,
-  parseSearchTerms,
-  searchEntries,
-  type SearchEntry,
-} from "../../domain/search";
+import { createSearchEntry, getExcerpt, type SearchEntry } from "../../domain/search";
 import { bookmarkStore, removeBookmark, saveBookmark } from "../../state/bookmarks";
 import { findLesson, findQuestion } from "../../state/content";
 import { findProject } from "../../state/projects/projectStore";
@@ -51,16 +44,14 @@ export function BookmarkList({ query, onClearQuery }: BookmarkListProps): ReactE
     );
   }
 
-  const terms = parseSearchTerms(query);
-  const matches = searchEntries(entries, terms);
   return (
     <SearchResultList
-      entries={matches}
+      entries={entries}
       query={query}
-      title={formatCount(matches.length, "bookmark")}
+      noun="bookmark"
       getKey={({ bookmark }) => bookmark.id}
       onClearQuery={onClearQuery}
-      renderEntry={(entry) => {
+      renderEntry={(entry, terms) => {
         const { bookmark, caption } = entry.item;
         return (
           <SearchResultCard

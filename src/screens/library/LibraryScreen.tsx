@@ -1,3 +1,4 @@
+import { useValue } from "@legendapp/state/react";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -5,7 +6,6 @@ import { StyleSheet } from "react-native-unistyles";
 import { StoreLoader } from "../../components/StoreLoader";
 import { NO_LINK } from "../../domain/library/note";
 import { bookmarkStore } from "../../state/bookmarks";
-import { useRecords } from "../../state/lazyStore";
 import { NOTE_STORES, noteDraftStore, noteStore } from "../../state/notes";
 import { IconButton } from "../../ui/IconButton";
 import { columnStyle } from "../../ui/layout";
@@ -18,6 +18,7 @@ import { openNewNote } from "./libraryNavigation";
 import { NoteList } from "./NoteList";
 
 const STORES = [bookmarkStore, ...NOTE_STORES];
+const SECTION_STORES = { bookmarks: [bookmarkStore], notes: [noteStore, noteDraftStore] };
 
 const SECTIONS = [
   { value: "bookmarks", label: "Bookmarks" },
@@ -28,9 +29,9 @@ export function LibraryScreen(): ReactElement {
   const [section, setSection] = useState<"bookmarks" | "notes">("bookmarks");
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
-  const bookmarksById = useRecords(bookmarkStore);
-  const notesById = { ...useRecords(noteStore), ...useRecords(noteDraftStore) };
-  const isEmpty = Object.keys(section === "notes" ? notesById : bookmarksById).length === 0;
+  const isEmpty = useValue(() =>
+    SECTION_STORES[section].every((store) => Object.keys(store.getRecords()).length === 0),
+  );
   const List = section === "notes" ? NoteList : BookmarkList;
 
   function handleNewNotePress(): void {

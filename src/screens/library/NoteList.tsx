@@ -5,10 +5,9 @@ import type { ReactElement } from "react";
 
 import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
-import { formatCount } from "../../domain/formatCount";
 import { NO_LINK, type Note } from "../../domain/library/note";
 import { getNoteEntry } from "../../domain/library/noteSearch";
-import { getExcerpt, parseSearchTerms, searchEntries, type SearchEntry } from "../../domain/search";
+import { getExcerpt, type SearchEntry } from "../../domain/search";
 import { useRecords } from "../../state/lazyStore";
 import { noteDraftStore, noteStore } from "../../state/notes";
 import { Button } from "../../ui/Button";
@@ -39,16 +38,14 @@ export function NoteList({ query, onClearQuery }: NoteListProps): ReactElement {
     );
   }
 
-  const terms = parseSearchTerms(query);
-  const matches = searchEntries(entries, terms);
   return (
     <SearchResultList
-      entries={matches}
+      entries={entries}
       query={query}
-      title={formatCount(matches.length, "note")}
+      noun="note"
       getKey={(note) => note.id}
       onClearQuery={onClearQuery}
-      renderEntry={(entry) => <NoteCard entry={entry} terms={terms} />}
+      renderEntry={(entry, terms) => <NoteCard entry={entry} terms={terms} />}
     />
   );
 }
