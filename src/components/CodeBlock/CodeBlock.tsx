@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { memo, type ReactElement, type ReactNode, useMemo } from "react";
 import { ScrollView, Text as NativeText, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
@@ -58,9 +58,7 @@ export function CodeBlock({
         <Text selectable variant="code" style={[styles.code, styles.body]}>
           {tokens.map(({ text, role }, index) =>
             role ? (
-              <NativeText key={index} style={styles.token(role)}>
-                {text}
-              </NativeText>
+              <SyntaxToken key={index} text={text} syntaxRole={role} />
             ) : (
               text
             ),
@@ -72,6 +70,13 @@ export function CodeBlock({
     </Card>
   );
 }
+
+type SyntaxTokenProps = { text: string; syntaxRole: SyntaxRole };
+
+/** Memoized, so that a streaming block renders only its new tokens. */
+const SyntaxToken = memo(function SyntaxToken({ text, syntaxRole }: SyntaxTokenProps): ReactElement {
+  return <NativeText style={styles.token(syntaxRole)}>{text}</NativeText>;
+});
 
 function HeaderAction({ label, icon, isPrimary, onPress }: CodeBlockAction): ReactElement {
   const color = isPrimary ? "accent" : "textSecondary";

@@ -7,17 +7,18 @@ import { CodeBlock } from "../CodeBlock/CodeBlock";
 import { InlineNodes } from "./InlineNodes";
 import { MarkdownContext } from "./markdownContext";
 import { MarkdownTable } from "./MarkdownTable";
+import { memoizeByNode, type NodeProps } from "./memoizeByNode";
 import { getPlainText, type MarkdownNode } from "./parseMarkdown";
-
-type NodeProps = { node: MarkdownNode };
 
 /**
  * Nodes are keyed by position. The library's own renderer creates new keys on every parse, which
  * would remount a streaming block on each update.
  */
 export function BlockNodes({ nodes }: { nodes: MarkdownNode[] }): ReactNode {
-  return nodes.map((node, index) => <BlockNode key={index} node={node} />);
+  return nodes.map((node, index) => <MemoizedBlockNode key={index} node={node} />);
 }
+
+const MemoizedBlockNode = memoizeByNode(BlockNode);
 
 function BlockNode({ node }: NodeProps): ReactNode {
   if (node.type.startsWith("heading")) return <Heading node={node} />;

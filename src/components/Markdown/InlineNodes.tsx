@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import { runAction } from "../../ui/overlays/toasts";
 import { fonts } from "../../ui/theme";
+import { memoizeByNode, type NodeProps } from "./memoizeByNode";
 import { isWebUrl, type MarkdownNode } from "./parseMarkdown";
 
 // Nested text takes no padding on a phone, so narrow no-break spaces pad inline code.
@@ -11,11 +12,13 @@ const CODE_PADDING = "\u202F";
 
 /** Must be inside a `Text`, whose size and colour it inherits. */
 export function InlineNodes({ nodes }: { nodes: MarkdownNode[] }): ReactNode {
-  return nodes.map(renderInlineNode);
+  return nodes.map((node, index) => <MemoizedInlineNode key={index} node={node} />);
 }
 
-function renderInlineNode(node: MarkdownNode, index: number): ReactNode {
-  const children = node.children.map(renderInlineNode);
+const MemoizedInlineNode = memoizeByNode(InlineNode);
+
+function InlineNode({ node }: NodeProps): ReactNode {
+  const children = <InlineNodes nodes={node.children} />;
   switch (node.type) {
     case "text":
       return node.content;
@@ -25,7 +28,7 @@ function renderInlineNode(node: MarkdownNode, index: number): ReactNode {
       return "\n";
     case "code_inline":
       return (
-        <NativeText key={index} style={styles.codeChip}>
+        <NativeText style={styles.codeChip}>
           {CODE_PADDING}
           <NativeText style={styles.code}>{node.content}</NativeText>
           {CODE_PADDING}
@@ -35,7 +38,7 @@ function renderInlineNode(node: MarkdownNode, index: number): ReactNode {
     case "em":
     case "s":
       return (
-        <NativeText key={index} style={styles[node.type]}>
+        <NativeText style={styles[node.type]}>
           {children}
         </NativeText>
       );
@@ -43,7 +46,7 @@ function renderInlineNode(node: MarkdownNode, index: number): ReactNode {
       const url: string = node.attributes.href;
       if (!isWebUrl(url)) return children;
       return (
-        <NativeText key={index} role="link" style={styles.link} onPress={() => openLink(url)}>
+        <NativeText role="link" style={styles.link} onPress={() => openLink(url)}>
           {children}
         </NativeText>
       );

@@ -38,6 +38,18 @@ export function splitBlocks(source: string): string[] {
   );
 }
 
+/** Compares what is rendered of two trees. Each parse creates new nodes with new keys. */
+export function areNodesEqual(first: MarkdownNode, second: MarkdownNode | undefined): boolean {
+  return (
+    first.type === second?.type &&
+    first.content === second.content &&
+    first.sourceInfo === second.sourceInfo &&
+    JSON.stringify(first.attributes) === JSON.stringify(second.attributes) &&
+    first.children.length === second.children.length &&
+    first.children.every((child, index) => areNodesEqual(child, second.children[index]))
+  );
+}
+
 export function isWebUrl(url: string): boolean {
   return /^https?:\/\//i.test(url);
 }
