@@ -57,11 +57,7 @@ export function CodeBlock({
       <ScrollView horizontal tabIndex={0}>
         <Text selectable variant="code" style={[styles.code, styles.body]}>
           {tokens.map(({ text, role }, index) =>
-            role ? (
-              <SyntaxToken key={index} text={text} syntaxRole={role} />
-            ) : (
-              text
-            ),
+            role ? <SyntaxToken key={index} text={text} syntaxRole={role} /> : text,
           )}
         </Text>
       </ScrollView>
@@ -74,7 +70,10 @@ export function CodeBlock({
 type SyntaxTokenProps = { text: string; syntaxRole: SyntaxRole };
 
 /** Memoized, so that a streaming block renders only its new tokens. */
-const SyntaxToken = memo(function SyntaxToken({ text, syntaxRole }: SyntaxTokenProps): ReactElement {
+const SyntaxToken = memo(function SyntaxToken({
+  text,
+  syntaxRole,
+}: SyntaxTokenProps): ReactElement {
   return <NativeText style={styles.token(syntaxRole)}>{text}</NativeText>;
 });
 

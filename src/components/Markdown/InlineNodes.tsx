@@ -37,11 +37,7 @@ function InlineNode({ node }: NodeProps): ReactNode {
     case "strong":
     case "em":
     case "s":
-      return (
-        <NativeText style={styles[node.type]}>
-          {children}
-        </NativeText>
-      );
+      return <NativeText style={styles[node.type]}>{children}</NativeText>;
     case "link": {
       const url: string = node.attributes.href;
       if (!isWebUrl(url)) return children;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { parseMarkdown, splitBlocks } from "./parseMarkdown";
+import { areNodesEqual, parseMarkdown, splitBlocks } from "./parseMarkdown";
 
 const BLOCKS = [
   "## Heading",
@@ -49,5 +49,21 @@ describe("parseMarkdown", () => {
     expect(paragraph.children[0].children).toMatchObject([
       { type: "text", content: "A List<String> or <b>this</b>" },
     ]);
+  });
+});
+
+describe("areNodesEqual", () => {
+  it.each(BLOCKS)("accepts two parses of %j", (source) => {
+    expect(areNodesEqual(parseMarkdown(source)[0], parseMarkdown(source)[0])).toBe(true);
+  });
+
+  it.each([
+    ["nested text", "- **one**", "- **one two**"],
+    ["item count", "- one", "- one\n- two"],
+    ["heading level", "# Title", "## Title"],
+    ["fence language", "```ja\n```", "```java\n```"],
+    ["list start", "2. one", "3. one"],
+  ])("rejects a difference in %s", (_name, first, second) => {
+    expect(areNodesEqual(parseMarkdown(first)[0], parseMarkdown(second)[0])).toBe(false);
   });
 });

@@ -25,10 +25,11 @@ function renderCodeBlock({ code, language }: MarkdownCodeBlock): ReactElement {
 }
 
 export function AnswerMessage({ threadId, answer, onReport }: AnswerMessageProps): ReactElement {
-  const text = useValue(() => answer?.text ?? pendingAnswers$[threadId]?.text.get() ?? "");
   const isStreaming = useValue(() => !answer && isAnswerStreaming(threadId));
-  const visibleText = useRevealedText(text);
-  const isFinished = answer !== null && visibleText === text;
+  const visibleText = useRevealedText(
+    () => answer?.text ?? pendingAnswers$[threadId]?.text.get() ?? "",
+  );
+  const isFinished = answer !== null && visibleText === answer.text;
 
   const wasPending = useRef(answer === null);
   useEffect(() => {

@@ -1,24 +1,29 @@
+import { useValue } from "@legendapp/state/react";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
 import { getNextVisibleLength } from "../../domain/assistant/textReveal";
 
-const REVEAL_INTERVAL_MS = 40;
+const REVEAL_DELAY_MS = 40;
 
-/** Reveals what is appended to `text` at a steady pace. Text that exists on mount shows at once. */
-export function useRevealedText(text: string): string {
+/**
+ * Reveals what is appended to the observable `getText()` at a steady pace. Text that exists on mount
+ * shows at once. The caller renders once per reveal step, not once per streamed token.
+ */
+export function useRevealedText(getText: () => string): string {
   const isMotionReduced = useReducedMotion();
-  const [visibleLength, setVisibleLength] = useState(text.length);
+  const [visibleLength, setVisibleLength] = useState(() => getText().length);
+  const hasHiddenText = useValue(() => visibleLength < getText().length);
   const revealNext = useEffectEvent(() => {
-    setVisibleLength((length) => getNextVisibleLength(text, length));
+    setVisibleLength(getNextVisibleLength(getText(), visibleLength));
   });
 
-  const hasHiddenText = visibleLength < text.length;
+  // The delay starts after the previous step has rendered, so a slow device takes larger steps.
   useEffect(() => {
     if (!hasHiddenText) return undefined;
-    const timer = setInterval(revealNext, REVEAL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [hasHiddenText]);
+    const timer = setTimeout(revealNext, REVEAL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasHiddenText, visibleLength]);
 
-  return isMotionReduced ? text : text.slice(0, visibleLength);
+  return useValue(() => (isMotionReduced ? getText() : getText().slice(0, visibleLength)));
 }
