@@ -9,8 +9,12 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { columnStyle, useScrollContentStyle } from "../ui/layout";
 import { SectionLabel } from "../ui/SectionLabel";
+import { spacing } from "../ui/theme";
+import { SearchTermsContext } from "./searchTermsContext";
 
 const ESTIMATED_ROW_HEIGHT = 120;
+// Each key renders every mounted row, so few are mounted beyond the viewport.
+const DRAW_DISTANCE = ESTIMATED_ROW_HEIGHT;
 
 type SearchResultListProps<Item> = {
   entries: SearchEntry<Item>[];
@@ -18,7 +22,7 @@ type SearchResultListProps<Item> = {
   /** What the heading counts, in the singular. */
   noun: string;
   getKey: (item: Item) => string;
-  renderEntry: (entry: SearchEntry<Item>, terms: string[]) => ReactElement;
+  renderEntry: (entry: SearchEntry<Item>) => ReactElement;
   onClearQuery: () => void;
 };
 
@@ -35,30 +39,34 @@ export function SearchResultList<Item>(props: SearchResultListProps<Item>): Reac
   }, [query]);
 
   return (
-    <LegendList
-      ref={listRef}
-      data={matches}
-      // A row's highlights depend on the query, also when its entry stays the same.
-      extraData={query}
-      keyExtractor={(entry) => getKey(entry.item)}
-      renderItem={({ item }) => <View style={columnStyle}>{renderEntry(item, terms)}</View>}
-      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
-      recycleItems
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingBottom }}
-      ListHeaderComponent={
-        <View testID={`results:${query}`} aria-live="polite" style={styles.title}>
-          {matches.length > 0 && <SectionLabel>{formatCount(matches.length, noun)}</SectionLabel>}
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState icon="search" title="No matches" message="Try fewer or shorter words.">
-          <Button label="Start over" variant="secondary" onPress={onClearQuery} />
-        </EmptyState>
-      }
-    />
+    <SearchTermsContext value={terms}>
+      <LegendList
+        ref={listRef}
+        data={matches}
+        keyExtractor={(entry) => getKey(entry.item)}
+        renderItem={({ item }) => <View style={styles.row}>{renderEntry(item)}</View>}
+        estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        drawDistance={DRAW_DISTANCE}
+        recycleItems
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingBottom }}
+        ListHeaderComponent={
+          <View testID={`results:${query}`} aria-live="polite" style={styles.title}>
+            {matches.length > 0 && <SectionLabel>{formatCount(matches.length, noun)}</SectionLabel>}
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="search" title="No matches" message="Try fewer or shorter words.">
+            <Button label="Start over" variant="secondary" onPress={onClearQuery} />
+          </EmptyState>
+        }
+      />
+    </SearchTermsContext>
   );
 }
 
-const styles = StyleSheet.create({ title: { ...columnStyle, paddingVertical: 8 } });
+const styles = StyleSheet.create({
+  row: { ...columnStyle, paddingBottom: spacing.betweenCards },
+  title: { ...columnStyle, paddingVertical: 8 },
+});

@@ -7,7 +7,6 @@ import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
 import { StoreLoader } from "../../components/StoreLoader";
 import { createSearchEntries, type SearchItem } from "../../domain/learn/searchItems";
-import { getExcerpt } from "../../domain/search";
 import { getExercises, getLessons, getQuestions } from "../../state/content";
 import { useRecords } from "../../state/lazyStore";
 import { noteStore } from "../../state/notes";
@@ -80,13 +79,12 @@ function SearchResults({ query, onChangeQuery }: SearchResultsProps): ReactEleme
       noun="result"
       getKey={({ kind, id }) => `${kind}:${id}`}
       onClearQuery={() => onChangeQuery("")}
-      renderEntry={(entry, terms) => (
+      renderEntry={(entry) => (
         <SearchResultCard
           icon={KIND_ICONS[entry.item.kind]}
           caption={getCaption(entry.item)}
           title={entry.item.title}
-          excerpt={getExcerpt(entry, terms)}
-          terms={terms}
+          entry={entry}
           onPress={() => router.push(`/${entry.item.kind}/${entry.item.id}`)}
         />
       )}

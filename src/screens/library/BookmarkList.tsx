@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
 import type { Bookmark } from "../../domain/library/bookmark";
-import { createSearchEntry, getExcerpt, type SearchEntry } from "../../domain/search";
+import { createSearchEntry, type SearchEntry } from "../../domain/search";
 import { bookmarkStore, removeBookmark, saveBookmark } from "../../state/bookmarks";
 import { findLesson, findQuestion } from "../../state/content";
 import { findProject } from "../../state/projects/projectStore";
@@ -51,16 +51,15 @@ export function BookmarkList({ query, onClearQuery }: BookmarkListProps): ReactE
       noun="bookmark"
       getKey={({ bookmark }) => bookmark.id}
       onClearQuery={onClearQuery}
-      renderEntry={(entry, terms) => {
+      renderEntry={(entry) => {
         const { bookmark, caption } = entry.item;
         return (
           <SearchResultCard
             icon={KIND_ICONS[bookmark.kind]}
             caption={caption}
             title={bookmark.label}
-            excerpt={getExcerpt(entry, terms)}
+            entry={entry}
             isCode={bookmark.kind !== "lesson"}
-            terms={terms}
             onPress={() => runAction("Could not open the bookmark", () => openBookmark(bookmark))}
             accessory={
               <IconButton

@@ -7,7 +7,7 @@ import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
 import { NO_LINK, type Note } from "../../domain/library/note";
 import { getNoteEntry } from "../../domain/library/noteSearch";
-import { getExcerpt, type SearchEntry } from "../../domain/search";
+import type { SearchEntry } from "../../domain/search";
 import { useRecords } from "../../state/lazyStore";
 import { noteDraftStore, noteStore } from "../../state/notes";
 import { Button } from "../../ui/Button";
@@ -45,12 +45,12 @@ export function NoteList({ query, onClearQuery }: NoteListProps): ReactElement {
       noun="note"
       getKey={(note) => note.id}
       onClearQuery={onClearQuery}
-      renderEntry={(entry, terms) => <NoteCard entry={entry} terms={terms} />}
+      renderEntry={(entry) => <NoteCard entry={entry} />}
     />
   );
 }
 
-function NoteCard({ entry, terms }: { entry: SearchEntry<Note>; terms: string[] }): ReactElement {
+function NoteCard({ entry }: { entry: SearchEntry<Note> }): ReactElement {
   const note = entry.item;
   const isDraft = useValue(() => note.id in noteDraftStore.getRecords());
   const linkLabel = useValue(() => getLinkLabel(note));
@@ -60,8 +60,7 @@ function NoteCard({ entry, terms }: { entry: SearchEntry<Note>; terms: string[] 
       icon={LINK_ICONS[note.linkKind]}
       caption={[status, linkLabel].filter(Boolean).join(" · ")}
       title={note.title.trim() || "Untitled"}
-      excerpt={getExcerpt(entry, terms)}
-      terms={terms}
+      entry={entry}
       onPress={() => router.push(`/note/${note.id}`)}
     />
   );
