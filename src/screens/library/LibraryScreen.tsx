@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { StoreLoader } from "../../components/StoreLoader";
 import { NO_LINK } from "../../domain/library/note";
 import { bookmarkStore } from "../../state/bookmarks";
-import { NOTE_STORES, noteDraftStore, noteStore } from "../../state/notes";
+import { NOTE_STORES } from "../../state/notes";
 import { IconButton } from "../../ui/IconButton";
 import { columnStyle } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
@@ -17,8 +17,7 @@ import { BookmarkList } from "./BookmarkList";
 import { openNewNote } from "./libraryNavigation";
 import { NoteList } from "./NoteList";
 
-const STORES = [bookmarkStore, ...NOTE_STORES];
-const SECTION_STORES = { bookmarks: [bookmarkStore], notes: [noteStore, noteDraftStore] };
+const SECTION_STORES = { bookmarks: [bookmarkStore], notes: NOTE_STORES };
 
 const SECTIONS = [
   { value: "bookmarks", label: "Bookmarks" },
@@ -56,7 +55,7 @@ export function LibraryScreen(): ReactElement {
           <SearchField label={`Search ${section}`} value={query} onChangeText={setQuery} />
         )}
       </View>
-      <StoreLoader stores={STORES}>
+      <StoreLoader key={section} stores={SECTION_STORES[section]}>
         <List query={deferredQuery} onClearQuery={() => setQuery("")} />
       </StoreLoader>
     </Screen>
