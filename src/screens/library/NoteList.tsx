@@ -1,15 +1,16 @@
 import { useValue } from "@legendapp/state/react";
-import { format } from "date-fns";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
 import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
+import { formatEditedTime } from "../../domain/editedTime";
 import { NO_LINK, type Note } from "../../domain/library/note";
 import { getNoteEntry } from "../../domain/library/noteSearch";
 import type { SearchEntry } from "../../domain/search";
 import { useRecords } from "../../state/lazyStore";
 import { noteDraftStore, noteStore } from "../../state/notes";
+import { useCurrentTime } from "../../state/useCurrentTime";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { ScreenScrollView } from "../../ui/Screen";
@@ -54,7 +55,8 @@ function NoteCard({ entry }: { entry: SearchEntry<Note> }): ReactElement {
   const note = entry.item;
   const isDraft = useValue(() => note.id in noteDraftStore.getRecords());
   const linkLabel = useValue(() => getLinkLabel(note));
-  const status = isDraft ? "Draft" : format(note.updatedAt, "d MMM yyyy");
+  const now = useCurrentTime();
+  const status = isDraft ? "Draft" : formatEditedTime(note.updatedAt, now);
   return (
     <SearchResultCard
       icon={LINK_ICONS[note.linkKind]}
