@@ -1,7 +1,7 @@
 import { expect, test } from "@playwright/test";
 
 import { clickButton, expectHeading, LESSON, openLesson } from "./support/learn";
-import { getCodeArea } from "./support/projects";
+import { chooseMenuItem, getButton, setCode, getCodeArea } from "./support/projects";
 
 test("Learn continues with the lesson after the finished one", async ({ page }) => {
   await page.goto("/learn");
@@ -41,6 +41,18 @@ test("a snippet opens in the editor as a complete program", async ({ page }) => 
   await page.getByRole("button", { name: "Open in editor" }).nth(1).click();
 
   await expect(getCodeArea(page)).toContainText(/void main.*One espresso/s);
+});
+
+test("an edited sample can be restored", async ({ page }) => {
+  await openLesson(page);
+  await page.getByRole("button", { name: "Open in editor" }).nth(1).click();
+  await setCode(page, "class Edited {}");
+
+  await getButton(page, "More").click();
+  await chooseMenuItem(page, "Restore original");
+  await getButton(page, "Restore").click();
+
+  await expect(getCodeArea(page)).toContainText("One espresso");
 });
 
 test("search finds a lesson by its text", async ({ page }) => {

@@ -41,7 +41,7 @@ test("the 4th project opens Membership", async ({ page }) => {
   await expect(page.getByText("The free plan holds 3 projects")).toBeVisible();
 });
 
-test("the 30th run succeeds and the 31st opens Membership", async ({ page }) => {
+test("the 31st run is the first to open Membership", async ({ page }) => {
   await seedUsage(page, { runs: 29 });
   await createProject(page);
   await expect(page.getByText("1 run left")).toBeVisible();

@@ -13,7 +13,7 @@ test("a subscription shows its renewal date", async ({ page }) => {
 
   await payWithTestCard(page, "Monthly");
 
-  await expect(page.getByText(/^Renews on \w+ \d+, \d{4}$/)).toBeVisible();
+  await expect(page.getByText(/^Renews on \d+ \w+ \d{4}$/)).toBeVisible();
 });
 
 test("a declined card can be followed by a successful purchase", async ({ page }) => {

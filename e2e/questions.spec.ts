@@ -55,7 +55,7 @@ test("marks count towards their topic", async ({ page }) => {
   ).toBeVisible();
 });
 
-test("a review session asks the marked question and reports the score", async ({ page }) => {
+test("a review session scores the marked question", async ({ page }) => {
   await page.goto("/question/boxing-cache");
   await markQuestion(page, "Review");
   await page.getByRole("tab", { name: "Learn" }).click();

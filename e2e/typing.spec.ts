@@ -35,7 +35,7 @@ test("Enter between a pair of braces opens an indented line", async ({ page }) =
   await expectCode(page, "class A {\n  int x;\n}");
 });
 
-test("toolbar keys type pairs and step over their closers", async ({ page }) => {
+test("toolbar keys type a call without doubling its closers", async ({ page }) => {
   await openCode(page, "f‸");
   for (const label of [
     "Opening parenthesis",
@@ -58,7 +58,7 @@ test("typing continues after a toolbar key", async ({ page }) => {
   await expectCode(page, "=21");
 });
 
-test("the toolbar undoes and redoes", async ({ page }) => {
+test("the toolbar redoes an undone edit", async ({ page }) => {
   await openCode(page, "a‸");
   await getButton(page, "Indent").click();
   await expectCode(page, "  a");

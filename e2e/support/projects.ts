@@ -53,7 +53,7 @@ export async function openQuickRun(page: Page) {
   await expect(getCodeArea(page)).toBeVisible();
 }
 
-export async function hideKeyboard(page: Page) {
+async function hideKeyboard(page: Page) {
   await getButton(page, "Hide keyboard").click();
 }
 

@@ -3,12 +3,18 @@ import path from "node:path";
 
 import type { LaunchOptions } from "@playwright/test";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell opens a page faster, so it comes first.
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(path.delimiter);
-  const candidates = directories.flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  const candidates = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath)

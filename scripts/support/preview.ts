@@ -12,7 +12,7 @@ const DEV_DIRECTORY = path.join(REPOSITORY_ROOT, "dev");
 const OUTPUT_DIRECTORY = path.join(DEV_DIRECTORY, "dist");
 
 /** The preview listens here, and its API on the next port. */
-export const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 8090);
+const PREVIEW_PORT = Number(process.env.E2E_PORT ?? 8090);
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const PREVIEW_API_URL = `http://127.0.0.1:${PREVIEW_PORT + 1}`;
 

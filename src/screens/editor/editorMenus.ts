@@ -1,9 +1,10 @@
 import { JAVA_VERSIONS } from "../../domain/javaVersion";
 import { updateProject } from "../../state/projects/projectActions";
 import { getProject } from "../../state/projects/projectStore";
+import { canRestoreSample, restoreSample } from "../../state/projects/scratchProjects";
 import { findRunRecord } from "../../state/runs/runStore";
 import { settings$, updateSettings } from "../../state/settings";
-import { type MenuAction, showMenu } from "../../ui/overlays/dialogs";
+import { confirmAction, type MenuAction, showMenu } from "../../ui/overlays/dialogs";
 import { runAction, showToast } from "../../ui/overlays/toasts";
 import { openNewNote } from "../library/libraryNavigation";
 import { promptToRenameProject } from "../projects/projectCommands";
@@ -28,6 +29,16 @@ async function clearSnippet(workspace: WorkspaceState): Promise<void> {
   showToast("Cleared", {
     action: { label: "Undo", onPress: () => workspace.editorRef.current?.runCommand("undo") },
   });
+}
+
+async function confirmAndRestoreSample(projectId: string): Promise<void> {
+  const isConfirmed = await confirmAction({
+    title: "Restore the original code?",
+    message: "Your changes to this sample will be lost.",
+    confirmLabel: "Restore",
+    isDestructive: true,
+  });
+  if (isConfirmed) restoreSample(projectId);
 }
 
 function listProjectActions(workspace: WorkspaceState): MenuAction[] {
@@ -60,7 +71,16 @@ function listProjectActions(workspace: WorkspaceState): MenuAction[] {
       }),
   };
   if (workspace.kind === "project") return [noteAction, renameAction];
-  return workspace.kind === "quickRun" ? [saveAction, clearAction] : [saveAction];
+  if (workspace.kind === "quickRun") return [saveAction, clearAction];
+  const restoreAction: MenuAction = {
+    label: "Restore original",
+    icon: "refresh",
+    onPress: () =>
+      runAction("Could not restore the sample.", () =>
+        confirmAndRestoreSample(workspace.projectId),
+      ),
+  };
+  return canRestoreSample(workspace.projectId) ? [saveAction, restoreAction] : [saveAction];
 }
 
 /** `onShowConsole` is null where the console is already on screen. */

@@ -31,7 +31,7 @@ export function getStoreName(): string {
 }
 
 function formatDate(isoDate: string): string {
-  return format(isoDate, "MMM d, yyyy");
+  return format(isoDate, "d MMM yyyy");
 }
 
 export function describeQuestionCap(now: Date): string {

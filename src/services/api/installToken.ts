@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { hex } from "@scure/base";
 import { getRandomValues } from "expo-crypto";
 
 const STORAGE_KEY = "installToken";
@@ -10,7 +11,7 @@ async function loadOrCreateToken(): Promise<string> {
   const storedToken = await AsyncStorage.getItem(STORAGE_KEY);
   if (storedToken !== null) return storedToken;
   const bytes = getRandomValues(new Uint8Array(TOKEN_BYTE_COUNT));
-  const token = Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
+  const token = hex.encode(bytes);
   await AsyncStorage.setItem(STORAGE_KEY, token);
   return token;
 }

@@ -3,13 +3,16 @@ import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 import { isJavaVersionAtLeast, type JavaVersion } from "../../domain/javaVersion";
 import type { FileContent, Project } from "../../domain/project";
 import { settings$ } from "../settings";
-import { createProject } from "./projectActions";
-import { findProject } from "./projectStore";
+import { createProject, createSourceFile, updateProject } from "./projectActions";
+import { findProject, getLoadedFiles } from "./projectStore";
 import { updateRunConfig } from "./runConfigs";
 
 export const QUICK_RUN_PROJECT_ID = "quick-run";
 
 const QUICK_RUN_FILE: FileContent = { path: "Main.java", content: "" };
+
+/** The files of each sample that was opened since the app started. */
+const originalsByProjectId = new Map<string, Pick<Sample, "files" | "mainFile">>();
 
 export type Sample = {
   name: string;
@@ -49,6 +52,7 @@ export async function openSample(sample: Sample): Promise<Project> {
   const { name, files, mainFile, minimumJavaVersion = "8", args = "", stdin = "" } = sample;
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(sample));
   const id = `sample-${digest.slice(0, 32)}`;
+  originalsByProjectId.set(id, { files, mainFile });
   const existingProject = findProject(id);
   if (existingProject) return existingProject;
 
@@ -56,4 +60,20 @@ export async function openSample(sample: Sample): Promise<Project> {
   const project = await createProject({ id, kind: "sample", name, javaVersion, mainFile, files });
   updateRunConfig(id, { args, stdin });
   return project;
+}
+
+export function canRestoreSample(projectId: string): boolean {
+  return originalsByProjectId.has(projectId);
+}
+
+/** Discards the edits to a loaded sample. A file keeps its id, and so its bookmarks. */
+export function restoreSample(projectId: string): void {
+  const original = originalsByProjectId.get(projectId);
+  if (!original) throw new Error(`project ${projectId} is not a sample that was opened`);
+  const currentFiles = getLoadedFiles(projectId);
+  const files = original.files.map((originalFile) => {
+    const file = createSourceFile(projectId, originalFile);
+    return { ...file, id: currentFiles.find(({ path }) => path === file.path)?.id ?? file.id };
+  });
+  updateProject(projectId, { mainFile: original.mainFile, directories: [] }, files);
 }
