@@ -22,6 +22,9 @@ const iconStyles = Object.fromEntries(
   ]),
 );
 
+// `overflow: hidden` would make each element a scroll container, which is slower to lay out and paint.
+const truncatedText = { overflow: "clip", textOverflow: "ellipsis" };
+
 const styles = EditorView.theme({
   ...iconStyles,
   ".cm-tooltip.cm-tooltip-autocomplete": {
@@ -41,6 +44,7 @@ const styles = EditorView.theme({
       fontFamily: "inherit",
       overscrollBehavior: "contain",
       scrollbarWidth: "none",
+      contain: "content",
     },
     "& > ul > li": {
       display: "flex",
@@ -49,6 +53,7 @@ const styles = EditorView.theme({
       height: "44px",
       padding: "0 12px",
       borderRadius: "10px",
+      overflow: "visible",
     },
     "& > ul > li[aria-selected]": { background: "var(--accentSoft)", color: "inherit" },
   },
@@ -65,15 +70,14 @@ const styles = EditorView.theme({
     fontSize: "100%",
     opacity: "1",
   },
-  ".cm-completionLabel": { flex: "1 1 auto", overflow: "hidden", textOverflow: "ellipsis" },
+  ".cm-completionLabel": { ...truncatedText, flex: "1 1 auto", minWidth: "0" },
   ".cm-completionMatchedText": { color: "var(--accent)", textDecoration: "none" },
   ".cm-completionDetail": {
+    ...truncatedText,
     flex: "0 3 auto",
     minWidth: "min(4em, 25%)",
     margin: "0",
-    overflow: "hidden",
     textAlign: "right",
-    textOverflow: "ellipsis",
     color: "var(--textTertiary)",
     fontSize: "0.9em",
     fontStyle: "normal",
