@@ -6,8 +6,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { isRunActive, type RunRecord } from "../../domain/run/runRecord";
 import { formatDuration } from "../../domain/run/runSummary";
 import { stopRun } from "../../state/runs/runActions";
-import { useRunRecord } from "../../state/runs/runHooks";
-import { isRunBlocked$ } from "../../state/runs/runStore";
+import { findRunRecord, isRunBlocked$ } from "../../state/runs/runStore";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
 import { MIN_TOUCH_TARGET, spacing } from "../../ui/theme";
@@ -16,9 +15,12 @@ import { PhaseChips } from "./PhaseChips";
 type ConsoleHeaderProps = { projectId: string; onRun: () => void; onClose?: () => void };
 
 export function ConsoleHeader({ projectId, onRun, onClose }: ConsoleHeaderProps): ReactElement {
-  const lastRecord = useRunRecord(projectId);
-  const record = useValue(() => isRunBlocked$[projectId]?.get()) ? undefined : lastRecord;
-  const isActive = record !== undefined && isRunActive(record);
+  // Primitive values, so that new output does not redraw the header.
+  const status = useValue(() => findShownRecord(projectId)?.status);
+  const phase = useValue(() => findShownRecord(projectId)?.phase);
+  const details = useValue(() => formatRunDetails(findShownRecord(projectId)));
+  const hasRun = status !== undefined && phase !== undefined;
+  const isActive = hasRun && isRunActive({ status });
   return (
     <View>
       <View style={styles.row}>
@@ -26,13 +28,13 @@ export function ConsoleHeader({ projectId, onRun, onClose }: ConsoleHeaderProps)
           <Text role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             Console
           </Text>
-          {record && (
+          {hasRun && (
             <Text variant="caption" color="textTertiary" maxFontSizeMultiplier={1.4}>
-              {formatRunDetails(record)}
+              {details}
             </Text>
           )}
         </View>
-        {record && (
+        {hasRun && (
           <>
             <IconButton
               icon="stop"
@@ -47,12 +49,17 @@ export function ConsoleHeader({ projectId, onRun, onClose }: ConsoleHeaderProps)
         )}
         {onClose && <IconButton icon="close" label="Close console" onPress={onClose} />}
       </View>
-      {record && <PhaseChips status={record.status} phase={record.phase} />}
+      {hasRun && <PhaseChips status={status} phase={phase} />}
     </View>
   );
 }
 
-function formatRunDetails(record: RunRecord): string {
+function findShownRecord(projectId: string): RunRecord | undefined {
+  return isRunBlocked$[projectId]?.get() ? undefined : findRunRecord(projectId);
+}
+
+function formatRunDetails(record: RunRecord | undefined): string {
+  if (!record) return "";
   const version = `Java ${record.javaVersion}`;
   const hasDuration = !isRunActive(record) && record.status !== "failed";
   return hasDuration ? `${version} · ${formatDuration(record.durationMs)}` : version;

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { getOutputText } from "../../domain/run/output";
-import { isRunActive, type RunRecord, type RunStatus } from "../../domain/run/runRecord";
+import type { RunRecord, RunStatus } from "../../domain/run/runRecord";
 import { Button } from "../../ui/Button";
 import { runAction, showToast } from "../../ui/overlays/toasts";
 import { Spinner } from "../../ui/Spinner";
@@ -22,19 +22,20 @@ const PROGRESS_LABELS: Partial<Record<RunStatus, string>> = {
 
 type RunEndingProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
 
-/** What follows the output: progress while the run is active, then its outcome. */
-export function RunEnding({ record, paths, actions }: RunEndingProps): ReactElement {
-  if (isRunActive(record)) {
-    return (
-      <View style={styles.line}>
-        <Spinner label="Run in progress" />
-        <Text variant="caption" color="textTertiary" style={styles.label}>
-          {PROGRESS_LABELS[record.status]}
-        </Text>
-      </View>
-    );
-  }
+/** What follows the output of an active run. */
+export function RunProgress({ status }: { status: RunStatus }): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Spinner label="Run in progress" />
+      <Text variant="caption" color="textTertiary" style={styles.label}>
+        {PROGRESS_LABELS[status]}
+      </Text>
+    </View>
+  );
+}
 
+/** What follows the output of a finished run. */
+export function RunEnding({ record, paths, actions }: RunEndingProps): ReactElement {
   const hasOutput = record.output.length > 0;
   const exitLabel = formatExitLabel(record);
 

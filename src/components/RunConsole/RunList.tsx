@@ -5,14 +5,14 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { OutputBlock } from "../../domain/run/output";
-import type { RunDiagnostic, RunRecord } from "../../domain/run/runRecord";
+import { isRunActive, type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
 import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 import type { RunConsoleActions } from "./actions";
 import { DiagnosticCard } from "./DiagnosticCard";
 import { OutputBlockView } from "./OutputBlockView";
-import { RunEnding } from "./RunEnding";
+import { RunEnding, RunProgress } from "./RunEnding";
 
 const ESTIMATED_BLOCK_HEIGHT = 600;
 const LIST_STYLE = { flex: 1 };
@@ -38,6 +38,8 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
   const warnings = diagnostics.filter(({ severity }) => severity === "warning");
   const items: ListItem[] = [...errors, ...warnings, ...output];
   const hasOutput = output.length > 0;
+  // Separate from the ending, which depends on `record` and would redraw with all new output.
+  const progress = <RunProgress status={record.status} />;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
     if ("segments" in item)
@@ -56,7 +58,6 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
     <LegendList
       // The list follows its end only if it starts there, and it reads that setting once.
       key={`${record.id}/${hasOutput}`}
-      testID="console-list"
       data={items}
       extraData={renderItem}
       renderItem={renderItem}
@@ -66,7 +67,13 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
       initialScrollAtEnd={hasOutput}
       maintainScrollAtEnd={hasOutput}
       ListHeaderComponent={errors.length > 1 ? <ErrorCount count={errors.length} /> : null}
-      ListFooterComponent={<RunEnding record={record} paths={paths} actions={actions} />}
+      ListFooterComponent={
+        isRunActive(record) ? (
+          progress
+        ) : (
+          <RunEnding record={record} paths={paths} actions={actions} />
+        )
+      }
       tabIndex={0}
       style={LIST_STYLE}
       contentContainerStyle={{ ...CONTENT_STYLE, paddingTop: hasOutput ? 10 : 0 }}
