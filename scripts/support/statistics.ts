@@ -1,5 +1,5 @@
 /** Nearest-rank percentile. `fraction` is between 0 and 1. */
-function getPercentile(values: number[], fraction: number): number {
+export function getPercentile(values: number[], fraction: number): number {
   const sortedValues = [...values].sort((first, second) => first - second);
   return sortedValues[Math.ceil(fraction * values.length) - 1] ?? Number.NaN;
 }
