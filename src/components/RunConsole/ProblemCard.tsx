@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { getBaseName } from "../../domain/fileTree";
 import type { SourceLocation } from "../../domain/run/stackTrace";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
@@ -34,7 +35,7 @@ export function ProblemCard({
   children,
 }: ProblemCardProps): ReactElement {
   const isError = severity === "error";
-  const fileName = location?.path.split("/").at(-1);
+  const fileName = location && getBaseName(location.path);
   const summary = (
     <>
       <View style={styles.heading}>

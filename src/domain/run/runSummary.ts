@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { formatCount } from "../formatCount";
 import {
   isRunActive,
   RUN_PHASES,
@@ -52,10 +53,7 @@ export function describeRunSummary(summary: RunSummary | undefined): RunLabel {
     case "succeeded":
       return { label: `Ran in ${formatDuration(summary.durationMs)}`, tone: "success" };
     case "compileError":
-      return {
-        label: `${summary.errorCount} ${summary.errorCount === 1 ? "error" : "errors"}`,
-        tone: "danger",
-      };
+      return { label: formatCount(summary.errorCount, "error"), tone: "danger" };
     case "runtimeError":
       return { label: "Ended with an error", tone: "danger" };
     case "timedOut":
