@@ -23,5 +23,8 @@ function findChromium(): string {
 }
 
 export function getChromiumLaunchOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic"] };
+  return {
+    executablePath: findChromium(),
+    args: ["--disable-gpu", "--disable-quic", "--font-render-hinting=none"],
+  };
 }

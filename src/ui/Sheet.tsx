@@ -73,6 +73,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + 16}
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}

@@ -24,7 +24,8 @@ const STEP_APPEARANCES: Record<
 };
 
 export function PhaseChips({ status, phase }: Pick<RunRecord, "status" | "phase">): ReactElement {
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ALL_CHIPS;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ALL_CHIPS;
   const steps = listPhaseSteps({ status, phase }).slice(isNarrow && phase !== "queued" ? 1 : 0);
   return (
     <View role="list" aria-label="Run progress" style={styles.row}>

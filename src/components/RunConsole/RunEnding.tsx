@@ -1,4 +1,3 @@
-import { setStringAsync } from "expo-clipboard";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -6,7 +5,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { getOutputText } from "../../domain/run/output";
 import type { RunRecord, RunStatus } from "../../domain/run/runRecord";
 import { Button } from "../../ui/Button";
-import { runAction, showToast } from "../../ui/overlays/toasts";
+import { copyText } from "../../ui/copyText";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
 import { MIN_TOUCH_TARGET } from "../../ui/theme";
@@ -39,13 +38,6 @@ export function RunEnding({ record, paths, actions }: RunEndingProps): ReactElem
   const hasOutput = record.output.length > 0;
   const exitLabel = formatExitLabel(record);
 
-  function copyOutput(): void {
-    runAction("Could not copy the output", async () => {
-      await setStringAsync(getOutputText(record.output));
-      showToast("Output copied");
-    });
-  }
-
   return (
     <View style={styles.ending}>
       {(hasOutput || exitLabel !== "") && (
@@ -59,7 +51,7 @@ export function RunEnding({ record, paths, actions }: RunEndingProps): ReactElem
               aria-label="Copy output"
               icon="copy-outline"
               variant="plain"
-              onPress={copyOutput}
+              onPress={() => copyText(getOutputText(record.output), "Output copied")}
             />
           )}
         </View>

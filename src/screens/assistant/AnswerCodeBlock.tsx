@@ -5,7 +5,8 @@ import { StyleSheet } from "react-native-unistyles";
 import { CodeBlock, type CodeBlockAction } from "../../components/CodeBlock/CodeBlock";
 import { hasMainMethod } from "../../domain/java/mainMethod";
 import { Button } from "../../ui/Button";
-import { copyText, insertCode, openProgram } from "./codeActions";
+import { copyText } from "../../ui/copyText";
+import { insertCode, openProgram } from "./codeActions";
 
 type AnswerCodeBlockProps = { code: string; language: string };
 

@@ -9,7 +9,7 @@ import { PressableCard } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
 import { IconButton } from "../../ui/IconButton";
 import { Text } from "../../ui/Text";
-import { copyText } from "./codeActions";
+import { copyText } from "../../ui/copyText";
 
 const ENDING_LABELS: Record<ChatAnswer["ending"], string | null> = {
   complete: null,

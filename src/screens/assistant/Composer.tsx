@@ -118,6 +118,7 @@ const styles = StyleSheet.create((theme) => ({
     textAlignVertical: "top",
     color: theme.colors.textPrimary,
     outlineWidth: 0,
+    outlineStyle: "solid",
   }),
   actions: { flexDirection: "row", alignItems: "center" },
   attachButton: { flexShrink: 1, minHeight: MIN_TOUCH_TARGET, justifyContent: "center" },

@@ -24,7 +24,7 @@ const threadIdsByProjectId = new Map<string, string>();
 
 /**
  * Opens a thread about the active editor's selection, or else its file. "explain" and "error" also
- * send their question. Flush the editor first, so that the store holds the text on screen.
+ * send their question.
  */
 export function askAssistant(request: AssistantRequest): void {
   const activeFile = getActiveFile();

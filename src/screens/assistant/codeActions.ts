@@ -1,5 +1,4 @@
 import { when } from "@legendapp/state";
-import { setStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 
 import { getRequiredFileName, getRequiredPath } from "../../domain/java/sourceFile";
@@ -11,13 +10,6 @@ import { type MenuAction, showMenu } from "../../ui/overlays/dialogs";
 import { runAction, showToast, toast$ } from "../../ui/overlays/toasts";
 
 const INSERTION_OFFER_DURATION_MS = 60_000;
-
-export function copyText(text: string): void {
-  runAction("Could not copy", async () => {
-    await setStringAsync(text);
-    showToast("Copied");
-  });
-}
 
 /** Opens a whole program as a sample, which takes no project slot. */
 export function openProgram(code: string): void {

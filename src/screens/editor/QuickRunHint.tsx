@@ -66,10 +66,11 @@ export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): Reac
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: 12,
     paddingHorizontal: spacing.screen,
     paddingVertical: 8,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 130 },
 });

@@ -17,5 +17,11 @@ export function SelectionBar({ onExplain, onBookmark }: SelectionBarProps): Reac
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 8, padding: 8 },
+  bar: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 6,
+    paddingVertical: 8,
+  },
 });

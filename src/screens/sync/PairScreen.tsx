@@ -1,5 +1,4 @@
 import { useValue } from "@legendapp/state/react";
-import { setStringAsync } from "expo-clipboard";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -11,19 +10,12 @@ import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
 import { navigateBack } from "../../ui/navigateBack";
 import { Notice } from "../../ui/Notice";
-import { runAction, showToast } from "../../ui/overlays/toasts";
+import { copyText } from "../../ui/copyText";
 import { Screen, ScreenFooter, ScreenScrollView } from "../../ui/Screen";
 import { StackHeader } from "../../ui/StackHeader";
 import { Text } from "../../ui/Text";
 import { fonts } from "../../ui/theme";
 import { QrCode } from "./QrCode";
-
-function copyCode(pairingCode: string): void {
-  runAction("The code could not be copied.", async () => {
-    await setStringAsync(pairingCode);
-    showToast("Sync code copied");
-  });
-}
 
 function finishPairing(): void {
   // The device that just joined may have uploaded projects of its own.
@@ -56,7 +48,7 @@ export function PairScreen(): ReactElement {
               label="Copy code"
               icon="copy-outline"
               variant="secondary"
-              onPress={() => copyCode(pairingCode)}
+              onPress={() => copyText(pairingCode, "Sync code copied")}
             />
           </View>
         </Card>

@@ -52,7 +52,8 @@ export async function callApi<Data>(
     })
     .finally(() => clearTimeout(timer));
 
-  if (!(data instanceof ReadableStream)) signal?.removeEventListener("abort", abortRequest);
+  // A stream is still to be read, and must stay abortable.
+  if (response.bodyUsed) signal?.removeEventListener("abort", abortRequest);
   if (response.ok) return data as Data;
   const body = errorBodySchema.safeParse(error).data;
   throw new ApiError(
