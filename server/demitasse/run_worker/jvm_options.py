@@ -10,7 +10,7 @@ PROGRAM_HEAP_OPTION = "-Xmx256m"
 
 JAVAC_EXPORT_OPTIONS = [
     f"--add-exports=jdk.compiler/com.sun.tools.javac.{package}=ALL-UNNAMED"
-    for package in ("api", "platform", "util")
+    for package in ("api", "main", "platform", "util")
 ]
 
 

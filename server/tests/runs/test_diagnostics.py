@@ -147,3 +147,9 @@ async def test_method_outside_its_class_gets_no_version_hint(run_client):
     transcript = await run_client.execute_run(create_request(source, "11"))
 
     assert get_error_hints(transcript) == [None]
+
+
+async def test_compiler_crash_after_an_error_is_reported(run_main):
+    transcript = await run_main(f"int first = ; int second = {'(' * 100_000}1{')' * 100_000};")
+
+    assert get_codes(transcript)[-1] == "demitasse.err.compiler.crash"

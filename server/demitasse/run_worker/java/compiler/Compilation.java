@@ -2,8 +2,9 @@ package demitasse.compiler;
 
 import com.sun.source.util.TaskEvent;
 import com.sun.source.util.TaskListener;
-import com.sun.tools.javac.api.BasicJavacTask;
 import com.sun.tools.javac.api.ClientCodeWrapper;
+import com.sun.tools.javac.api.JavacTaskImpl;
+import com.sun.tools.javac.main.Main;
 import com.sun.tools.javac.util.JCDiagnostic;
 import com.sun.tools.javac.util.Log;
 import demitasse.shared.Messages;
@@ -23,7 +24,7 @@ final class Compilation implements TaskListener {
     private static final int MAX_MESSAGE_LENGTH = 4000;
 
     private final MemoryFileManager fileManager;
-    private final BasicJavacTask task;
+    private final JavacTaskImpl task;
     private final MainClassFinder mainClassFinder;
     private final List<List<Object>> diagnostics = new ArrayList<>();
     private boolean hasError;
@@ -40,7 +41,7 @@ final class Compilation implements TaskListener {
                 "-source", String.valueOf(release), "-target", String.valueOf(release),
                 "-proc:none", "-g", "-Xlint:-options,deprecation,unchecked");
         fileManager = new MemoryFileManager(platform);
-        task = (BasicJavacTask) compiler.getTask(
+        task = (JavacTaskImpl) compiler.getTask(
                 Writer.nullWriter(), fileManager, this::addDiagnostic, options, null, sources);
         mainClassFinder = new MainClassFinder(task, release, mainFile);
         task.addTaskListener(mainClassFinder);
@@ -75,15 +76,18 @@ final class Compilation implements TaskListener {
     }
 
     private String compile() {
+        Main.Result result;
         try {
-            if (task.call()) {
-                return isOutputTooLarge() ? "too_large" : "compiled";
-            }
+            // Unlike call(), doCall() tells an error in the source from an overflow of javac's
+            // stack or heap, for which javac reports no diagnostic.
+            result = task.doCall();
         } catch (RuntimeException | VirtualMachineError crash) {
             return "crashed";
         }
-        if (!hasError) {
-            // javac fails without a diagnostic when it overflows its stack or heap.
+        if (result == Main.Result.OK) {
+            return isOutputTooLarge() ? "too_large" : "compiled";
+        }
+        if (result != Main.Result.ERROR || !hasError) {
             return "crashed";
         }
         return hasSyntaxError ? "syntax_error" : "semantic_error";
