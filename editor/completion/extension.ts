@@ -24,7 +24,7 @@ import { popupTheme } from "./popupTheme";
 const MIN_PREFIX_LENGTH = 2;
 const MAX_OPTION_COUNT = 150;
 // Drawing rows costs more than finding them. The list ends with a row that shows the next ones.
-const RENDERED_OPTION_COUNT = 12;
+const RENDERED_OPTION_COUNT = 8;
 const WORD_BEFORE = /[\w$\u00a1-\uffff]*$/;
 const WORD_AFTER = /^[\w$\u00a1-\uffff]*/;
 const WARM_UP_TEXT = "class A { void f(List<String> names) { names.forEach(name -> name.trim().";
