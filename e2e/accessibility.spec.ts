@@ -22,5 +22,6 @@ for (const scene of loadScenes()) {
       );
       expect(findings).toEqual([]);
     }
+    await page.unrouteAll({ behavior: "ignoreErrors" });
   });
 }

@@ -124,6 +124,8 @@ test("altered ciphertext is reported and not applied", async ({ phone, tablet })
   await submitPairingCode(tablet, pairingCode);
   await waitForStatus(tablet, "The synced copy could not be read");
   await expect(tablet.getByText("No projects yet")).toBeVisible();
+  // A retry can still be in the route handler when the page closes.
+  await tablet.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test("deleting the synced copy leaves nothing for a device that joins", async ({

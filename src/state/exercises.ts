@@ -7,6 +7,7 @@ import type { RunRecord } from "../domain/run/runRecord";
 import { createTaskQueue } from "../services/createTaskQueue";
 import type { LoadableStore } from "./lazyStore";
 import { setLessonCompleted, updateExerciseProgress } from "./progress";
+import { savePendingChanges } from "./projects/autosave";
 import { createProject } from "./projects/projectActions";
 import {
   findLoadedFiles,
@@ -59,6 +60,7 @@ export function getAttemptFile(exercise: Exercise): SourceFile {
 
 /** Runs every check against the attempt. The run does not count against the daily limit. */
 export async function runChecks(exercise: Exercise, signal: AbortSignal): Promise<CheckRun> {
+  await savePendingChanges();
   const { id: projectId, javaVersion } = getProject(getAttemptProjectId(exercise));
   const program = buildCheckProgram(exercise.checks, getAttemptFile(exercise).content, javaVersion);
   const record = await executeRun(program, { projectId, signal });
