@@ -131,7 +131,7 @@ test("a note can be linked to a lesson, which it then opens", async ({ page }) =
   for (const name of ["Link a lesson, project or file", "A lesson", "Basics", LESSON.title]) {
     await clickButton(page, name);
   }
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await clickButton(page, LESSON.title);
 
@@ -173,7 +173,7 @@ test("a note can be linked to a file, which it then opens", async ({ page }) => 
   ]) {
     await clickButton(page, name);
   }
-  await expect(page.getByRole("dialog")).toBeHidden();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
 
   await clickButton(page, "Main.java in Hello");
 

@@ -152,7 +152,7 @@ export const scenes: Scene[] = [
       await clickButton(page, "Filter");
       await selectOption(page, "Known");
       await clickButton(page, "Close");
-      await expect(page.getByRole("dialog")).toBeHidden();
+      await expect(page.getByRole("dialog")).toHaveCount(0);
     },
   },
   {
