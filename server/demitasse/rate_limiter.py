@@ -24,7 +24,7 @@ class RateLimiter:
         self._redis = redis
         self._key_prefix = key_prefix
 
-    async def consume(self, limit: RateLimit, subject: str) -> None:
+    async def count_request(self, limit: RateLimit, subject: str) -> None:
         """Counts one request of `subject`, and raises RateLimitedError past the limit."""
         key = f"{self._key_prefix}:rate:{limit.name}:{subject}"
         async with self._redis.pipeline() as pipeline:

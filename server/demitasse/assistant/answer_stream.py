@@ -46,7 +46,7 @@ class AnswerStream:
         self._has_text = False
         self._refund_task: asyncio.Task[None] | None = None
 
-    async def open(self, prompt: Sequence[PromptMessage]) -> AsyncIterator[ServerSentEvent]:
+    async def open_stream(self, prompt: Sequence[PromptMessage]) -> AsyncIterator[ServerSentEvent]:
         """Waits for the provider to accept the call, so that a refusal becomes an HTTP status."""
         try:
             chunks = await self._exit_stack.enter_async_context(self._model.open_answer(prompt))

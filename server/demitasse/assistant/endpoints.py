@@ -60,7 +60,7 @@ async def ask_assistant(
     answer = AnswerStream(services.model, reservation, request.app.state.session_factory)
     exit_stack.push_async_callback(answer.close)
     async with _cancel_on_disconnect(request):
-        events = await answer.open(prompt)
+        events = await answer.open_stream(prompt)
     return EventSourceResponse(
         events, ping=PING_INTERVAL_SECONDS, shutdown_grace_period=SHUTDOWN_TIMEOUT_SECONDS - 1
     )
@@ -80,7 +80,7 @@ async def report_answer(
         ("install_reports", limits.assistant_reports_per_hour_per_install, install_id),
         ("address_reports", limits.assistant_reports_per_hour_per_address, address_id),
     ]:
-        await rate_limiter.consume(RateLimit(name, max_count, window_seconds=3600), subject)
+        await rate_limiter.count_request(RateLimit(name, max_count, window_seconds=3600), subject)
     report.model_name = report.model_name or services.model.name
     await services.report_sender.send_report(report)
 

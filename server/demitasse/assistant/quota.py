@@ -144,6 +144,6 @@ async def _increment_budget_usage(
 
 async def _consume_rate_limit(rate_limiter: RateLimiter, limit: RateLimit, subject: str) -> None:
     try:
-        await rate_limiter.consume(limit, subject)
+        await rate_limiter.count_request(limit, subject)
     except RateLimitedError as error:
         raise AssistantBusyError(error.message, error.headers) from error

@@ -30,8 +30,8 @@ async def verify_entitlement(
     session: SessionDependency,
 ) -> VerifiedPurchase:
     """Returns the purchase's current state in its store, and links it to the calling install."""
-    await rate_limiter.consume(INSTALL_RATE_LIMIT, install_id)
-    await rate_limiter.consume(ADDRESS_RATE_LIMIT, address_id)
+    await rate_limiter.count_request(INSTALL_RATE_LIMIT, install_id)
+    await rate_limiter.count_request(ADDRESS_RATE_LIMIT, address_id)
     if verification.store not in verifiers:
         raise InvalidReceiptError(f"store: {verification.store!r} is not enabled on this server")
 

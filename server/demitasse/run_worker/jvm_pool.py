@@ -65,7 +65,7 @@ class JvmPool:
     async def keep_filled(self) -> None:
         while True:
             try:
-                await self.fill()
+                await self.fill_pool()
             except (EOFError, OSError, ValueError):
                 logger.exception("pre-starting a JVM failed")
                 await asyncio.sleep(RETRY_SECONDS)
@@ -73,7 +73,7 @@ class JvmPool:
                 self._needs_refill.clear()
                 await self._needs_refill.wait()
 
-    async def fill(self) -> None:
+    async def fill_pool(self) -> None:
         while True:
             jdk, processes = min(self._processes.items(), key=lambda item: len(item[1]))
             if len(processes) >= self._size_per_jdk:

@@ -39,7 +39,7 @@ class Runner:
         async with asyncio.TaskGroup() as tasks:
             for _ in range(self._settings.compiler_count):
                 tasks.create_task(warm_up_compiler())
-            tasks.create_task(self.jvm_pool.fill())
+            tasks.create_task(self.jvm_pool.fill_pool())
 
     async def close(self) -> None:
         await self._compilers.close()

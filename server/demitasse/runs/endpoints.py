@@ -34,9 +34,9 @@ async def create_run(
     """Queues a run. Answers 429 past a rate limit or when the queue is full."""
     # The install goes first, so that one device's refused requests do not count against its peers.
     install_limit = RateLimit("runs_per_install", settings.runs_per_minute_per_install, 60)
-    await rate_limiter.consume(install_limit, install_id)
+    await rate_limiter.count_request(install_limit, install_id)
     address_limit = RateLimit("runs_per_address", settings.runs_per_minute_per_address, 60)
-    await rate_limiter.consume(address_limit, address_id)
+    await rate_limiter.count_request(address_limit, address_id)
     run_id = await store.enqueue_run(
         run, install_id, settings.max_queued_run_count, settings.max_unfinished_runs_per_install
     )
@@ -59,7 +59,9 @@ async def stream_run_events(
     await _get_own_run(store, run_id, install_id)
     # Each open stream holds a Redis connection.
     max_stream_count = settings.runs_per_minute_per_address * STREAMS_PER_RUN
-    await rate_limiter.consume(RateLimit("streams_per_address", max_stream_count, 60), address_id)
+    await rate_limiter.count_request(
+        RateLimit("streams_per_address", max_stream_count, 60), address_id
+    )
     return EventSourceResponse(
         generate_events(store, run_id, last_event_id),
         ping=5,

@@ -18,9 +18,9 @@ async def limit_request_rate(
     settings: SyncSettingsDependency,
 ) -> None:
     install_limit = RateLimit("sync_per_install", settings.sync_requests_per_minute_per_install, 60)
-    await rate_limiter.consume(install_limit, install_id)
+    await rate_limiter.count_request(install_limit, install_id)
     address_limit = RateLimit("sync_per_address", settings.sync_requests_per_minute_per_address, 60)
-    await rate_limiter.consume(address_limit, address_id)
+    await rate_limiter.count_request(address_limit, address_id)
 
 
 async def get_key_hash(key: Annotated[str, Path(pattern=r"^[0-9a-f]{64}$")]) -> str:
@@ -56,7 +56,7 @@ async def write_sync_files(
 ) -> SyncReceipt:
     if write.epoch is None:
         limit = RateLimit("sync_new_keys", settings.sync_new_keys_per_day_per_address, 24 * 3600)
-        await rate_limiter.consume(limit, address_id)
+        await rate_limiter.count_request(limit, address_id)
     return await service.write_project(session, key_hash, write, settings.sync_quota_bytes)
 
 
