@@ -63,6 +63,10 @@ export function recordRun(): void {
   updateUsage(incrementUsage(usage$.peek(), "runs", new Date()));
 }
 
+export function getTodayQuestionCount(): number {
+  return getCurrentUsage(usage$.peek(), new Date()).aiQuestions;
+}
+
 export function recordQuestion(): void {
   updateUsage(incrementUsage(usage$.peek(), "aiQuestions", new Date()));
 }

@@ -52,7 +52,13 @@ async def ask_assistant(
     """Streams a Markdown answer. 402 and 429 mean that the install's daily quota is spent."""
     limits = services.limits
     prompt = build_prompt(question, limits.assistant_history_budget_bytes)
-    caller = Caller(install_id, address_id, is_member, question.utc_offset_minutes)
+    caller = Caller(
+        install_id,
+        address_id,
+        is_member,
+        question.utc_offset_minutes,
+        question.device_question_count,
+    )
     reservation = await reserve_question(session, rate_limiter, limits, caller, datetime.now(UTC))
     # Releases the row locks and the connection before the wait for the model.
     await session.commit()

@@ -18,6 +18,8 @@ from demitasse.rate_limiter import RateLimit, RateLimitedError, RateLimiter
 
 FREE_DAILY_QUESTION_LIMIT = 5
 MEMBER_DAILY_QUESTION_LIMIT = 200
+# For each install and day. The server cannot verify that an answer was lost.
+MAX_LOST_ANSWER_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -26,6 +28,7 @@ class Caller:
     address_id: str
     is_member: bool
     utc_offset_minutes: int
+    device_question_count: int | None
 
 
 @dataclass(frozen=True)
@@ -116,11 +119,20 @@ def _increment_usage(usage: QuestionUsage, caller: Caller, now: datetime) -> Non
         usage.local_date = quota_date
         usage.question_count = 0
 
-    if caller.is_member and usage.question_count >= MEMBER_DAILY_QUESTION_LIMIT:
+    used_count = usage.question_count - _count_lost_answers(usage, caller)
+    if caller.is_member and used_count >= MEMBER_DAILY_QUESTION_LIMIT:
         raise MemberQuotaExceededError(f"members get {MEMBER_DAILY_QUESTION_LIMIT} questions a day")
-    if not caller.is_member and usage.question_count >= FREE_DAILY_QUESTION_LIMIT:
+    if not caller.is_member and used_count >= FREE_DAILY_QUESTION_LIMIT:
         raise FreeQuotaExceededError(f"free users get {FREE_DAILY_QUESTION_LIMIT} questions a day")
     usage.question_count += 1
+
+
+def _count_lost_answers(usage: QuestionUsage, caller: Caller) -> int:
+    """Only the app can tell a lost connection from Stop, or from an answer that arrived."""
+    if caller.device_question_count is None:
+        return 0
+    count_difference = usage.question_count - caller.device_question_count
+    return min(max(count_difference, 0), MAX_LOST_ANSWER_COUNT)
 
 
 async def _increment_budget_usage(

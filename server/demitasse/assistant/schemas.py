@@ -35,6 +35,11 @@ class QuestionRequest(Schema):
     utc_offset_minutes: int = Field(
         default=0, ge=-12 * 60, le=14 * 60, description="Minutes that the device is ahead of UTC."
     )
+    device_question_count: int | None = Field(
+        default=None,
+        ge=0,
+        description="Today's earlier questions by the app's own count, which omits lost answers.",
+    )
 
     @field_validator("messages")
     @classmethod

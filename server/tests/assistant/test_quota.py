@@ -27,8 +27,10 @@ def limits():
 def reserve_questions(session, redis, settings, limits):
     rate_limiter = RateLimiter(redis, settings.redis_key_prefix)
 
-    async def reserve_questions(count=1, install_id="a", is_member=False, offset_hours=0, now=NOW):
-        caller = Caller(install_id, "address", is_member, offset_hours * 60)
+    async def reserve_questions(
+        count=1, install_id="a", is_member=False, offset_hours=0, now=NOW, device_count=None
+    ):
+        caller = Caller(install_id, "address", is_member, offset_hours * 60, device_count)
         for _ in range(count):
             async with session.begin():
                 reservation = await reserve_question(session, rate_limiter, limits, caller, now)
@@ -49,6 +51,25 @@ async def test_member_gets_200_questions(reserve_questions):
 
     with pytest.raises(MemberQuotaExceededError):
         await reserve_questions(is_member=True)
+
+
+async def test_lost_answer_allows_one_more_question(reserve_questions):
+    await reserve_questions(5)
+    await reserve_questions(device_count=4)
+
+    with pytest.raises(FreeQuotaExceededError):
+        await reserve_questions(device_count=5)
+
+
+async def test_false_device_count_gains_only_3_questions(reserve_questions):
+    await reserve_questions(8, device_count=0)
+
+    with pytest.raises(FreeQuotaExceededError):
+        await reserve_questions(device_count=0)
+
+
+async def test_higher_device_count_does_not_reduce_the_quota(reserve_questions):
+    assert await reserve_questions(5, device_count=100)
 
 
 async def test_quota_refills_at_local_midnight(reserve_questions):

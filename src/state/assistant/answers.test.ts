@@ -167,6 +167,20 @@ describe("sendDraft", () => {
 });
 
 describe("retryQuestion", () => {
+  it("sends a question count that omits the lost answer", async () => {
+    recordQuestion.mockRestore();
+    await askQuestion();
+    const expectedCount = limits.getTodayQuestionCount();
+    server.mockImplementationOnce(createStreamResponse([DELTA_EVENT]));
+    await askQuestion("More");
+
+    await retryQuestion(THREAD_ID);
+
+    expect(await server.mock.lastCall[0].json()).toMatchObject({
+      deviceQuestionCount: expectedCount,
+    });
+  });
+
   it.each([
     ["a server error", createJsonResponse(502, {})],
     ["a network error", rejectAsOffline],

@@ -5,7 +5,12 @@ import { createLessonMatcher, type LessonMatcher } from "../../domain/assistant/
 import type { ChatAnswer, ChatQuestion } from "../../domain/assistant/thread";
 import { type AnswerFailure, type AnswerResult, streamAnswer } from "../../services/api/assistant";
 import { getLessons } from "../content";
-import { ensureQuestionAllowed, handleQuestionLimitStatus, recordQuestion } from "../limits";
+import {
+  ensureQuestionAllowed,
+  getTodayQuestionCount,
+  handleQuestionLimitStatus,
+  recordQuestion,
+} from "../limits";
 import { assistantConsent$ } from "./consent";
 import { findDraft, hasDraftText, removeDraft, updateDraft } from "./drafts";
 import { createQuestionRequest } from "./questionRequest";
@@ -83,7 +88,12 @@ async function requestAnswer(threadId: string): Promise<AnswerFailure | null> {
 
   const id = randomUUID();
   const controller = new AbortController();
-  const request = createQuestionRequest(messages.slice(0, -1), question);
+  // The server has already counted the answers that are streaming in other threads.
+  const deviceQuestionCount = getTodayQuestionCount() + controllersByThreadId.size;
+  const request = {
+    ...createQuestionRequest(messages.slice(0, -1), question),
+    deviceQuestionCount,
+  };
   controllersByThreadId.set(threadId, controller);
   pendingAnswers$[threadId]?.set({ id, text: "", failure: null });
 

@@ -427,6 +427,11 @@ export interface components {
              * @default 0
              */
             utcOffsetMinutes?: number;
+            /**
+             * Devicequestioncount
+             * @description Today's earlier questions by the app's own count, which omits lost answers.
+             */
+            deviceQuestionCount?: number | null;
         };
         /** RunCreated */
         RunCreated: {
