@@ -2,52 +2,45 @@ import type { Exercise } from "../domain/content/types";
 import { buildCheckProgram, EXERCISE_FILE_PATH } from "../domain/exercise/checkProgram";
 import { type CheckResult, evaluateChecks } from "../domain/exercise/checkResults";
 import type { SourceFile } from "../domain/project";
+import { createScratchProjectId } from "../domain/projectId";
 import { getOutputText } from "../domain/run/output";
 import type { RunRecord } from "../domain/run/runRecord";
-import { createTaskQueue } from "../services/createTaskQueue";
 import type { LoadableStore } from "./lazyStore";
 import { setLessonCompleted, updateExerciseProgress } from "./progress";
 import { savePendingChanges } from "./projects/autosave";
-import { createProject } from "./projects/projectActions";
 import {
   findLoadedFiles,
-  findProject,
   getLoadedFiles,
   getProject,
   loadProjectFiles,
 } from "./projects/projectStore";
-import { chooseJavaVersion } from "./projects/scratchProjects";
+import { findOrCreateProject, selectJavaVersion } from "./projects/scratchProjects";
 import { executeRun } from "./runs/executeRun";
 
 export type CheckRun = { record: RunRecord; results: CheckResult[]; isPassed: boolean };
 
-// Keeps two screens of one exercise from both creating its attempt.
-const enqueue = createTaskQueue();
-
 export function getAttemptProjectId(exercise: Exercise): string {
-  return `exercise-${exercise.id}`;
+  return createScratchProjectId("exercise", exercise.id);
 }
 
 /** Loads the saved attempt, or creates one from the starter. */
 export function createAttemptLoader(exercise: Exercise): LoadableStore {
   return {
     isLoaded: () => findLoadedFiles(getAttemptProjectId(exercise)) !== undefined,
-    load: () => enqueue(() => loadAttempt(exercise)),
+    load: () => loadAttempt(exercise),
   };
 }
 
 async function loadAttempt(exercise: Exercise): Promise<void> {
   const id = getAttemptProjectId(exercise);
-  if (!findProject(id)) {
-    await createProject({
-      id,
-      kind: "exercise",
-      name: exercise.title,
-      javaVersion: chooseJavaVersion(exercise.javaVersion),
-      mainFile: EXERCISE_FILE_PATH,
-      files: [{ path: EXERCISE_FILE_PATH, content: exercise.starter }],
-    });
-  }
+  await findOrCreateProject({
+    id,
+    kind: "exercise",
+    name: exercise.title,
+    javaVersion: selectJavaVersion(exercise.javaVersion),
+    mainFile: EXERCISE_FILE_PATH,
+    files: [{ path: EXERCISE_FILE_PATH, content: exercise.starter }],
+  });
   await loadProjectFiles(id);
 }
 

@@ -1,18 +1,14 @@
 import { z } from "zod";
 
-import { type Project, projectSchema, type SourceFile, sourceFileSchema } from "../project";
+import { type Project, projectSettingsSchema, type SourceFile, sourceFileSchema } from "../project";
 import { versionVectorSchema } from "./versionVector";
 
-const projectEntrySchema = projectSchema
-  .pick({
-    name: true,
-    javaVersion: true,
-    mainFile: true,
-    directories: true,
-    createdAt: true,
-    updatedAt: true,
-  })
-  .extend({ changeId: z.string().nullable(), conflictSourceId: z.string().nullable() });
+const projectEntrySchema = projectSettingsSchema.extend({
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  changeId: z.string().nullable(),
+  conflictSourceId: z.string().nullable(),
+});
 
 const fileEntrySchema = sourceFileSchema
   .pick({ path: true, lineEnding: true, hasBom: true, updatedAt: true })

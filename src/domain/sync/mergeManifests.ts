@@ -1,5 +1,6 @@
 import isEqual from "fast-deep-equal";
 
+import type { ProjectSettings } from "../project";
 import { type FileEntry, getLiveFiles, type Manifest, type ProjectEntry } from "./manifest";
 
 type Side = "local" | "remote";
@@ -21,7 +22,7 @@ function mergeField<T, K extends keyof T>(input: MergeInput<T>, key: K, winner: 
   return input[winner][key];
 }
 
-function mergeDirectories({ base, local, remote }: MergeInput<ProjectEntry>): string[] {
+function mergeDirectories({ base, local, remote }: MergeInput<ProjectSettings>): string[] {
   if (isEqual(local.directories, base?.directories)) return remote.directories;
   const removedPaths = new Set(
     base?.directories.filter(
@@ -32,16 +33,22 @@ function mergeDirectories({ base, local, remote }: MergeInput<ProjectEntry>): st
   return [...paths].filter((path) => !removedPaths.has(path));
 }
 
+export function mergeSettings(input: MergeInput<ProjectSettings>, winner: Side): ProjectSettings {
+  return {
+    name: mergeField(input, "name", winner),
+    javaVersion: mergeField(input, "javaVersion", winner),
+    mainFile: mergeField(input, "mainFile", winner),
+    directories: mergeDirectories(input),
+  };
+}
+
 function mergeProjectEntry(input: MergeInput<ProjectEntry>, lastWriter: Side): ProjectEntry {
   return {
-    name: mergeField(input, "name", lastWriter),
-    javaVersion: mergeField(input, "javaVersion", lastWriter),
-    mainFile: mergeField(input, "mainFile", lastWriter),
+    ...mergeSettings(input, lastWriter),
     conflictSourceId: mergeField(input, "conflictSourceId", lastWriter),
     createdAt: mergeField(input, "createdAt", lastWriter),
     updatedAt: mergeField(input, "updatedAt", lastWriter),
     changeId: mergeField(input, "changeId", lastWriter),
-    directories: mergeDirectories(input),
   };
 }
 
@@ -54,7 +61,7 @@ function mergeFileEntry(
   if (local === undefined || remote === undefined) return local ?? remote ?? null;
   if (isEqual(local, base)) return remote;
   if (isEqual(remote, base)) return local;
-  // Both sides changed the file. An edit beats a deletion.
+  // Both sides changed the file. An edit takes precedence over a deletion.
   if (local === null || remote === null) return local ?? remote;
   const input = { base: base ?? undefined, local, remote };
   return {
@@ -93,6 +100,32 @@ function createTombstones(files: Manifest["files"]): Manifest["files"] {
   return Object.fromEntries(Object.keys(files).map((id) => [id, null]));
 }
 
+/** Returns the path that the main file of `side` has in the merged `files`. */
+function findMergedMainPath(side: Manifest, files: Manifest["files"]): string | undefined {
+  const [id] =
+    getLiveFiles(side.files).find(([, { path }]) => path === side.project?.mainFile) ?? [];
+  return id && files[id]?.path;
+}
+
+/**
+ * One side can rename or delete the file that the other sets as `mainFile`. Follows the rename, or
+ * else falls back to the other side's main file, so that the result is "" or a path in `files`.
+ */
+function resolveMainFile(
+  mainFile: string,
+  { local, remote }: MergeInput<Manifest>,
+  files: Manifest["files"],
+): string {
+  const [winner, loser] = local.project?.mainFile === mainFile ? [local, remote] : [remote, local];
+  const candidates = [
+    findMergedMainPath(winner, files),
+    mainFile,
+    findMergedMainPath(loser, files),
+  ];
+  const hashesByPath = getHashesByPath(files);
+  return candidates.find((path) => path?.endsWith(".java") && path in hashesByPath) ?? "";
+}
+
 function getHashesByPath(files: Manifest["files"]): Record<string, string> {
   return Object.fromEntries(getLiveFiles(files).map(([, file]) => [file.path, file.contentHash]));
 }
@@ -105,7 +138,7 @@ export function mergeManifests(input: MergeInput<Manifest>): MergeResult {
   const { base, local, remote } = input;
   if (local.project === null || remote.project === null) {
     const [deleted, other] = local.project === null ? [local, remote] : [remote, local];
-    // Any change to a project beats a concurrent deletion of it.
+    // Any change to a project takes precedence over a concurrent deletion of it.
     return { merged: isEqual(other, base) ? deleted : other, conflictCopy: null };
   }
 
@@ -117,8 +150,12 @@ export function mergeManifests(input: MergeInput<Manifest>): MergeResult {
   const files = mergeFiles(input, lastWriter, "local");
   const copyFiles = mergeFiles(input, lastWriter, "remote");
   const hasConflict = !isEqual(getHashesByPath(files), getHashesByPath(copyFiles));
+  const buildManifest = (mergedFiles: Manifest["files"]): Manifest => ({
+    project: { ...project, mainFile: resolveMainFile(project.mainFile, input, mergedFiles) },
+    files: mergedFiles,
+  });
   return {
-    merged: { project, files },
-    conflictCopy: hasConflict ? { project, files: copyFiles } : null,
+    merged: buildManifest(files),
+    conflictCopy: hasConflict ? buildManifest(copyFiles) : null,
   };
 }

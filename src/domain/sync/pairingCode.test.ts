@@ -3,12 +3,11 @@ import { createHash } from "node:crypto";
 import fc from "fast-check";
 
 import { deriveKeys, formatPairingCode, parsePairingCode } from "./pairingCode";
+import { sha256 } from "./testing/nodeCryptography";
 
-const SETTINGS = { seed: 20260101 };
+const PROPERTY_OPTIONS = { seed: 20260101 };
 const SECRET = Uint8Array.from({ length: 16 }, (_, index) => index);
 const secretArbitrary = fc.uint8Array({ minLength: 16, maxLength: 16 });
-
-const sha256 = async (bytes) => new Uint8Array(createHash("sha256").update(bytes).digest());
 
 describe("pairing code", () => {
   it("has eight groups of four characters", async () => {
@@ -21,7 +20,7 @@ describe("pairing code", () => {
         const code = await formatPairingCode(secret, sha256);
         expect(await parsePairingCode(code, sha256)).toEqual({ secret });
       }),
-      SETTINGS,
+      PROPERTY_OPTIONS,
     ));
 
   it.each([
@@ -41,7 +40,7 @@ describe("pairing code", () => {
         characters[index] = characters[index] === "A" ? "B" : "A";
         expect((await parsePairingCode(characters.join(""), sha256)).error).toBe("wrongChecksum");
       }),
-      SETTINGS,
+      PROPERTY_OPTIONS,
     ));
 
   it("rejects a short code", async () => {

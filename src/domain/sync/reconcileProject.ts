@@ -14,6 +14,7 @@ import {
   type ProjectSnapshot,
 } from "./manifest";
 import { mergeManifests, type MergeResult } from "./mergeManifests";
+import { replacePlaceholderSettings } from "./replacePlaceholderSettings";
 import type { SyncContext, Upload } from "./syncContext";
 import { includesVersion, joinVersions } from "./versionVector";
 
@@ -106,7 +107,7 @@ function createUpload(
 
 /**
  * Merges the server's commit into the local project and records the result in the ledger.
- * Throws MissingContentError, with nothing changed, if the result needs content that is neither
+ * Throws MissingContentError, before the merge is applied, if the result needs content that is neither
  * local nor in `downloadedContents`.
  */
 export async function reconcileProject(
@@ -118,6 +119,8 @@ export async function reconcileProject(
   const { projects, store } = context;
   // Before the ledger is read: finding a damaged file removes it.
   await projects.loadFiles(projectId);
+  if (!(await replacePlaceholderSettings(context, projectId, remote)))
+    return { status: "interrupted" };
   const ledger = store.getLedgers().get(projectId);
   const local = await readLocalState(context, projectId, ledger?.head);
   const contents = new Map([...downloadedContents, ...local.contents]);

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { FakeSyncServer } from "./testing/FakeSyncServer";
 import { TestDevice } from "./testing/TestDevice";
 
-const SETTINGS = { seed: 20260101, numRuns: 300 };
+const PROPERTY_OPTIONS = { seed: 20260101, numRuns: 300 };
 const HOUR_MS = 3_600_000;
 const PATHS = ["Main.java", "Util.java", "notes.txt"];
 const NAMES = ["Alpha", "Beta", "Gamma"];
@@ -17,6 +17,7 @@ const actionArbitrary = fc.record({
   kind: fc.oneof(
     { weight: 6, arbitrary: fc.constant("editFile") },
     { weight: 2, arbitrary: fc.constantFrom("createProject", "renameFile", "deleteFile") },
+    { weight: 1, arbitrary: fc.constant("setMainFile") },
     { weight: 2, arbitrary: fc.constantFrom("deleteProject", "renameProject", "setClock") },
   ),
   projectIndex: indexArbitrary,
@@ -77,6 +78,8 @@ class Simulation {
     } else if (kind === "deleteFile" && file) {
       this.discardLines([file]);
       device.deleteFile(project.id, path);
+    } else if (kind === "setMainFile" && file && path.endsWith(".java")) {
+      device.updateProject(project.id, { mainFile: path });
     } else if (kind === "deleteProject") {
       this.discardLines(files);
       device.deleteProject(project.id);
@@ -127,7 +130,7 @@ function getLines(files) {
   return files.flatMap((file) => file.content.split("\n"));
 }
 
-async function simulate(steps) {
+async function runSimulation(steps) {
   const simulation = new Simulation();
   for (const step of steps) {
     await simulation.runStep(step);
@@ -137,11 +140,11 @@ async function simulate(steps) {
   return simulation;
 }
 
-function assertAfterRandomSteps(assert) {
+function assertAfterRandomSteps(assertInvariant) {
   const stepsArbitrary = fc.array(stepArbitrary, { maxLength: 30, size: "max" });
   return fc.assert(
-    fc.asyncProperty(stepsArbitrary, async (steps) => assert(await simulate(steps))),
-    SETTINGS,
+    fc.asyncProperty(stepsArbitrary, async (steps) => assertInvariant(await runSimulation(steps))),
+    PROPERTY_OPTIONS,
   );
 }
 
@@ -155,6 +158,13 @@ describe("three devices with random edits, deletions, clock skew and faults", ()
     assertAfterRandomSteps(({ devices, expectedLines }) => {
       const files = [...devices[0].snapshots.values()].flatMap((snapshot) => snapshot.files);
       expect(getLines(files)).toEqual(expect.arrayContaining([...expectedLines]));
+    }));
+
+  it("leave no mainFile that names a missing file", () =>
+    assertAfterRandomSteps(({ devices }) => {
+      for (const { project, files } of devices[0].snapshots.values()) {
+        expect(["", ...files.map((file) => file.path)]).toContain(project.mainFile);
+      }
     }));
 
   it("leave a server copy from which a new device gets every project", () =>
@@ -176,6 +186,6 @@ describe("three devices with random edits, deletions, clock skew and faults", ()
         await simulation.syncAllDevices();
         expect(Object.keys(simulation.devices[0].getContents()).join()).not.toContain("other");
       }),
-      SETTINGS,
+      PROPERTY_OPTIONS,
     ));
 });

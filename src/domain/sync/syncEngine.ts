@@ -125,7 +125,9 @@ async function attemptSync(context: SyncContext, startCursor: Cursor): Promise<b
   if (!isMergeComplete) return false;
   await store.saveCursor(cursor);
 
-  for (const { id, name } of resolveDuplicateNames(projects.listProjects())) {
+  // A renamed placeholder would count as a change by the user and overwrite the synced name.
+  const namedProjects = projects.listProjects().filter((project) => !project.placeholderSettings);
+  for (const { id, name } of resolveDuplicateNames(namedProjects)) {
     await projects.renameProject(id, name);
   }
 

@@ -1,12 +1,10 @@
 import { z } from "zod";
 
-import { projectSchema } from "../project";
+import { projectSettingsSchema } from "../project";
 
 /** The file at the root of an exported zip that holds the project's settings. */
 export const MANIFEST_FILE_NAME = "demitasse.json";
 
-export const manifestSchema = projectSchema
-  .pick({ name: true, javaVersion: true, mainFile: true, directories: true })
-  .extend({ schemaVersion: z.literal(1) });
+export const manifestSchema = projectSettingsSchema.extend({ schemaVersion: z.literal(1) });
 
 export type ProjectManifest = z.infer<typeof manifestSchema>;

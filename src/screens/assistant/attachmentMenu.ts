@@ -4,10 +4,10 @@ import {
   createSelectionAttachment,
 } from "../../domain/assistant/attachment";
 import type { Project } from "../../domain/project";
+import { QUICK_RUN_PROJECT_ID } from "../../domain/projectId";
 import { getActiveFile } from "../../state/activeEditor";
 import { updateDraft } from "../../state/assistant/drafts";
 import { findProject, listProjects, loadProjectFiles } from "../../state/projects/projectStore";
-import { QUICK_RUN_PROJECT_ID } from "../../state/projects/scratchProjects";
 import { type MenuAction, showAlert, showMenu } from "../../ui/overlays/dialogs";
 import { runAction } from "../../ui/overlays/toasts";
 

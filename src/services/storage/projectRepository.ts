@@ -1,6 +1,6 @@
+import { randomUUID } from "expo-crypto";
 import { z } from "zod";
 
-import { DEFAULT_JAVA_VERSION } from "../../domain/javaVersion";
 import {
   type Project,
   projectSchema,
@@ -8,7 +8,7 @@ import {
   type SourceFile,
   sourceFileSchema,
 } from "../../domain/project";
-import { createUniqueProjectName } from "../../domain/projectName";
+import { createRecoveredProject } from "../../domain/projectRecovery";
 import { createEmitter } from "../createEmitter";
 import { getServices } from "../services";
 import { createRecordStore, type RecordStore } from "./recordStore";
@@ -96,26 +96,9 @@ export async function readProjects(): Promise<Project[]> {
   for (const projectId of await getServices().fileStore.listEntries(SOURCE_FILES_DIRECTORY)) {
     if (projectIds.has(projectId)) continue;
     const files = await readSourceFiles(projectId);
-    if (files.length > 0) projects.push(createRecoveredProject(projectId, files, projects));
+    if (files.length === 0) continue;
+    const existingNames = projects.map((project) => project.name);
+    projects.push(createRecoveredProject(projectId, files, existingNames, randomUUID()));
   }
   return projects;
-}
-
-/** Makes the files of a project whose own record is unreadable reachable again. */
-function createRecoveredProject(id: string, files: SourceFile[], others: Project[]): Project {
-  const now = new Date().toISOString();
-  return {
-    id,
-    kind: "project",
-    name: createUniqueProjectName(
-      "Recovered project",
-      others.map((project) => project.name),
-    ),
-    javaVersion: DEFAULT_JAVA_VERSION,
-    mainFile: "",
-    fileCount: files.length,
-    directories: [],
-    createdAt: now,
-    updatedAt: now,
-  };
 }

@@ -9,6 +9,7 @@ import {
   transcriptSchema,
 } from "../../domain/assistant/thread";
 import { createRecordStore } from "../../services/storage/recordStore";
+import { findRecord } from "../findRecord";
 
 const threadStore = createRecordStore({
   directory: "threads",
@@ -27,7 +28,7 @@ export const threads$ = observable<Record<string, ChatThread>>({});
 const transcripts$ = observable<Record<string, ChatMessage[]>>({});
 
 export function findThread(threadId: string): ChatThread | undefined {
-  return threads$[threadId]?.get();
+  return findRecord(threads$, threadId);
 }
 
 /** Observable. Undefined until `loadTranscript` has read an existing thread. */

@@ -1,7 +1,13 @@
 import { createProjectFixture, restartProjects } from "../../testing/projectFixture";
 import { savePendingChanges } from "./autosave";
-import { deleteProject, duplicateProject, editFileContent } from "./projectActions";
-import { getLoadedFiles, listProjectNames, listProjects, loadProjectFiles } from "./projectStore";
+import { createProject, deleteProject, duplicateProject, editFileContent } from "./projectActions";
+import {
+  getLoadedFiles,
+  getProject,
+  listProjectNames,
+  listProjects,
+  loadProjectFiles,
+} from "./projectStore";
 import { getRunConfig, updateRunConfig } from "./runConfigs";
 
 let fileStore;
@@ -46,6 +52,19 @@ it("recovers the files of a project whose record is unreadable", async () => {
 
   expect(listProjectNames()).toEqual(["Recovered project"]);
   expect(await loadProjectFiles(projectId)).toMatchObject([{ content: "// Main.java" }]);
+});
+
+it.each([
+  ["quickRun", "quick-run"],
+  ["sample", "sample-1f3a"],
+  ["exercise", "exercise-fizz-buzz"],
+])("recovers a project of the kind %s without listing it", async (kind, id) => {
+  const files = [{ path: "Main.java", content: "" }];
+  await createProject({ id, kind, name: "Lab", javaVersion: "21", mainFile: "Main.java", files });
+  fileStore.files.set(`projects/${id}.1.json`, "damaged");
+  await restartProjects(fileStore);
+
+  expect(getProject(id)).toMatchObject({ kind, mainFile: "Main.java" });
 });
 
 it("duplicates unsaved edits", async () => {

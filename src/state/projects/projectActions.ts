@@ -1,7 +1,7 @@
 import { batch } from "@legendapp/state";
 import { randomUUID } from "expo-crypto";
 
-import type { FileContent, Project, SourceFile } from "../../domain/project";
+import type { FileContent, Project, ProjectSettings, SourceFile } from "../../domain/project";
 import { createUniqueProjectName } from "../../domain/projectName";
 import { discardProject, writeNewProject } from "../../services/storage/projectRepository";
 import { savePendingChanges, scheduleSave } from "./autosave";
@@ -23,10 +23,8 @@ import { loadRunConfig, runConfigs$, updateRunConfig } from "./runConfigs";
 
 type NewFile = FileContent & Partial<Pick<SourceFile, "lineEnding" | "hasBom">>;
 
-type NewProject = Pick<Project, "name" | "javaVersion" | "mainFile"> &
+export type NewProject = Pick<Project, "name" | "javaVersion" | "mainFile"> &
   Partial<Pick<Project, "id" | "kind" | "directories">> & { files: NewFile[] };
-
-type ProjectChanges = Partial<Pick<Project, "name" | "javaVersion" | "mainFile" | "directories">>;
 
 /** The fields that every change by the user sets. */
 export function createChangeStamp(): Required<Pick<Project, "updatedAt" | "changeId">> {
@@ -92,7 +90,7 @@ export function replaceProject(project: Project, files?: SourceFile[]): Promise<
 /** Applies a user's change to the project and, if given, its file list, and saves at once. */
 export function updateProject(
   projectId: string,
-  changes: ProjectChanges,
+  changes: Partial<ProjectSettings>,
   files?: SourceFile[],
 ): void {
   const project = getProject(projectId);

@@ -1,9 +1,10 @@
-import { isObservable, observable } from "@legendapp/state";
+import { observable } from "@legendapp/state";
 
 import type { Project, SourceFile } from "../../domain/project";
 import { createEmitter } from "../../services/createEmitter";
 import { createTaskQueue } from "../../services/createTaskQueue";
 import { readProjects, readSourceFiles } from "../../services/storage/projectRepository";
+import { findRecord } from "../findRecord";
 
 /** Projects of every kind, by id. */
 export const projects$ = observable<Record<string, Project>>({});
@@ -32,10 +33,7 @@ export async function loadProjects(): Promise<void> {
 }
 
 export function findProject(projectId: string): Project | undefined {
-  // A link can carry any id, and Legend State resolves "get" or "constructor" to a function.
-  const project$ = projects$[projectId];
-  const project = isObservable(project$) ? project$.get() : undefined;
-  return project?.id === projectId ? project : undefined;
+  return findRecord(projects$, projectId);
 }
 
 export function getProject(projectId: string): Project {

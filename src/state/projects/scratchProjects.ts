@@ -2,12 +2,12 @@ import { CryptoDigestAlgorithm, digestStringAsync } from "expo-crypto";
 
 import { isJavaVersionAtLeast, type JavaVersion } from "../../domain/javaVersion";
 import type { FileContent, Project } from "../../domain/project";
+import { createScratchProjectId, QUICK_RUN_PROJECT_ID } from "../../domain/projectId";
+import { createTaskQueue } from "../../services/createTaskQueue";
 import { settings$ } from "../settings";
-import { createProject, createSourceFile, updateProject } from "./projectActions";
+import { createProject, createSourceFile, type NewProject, updateProject } from "./projectActions";
 import { findProject, getLoadedFiles } from "./projectStore";
 import { updateRunConfig } from "./runConfigs";
-
-export const QUICK_RUN_PROJECT_ID = "quick-run";
 
 const QUICK_RUN_FILE: FileContent = { path: "Main.java", content: "" };
 
@@ -26,38 +26,48 @@ export type Sample = {
   stdin?: string;
 };
 
-/** Returns the Quick Run project, creating it on first use. */
-export async function openQuickRun(): Promise<Project> {
-  return (
-    findProject(QUICK_RUN_PROJECT_ID) ??
-    createProject({
-      id: QUICK_RUN_PROJECT_ID,
-      kind: "quickRun",
-      name: "Quick run",
-      javaVersion: settings$.defaultJavaVersion.peek(),
-      mainFile: QUICK_RUN_FILE.path,
-      files: [QUICK_RUN_FILE],
-    })
-  );
+const enqueueCreation = createTaskQueue();
+
+/** Returns the project with `options.id`, creating it on first use. Concurrent calls create one. */
+export function findOrCreateProject(options: NewProject & { id: string }): Promise<Project> {
+  return enqueueCreation(async () => findProject(options.id) ?? createProject(options));
+}
+
+export function openQuickRun(): Promise<Project> {
+  return findOrCreateProject({
+    id: QUICK_RUN_PROJECT_ID,
+    kind: "quickRun",
+    name: "Quick run",
+    javaVersion: settings$.defaultJavaVersion.peek(),
+    mainFile: QUICK_RUN_FILE.path,
+    files: [QUICK_RUN_FILE],
+  });
 }
 
 /** Returns the user's default version, or `minimumVersion` if that is newer. */
-export function chooseJavaVersion(minimumVersion: JavaVersion): JavaVersion {
+export function selectJavaVersion(minimumVersion: JavaVersion): JavaVersion {
   const defaultVersion = settings$.defaultJavaVersion.peek();
   return isJavaVersionAtLeast(defaultVersion, minimumVersion) ? defaultVersion : minimumVersion;
 }
 
-/** Returns an editable copy of `sample` that takes no project slot. Edits to it are kept. */
+/** Returns an editable copy of `sample` that does not count against the project limit. Edits to it are kept. */
 export async function openSample(sample: Sample): Promise<Project> {
   const { name, files, mainFile, minimumJavaVersion = "8", args = "", stdin = "" } = sample;
   const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, JSON.stringify(sample));
-  const id = `sample-${digest.slice(0, 32)}`;
+  const id = createScratchProjectId("sample", digest.slice(0, 32));
   originalsByProjectId.set(id, { files, mainFile });
   const existingProject = findProject(id);
   if (existingProject) return existingProject;
 
-  const javaVersion = sample.exactJavaVersion ?? chooseJavaVersion(minimumJavaVersion);
-  const project = await createProject({ id, kind: "sample", name, javaVersion, mainFile, files });
+  const javaVersion = sample.exactJavaVersion ?? selectJavaVersion(minimumJavaVersion);
+  const project = await findOrCreateProject({
+    id,
+    kind: "sample",
+    name,
+    javaVersion,
+    mainFile,
+    files,
+  });
   updateRunConfig(id, { args, stdin });
   return project;
 }

@@ -1,8 +1,8 @@
-import { createHash } from "node:crypto";
-
+import { createRecoveredProject } from "../../projectRecovery";
 import { INITIAL_CURSOR } from "../syncContext";
 import { syncProjects } from "../syncEngine";
 import { createVersionIncrementer } from "../versionVector";
+import { hashContent } from "./nodeCryptography";
 
 /** A device with in-memory storage, the actions of a user and its own clock. */
 export class TestDevice {
@@ -34,7 +34,8 @@ export class TestDevice {
   createProject(name, contentsByPath) {
     const id = this.createId();
     const createdAt = this.getTimestamp();
-    const project = { id, kind: "project", name, javaVersion: "21", mainFile: "Main.java" };
+    const mainFile = Object.keys(contentsByPath).find((path) => path.endsWith(".java")) ?? "";
+    const project = { id, kind: "project", name, javaVersion: "21", mainFile };
     this.snapshots.set(id, { project: { ...project, directories: [], createdAt }, files: [] });
     this.updateProject(id, {});
     for (const [path, content] of Object.entries(contentsByPath)) this.writeFile(id, path, content);
@@ -61,17 +62,31 @@ export class TestDevice {
 
   renameFile(projectId, path, newPath) {
     const file = { ...this.findFile(projectId, path), path: newPath };
-    this.updateProject(projectId, {}, [...this.getOtherFiles(projectId, path), file]);
+    const isMainFile = this.getProject(projectId).mainFile === path;
+    const changes = isMainFile ? { mainFile: newPath.endsWith(".java") ? newPath : "" } : {};
+    this.updateProject(projectId, changes, [...this.getOtherFiles(projectId, path), file]);
   }
 
   deleteFile(projectId, path) {
     this.recordDeletion(projectId, this.findFile(projectId, path).id);
-    this.loseFile(projectId, path);
+    const changes = this.getProject(projectId).mainFile === path ? { mainFile: "" } : {};
+    this.updateProject(projectId, changes, this.getOtherFiles(projectId, path));
   }
 
   /** Removes a file as a storage fault does, without recording a deletion. */
-  loseFile(projectId, path) {
+  removeFileWithoutTombstone(projectId, path) {
     this.updateProject(projectId, {}, this.getOtherFiles(projectId, path));
+  }
+
+  /** Rebuilds the project record from its files, as start-up does after the record is lost. */
+  recoverProject(projectId) {
+    const { files } = this.snapshots.get(projectId);
+    const project = createRecoveredProject(projectId, files, [], this.createId());
+    this.snapshots.set(projectId, { project, files });
+  }
+
+  getProject(projectId) {
+    return this.snapshots.get(projectId).project;
   }
 
   findFile(projectId, path) {
@@ -123,7 +138,7 @@ export class TestDevice {
           else this.deletedIds.delete(projectId);
         }),
       },
-      hashContent: async (content) => createHash("sha256").update(content).digest("hex"),
+      hashContent,
       createId: () => this.createId(),
       incrementVersion: this.incrementVersion,
     });

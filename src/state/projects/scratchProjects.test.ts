@@ -1,0 +1,15 @@
+import { restartProjects } from "../../testing/projectFixture";
+import { openQuickRun, openSample } from "./scratchProjects";
+
+const SAMPLE = { name: "Loop", mainFile: "Main.java", files: [{ path: "Main.java", content: "" }] };
+
+beforeEach(() => restartProjects());
+
+it.each([
+  ["openQuickRun", openQuickRun],
+  ["openSample", () => openSample(SAMPLE)],
+])("returns one project from two concurrent calls of %s", async (_name, openProject) => {
+  const [first, second] = await Promise.all([openProject(), openProject()]);
+
+  expect(second).toEqual(first);
+});

@@ -1,0 +1,50 @@
+import { getLoadedFiles } from "../projects/projectStore";
+import { keepBoth, keepCopy, keepOriginal } from "./conflictActions";
+import { requestSync } from "./syncActions";
+import { getSyncState, listConflicts } from "./syncStates";
+import {
+  editMainFileDuringNextSync,
+  getContents,
+  PROJECT_ID,
+  pullContents,
+  pushMainFile,
+  setUpSyncFixture,
+} from "./testing/syncFixture";
+
+jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
+jest.mock("../../services/sync/syncClient");
+jest.mock("../../services/sync/cryptography", () =>
+  require("../../domain/sync/testing/nodeCryptography"),
+);
+
+const fixture = setUpSyncFixture();
+
+describe("a conflict with unsaved typing", () => {
+  const LOCAL_FILES = { "Main.java": "typed", "Util.java": "util" };
+  const REMOTE_FILES = { "Main.java": "remote", "Util.java": "util" };
+
+  beforeEach(async () => {
+    await pushMainFile(fixture.otherDevice, "remote");
+    editMainFileDuringNextSync(fixture.server, "typed");
+    await requestSync();
+  });
+
+  it("keeps the typing in the project", () => {
+    expect(getContents(getLoadedFiles(PROJECT_ID))).toEqual(LOCAL_FILES);
+  });
+
+  it("marks the project", () => {
+    expect(getSyncState(PROJECT_ID)).toBe("conflict");
+  });
+
+  it.each([
+    ["keepOriginal", keepOriginal, { Lab: LOCAL_FILES }],
+    ["keepCopy", keepCopy, { Lab: REMOTE_FILES }],
+    ["keepBoth", keepBoth, { Lab: LOCAL_FILES, "Lab (other device)": REMOTE_FILES }],
+  ])("is resolved on every device by %s", async (_name, resolveConflict, expectedContents) => {
+    await resolveConflict(listConflicts()[0]);
+    await jest.runAllTimersAsync();
+    expect(getSyncState(PROJECT_ID)).toBe("synced");
+    expect(await pullContents(fixture.otherDevice)).toEqual(expectedContents);
+  });
+});
