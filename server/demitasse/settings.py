@@ -21,3 +21,5 @@ class Settings(ConnectionSettings):
     runs_per_minute_per_address: int = 3600
     max_queued_run_count: int = 600
     max_unfinished_runs_per_install: int = 4
+    # 300 students who press Run at once. Keep it below max_queued_run_count.
+    max_unfinished_runs_per_address: int = 300

@@ -3,6 +3,7 @@ from hypothesis import settings
 pytest_plugins = [
     "tests.fixtures.services",
     "tests.fixtures.api",
+    "tests.fixtures.run_queue",
     "tests.fixtures.runner",
     "tests.fixtures.private_services",
 ]

@@ -10,7 +10,7 @@ from demitasse.rate_limiter import RateLimit
 from demitasse.runs.dependencies import RunStoreDependency
 from demitasse.runs.event_stream import generate_events
 from demitasse.runs.schemas import RunCreated, RunEvent, RunRequest
-from demitasse.runs.store import RunState, RunStore
+from demitasse.runs.store import QueueLimits, RunState, RunStore
 from demitasse.serving import SHUTDOWN_TIMEOUT_SECONDS
 
 router = APIRouter(prefix="/runs", tags=["runs"])
@@ -37,9 +37,12 @@ async def create_run(
     await rate_limiter.count_request(install_limit, install_id)
     address_limit = RateLimit("runs_per_address", settings.runs_per_minute_per_address, 60)
     await rate_limiter.count_request(address_limit, address_id)
-    run_id = await store.enqueue_run(
-        run, install_id, settings.max_queued_run_count, settings.max_unfinished_runs_per_install
+    queue_limits = QueueLimits(
+        max_queued_count=settings.max_queued_run_count,
+        max_install_count=settings.max_unfinished_runs_per_install,
+        max_address_count=settings.max_unfinished_runs_per_address,
     )
+    run_id = await store.enqueue_run(run, install_id, address_id, queue_limits)
     return RunCreated(run_id=run_id)
 
 

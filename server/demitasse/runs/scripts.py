@@ -2,28 +2,39 @@
 
 _KEYS = "local run, events, lease, waiting, queue, worker = unpack(KEYS)"
 
+# Returns the outcome and, with 'created', the number of other unfinished runs of the address.
 CREATE_RUN = f"""{_KEYS}
-local install_leases = KEYS[7]
-local run_id, install_id, request, phase, max_count, max_install_count, queue_timeout, ttl =
-  unpack(ARGV)
-if redis.call('EXISTS', worker) == 0 then return 'no_worker' end
+local install_leases, address_leases = KEYS[7], KEYS[8]
+local run_id, install_id, request, phase, queue_timeout, ttl,
+  max_queued_count, max_install_count, max_address_count = unpack(ARGV)
 
-for _, other_lease in ipairs(redis.call('SMEMBERS', install_leases)) do
-  if redis.call('EXISTS', other_lease) == 0 then redis.call('SREM', install_leases, other_lease) end
+local function count_unfinished_runs(leases)
+  for _, other_lease in ipairs(redis.call('SMEMBERS', leases)) do
+    if redis.call('EXISTS', other_lease) == 0 then redis.call('SREM', leases, other_lease) end
+  end
+  return redis.call('SCARD', leases)
 end
-if redis.call('SCARD', install_leases) >= tonumber(max_install_count) then return 'busy' end
+
+if redis.call('EXISTS', worker) == 0 then return {{'no_worker'}} end
+local install_count = count_unfinished_runs(install_leases)
+if install_count >= tonumber(max_install_count) then return {{'install_limit'}} end
+local address_count = count_unfinished_runs(address_leases)
+if address_count >= tonumber(max_address_count) then return {{'address_limit'}} end
 
 local now = redis.call('TIME')[1]
 redis.call('ZREMRANGEBYSCORE', waiting, '-inf', now - queue_timeout)
-if redis.call('ZCARD', waiting) >= tonumber(max_count) then return 'full' end
+if redis.call('ZCARD', waiting) >= tonumber(max_queued_count) then return {{'queue_full'}} end
 
 redis.call('ZADD', waiting, now, run_id)
 redis.call('HSET', run, 'install_id', install_id, 'request', request)
 redis.call('XADD', events, '*', 'name', 'phase', 'data', phase)
 redis.call('SET', lease, 1, 'EX', queue_timeout)
 redis.call('SADD', install_leases, lease)
-for _, key in ipairs({{run, events, waiting, install_leases}}) do redis.call('EXPIRE', key, ttl) end
-return 'created'
+redis.call('SADD', address_leases, lease)
+for _, key in ipairs({{run, events, waiting, install_leases, address_leases}}) do
+  redis.call('EXPIRE', key, ttl)
+end
+return {{'created', address_count}}
 """
 
 # arq leaves a job in its queue until the job ends, and examines it again at every poll.

@@ -22,6 +22,7 @@ QUEUE_TIMEOUT_SECONDS = 30
 LEASE_SECONDS = 5
 ACTIVE_RUN_TTL_SECONDS = 60
 FINISHED_RUN_TTL_SECONDS = 30
+PRIORITY_SECONDS_PER_RUN = 1
 
 Event = tuple[str, Schema]
 
@@ -29,6 +30,14 @@ Event = tuple[str, Schema]
 class QueueFullError(DemitasseError):
     status_code = 429
     code = "queue_full"
+
+
+@dataclass(frozen=True)
+class QueueLimits:
+    max_queued_count: int
+    # These two count unfinished runs, whether queued or in progress.
+    max_install_count: int
+    max_address_count: int
 
 
 @dataclass(frozen=True)
@@ -59,32 +68,41 @@ class RunStore:
         self._finish_script = redis.register_script(scripts.FINISH_RUN)
 
     async def enqueue_run(
-        self, request: RunRequest, install_id: str, max_queued_count: int, max_unfinished_count: int
+        self, request: RunRequest, install_id: str, address_id: str, limits: QueueLimits
     ) -> str:
         run_id = secrets.token_hex(16)
-        outcome = await self._create_script(
-            [*self._get_keys(run_id), f"{self._key_prefix}:runs:leases:{install_id}"],
+        outcome, *details = await self._create_script(
+            [
+                *self._get_keys(run_id),
+                f"{self._key_prefix}:runs:leases:{install_id}",
+                f"{self._key_prefix}:runs:address_leases:{address_id}",
+            ],
             [
                 run_id,
                 install_id,
                 request.model_dump_json(),
                 PhasePayload(phase="queued").model_dump_json(),
-                max_queued_count,
-                max_unfinished_count,
                 QUEUE_TIMEOUT_SECONDS,
                 ACTIVE_RUN_TTL_SECONDS,
+                limits.max_queued_count,
+                limits.max_install_count,
+                limits.max_address_count,
             ],
         )
-        if outcome == b"no_worker":
-            raise ServiceUnavailableError("no run worker is available")
-        if outcome == b"busy":
-            message = f"this install has {max_unfinished_count} unfinished runs"
-            raise RateLimitedError(message, {"Retry-After": "5"})
-        if outcome == b"full":
-            raise QueueFullError(f"{max_queued_count} runs are waiting", {"Retry-After": "5"})
+        if outcome != b"created":
+            raise _create_refusal_error(outcome, limits)
+
+        # arq starts the job with the earliest due time. Backdating by the address's unused share
+        # puts its run before the backlog of a busier address, and delays no run on an idle worker.
+        (address_run_count,) = details
+        unused_run_count = limits.max_address_count - address_run_count
         # The job holds only the id, so no code can reach arq's keys or log lines.
         await self._redis.enqueue_job(
-            JOB_NAME, _job_id=run_id, _queue_name=self.queue_name, _expires=ACTIVE_RUN_TTL_SECONDS
+            JOB_NAME,
+            _job_id=run_id,
+            _queue_name=self.queue_name,
+            _defer_by=-unused_run_count * PRIORITY_SECONDS_PER_RUN,
+            _expires=ACTIVE_RUN_TTL_SECONDS,
         )
         return run_id
 
@@ -151,6 +169,21 @@ class RunStore:
             self.queue_name,
             self._worker_key,
         ]
+
+
+def _create_refusal_error(outcome: bytes, limits: QueueLimits) -> DemitasseError:
+    headers = {"Retry-After": "5"}
+    errors_by_outcome = {
+        b"no_worker": ServiceUnavailableError("no run worker is available"),
+        b"install_limit": RateLimitedError(
+            f"this install has {limits.max_install_count} unfinished runs", headers
+        ),
+        b"address_limit": RateLimitedError(
+            f"this address has {limits.max_address_count} unfinished runs", headers
+        ),
+        b"queue_full": QueueFullError(f"{limits.max_queued_count} runs are waiting", headers),
+    }
+    return errors_by_outcome[outcome]
 
 
 def _get_time_ms() -> int:
