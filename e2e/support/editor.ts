@@ -9,7 +9,8 @@ export async function openCode(page: Page, source: string, options = {}) {
   await getCodeArea(page).focus();
   await page.keyboard.press("ControlOrMeta+End");
   const charactersAfterCursor = source.split("‸")[1] ?? "";
-  for (const _character of charactersAfterCursor) await page.keyboard.press("ArrowLeft");
+  for (let index = 0; index < charactersAfterCursor.length; index++)
+    await page.keyboard.press("ArrowLeft");
 }
 
 /** Waits until the editor shows `expectedCode`. Only for files that fit the viewport. */

@@ -1,13 +1,13 @@
-import type { ImportEntry } from "../domain/transfer/importTypes";
+import type { IncomingFile } from "../domain/transfer/importTypes";
 
 export type OutgoingFile = { name: string; bytes: Uint8Array };
 
 /** Moves files between this app and others. */
 export type FileTransfer = {
   /** Resolves with no files when the user cancels. */
-  pickFiles: () => Promise<ImportEntry[]>;
+  pickFiles: () => Promise<IncomingFile[]>;
   /** Returns the files behind a link for which `isIncomingFileUrl` holds. */
-  receiveFiles: (url: string) => Promise<ImportEntry[]>;
+  receiveFiles: (url: string) => Promise<IncomingFile[]>;
   /** Opens the share sheet, which includes nearby devices. */
   shareFile: (file: OutgoingFile) => Promise<void>;
 };

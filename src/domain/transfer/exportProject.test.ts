@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { createProjectZip, getZipFileName } from "./exportProject";
 import { planImport } from "./planImport";
-import { createEntry } from "./testing/zipFixture";
+import { createIncomingFile } from "./testing/zipFixture";
 
 const PROJECT = {
   name: "Lab: 1/2",
@@ -12,7 +12,7 @@ const PROJECT = {
 };
 
 async function exportAndImport(files) {
-  return planImport([createEntry("x.zip", await createProjectZip(PROJECT, files))]);
+  return planImport([createIncomingFile("x.zip", await createProjectZip(PROJECT, files))]);
 }
 
 it("keeps the name, Java version, main class and empty directories", async () => {

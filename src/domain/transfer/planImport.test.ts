@@ -1,20 +1,20 @@
 import JSZip from "jszip";
 
 import { planImport } from "./planImport";
-import { createEntry, createZipBytes, MAIN_SOURCE } from "./testing/zipFixture";
+import { createIncomingFile, createZipBytes, MAIN_SOURCE } from "./testing/zipFixture";
 
 const APP_SOURCE = "package com.shop;\npublic class App { public static void main(String[] a) {} }";
 const TEST_SOURCE = "import org.junit.jupiter.api.Test;\nclass AppTest {}";
 
 async function planZip(contentsByPath, zipName = "lab.zip") {
-  return planImport([createEntry(zipName, await createZipBytes(contentsByPath))]);
+  return planImport([createIncomingFile(zipName, await createZipBytes(contentsByPath))]);
 }
 
 /** Overwrites a placeholder in the headers with a name that JSZip would not write. */
 async function planZipWithRawName(contentsByPath, placeholder, rawName) {
   const text = (await createZipBytes(contentsByPath)).toString("latin1");
   const bytes = Buffer.from(text.replaceAll(placeholder, rawName), "latin1");
-  return planImport([createEntry("lab.zip", bytes)]);
+  return planImport([createIncomingFile("lab.zip", bytes)]);
 }
 
 function listPaths(files) {
@@ -189,7 +189,7 @@ it("refuses a symbolic link", async () => {
   const zip = new JSZip().file("Link.java", "Main.java", { unixPermissions: 0o120777 });
   const bytes = await zip.generateAsync({ type: "nodebuffer", platform: "UNIX" });
 
-  expect(await planImport([createEntry("lab.zip", bytes)])).toMatchObject({
+  expect(await planImport([createIncomingFile("lab.zip", bytes)])).toMatchObject({
     files: [],
     refused: [{ path: "Link.java", reason: expect.stringMatching(/link/) }],
   });
@@ -215,28 +215,42 @@ it("refuses a zip that unpacks past 4 MB", async () => {
   await expect(planZip(contentsByPath)).rejects.toThrow("lab.zip unpacks to more than 4 MB");
 });
 
-it("makes one project of several loose files", async () => {
+it("refuses a zip bomb of many oversized entries", async () => {
+  const content = Buffer.alloc(12_000_000, "a");
+  const contentsByPath = { "a.txt": content, "b.txt": content, "c.txt": content, "d.txt": content };
+
+  await expect(planZip(contentsByPath)).rejects.toThrow("lab.zip unpacks to more than 4 MB");
+});
+
+it("refuses an oversized standalone file without reading it", async () => {
+  const file = { name: "big.txt", sizeBytes: 2_000_000, readBytes: jest.fn() };
+
+  expect((await planImport([file])).refused).toMatchObject([{ path: "big.txt" }]);
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+it("makes one project of several standalone files", async () => {
   const plan = await planImport([
-    createEntry("Item.java", "class Item {}"),
-    createEntry("App.java", APP_SOURCE),
+    createIncomingFile("Item.java", "class Item {}"),
+    createIncomingFile("App.java", APP_SOURCE),
   ]);
   expect(plan).toMatchObject({ name: "App", mainFile: "App.java", files: { length: 2 } });
 });
 
 it("names a repeated download after its class", async () => {
-  const plan = await planImport([createEntry("Main (1).java", MAIN_SOURCE)]);
+  const plan = await planImport([createIncomingFile("Main (1).java", MAIN_SOURCE)]);
   expect(listPaths(plan.files)).toEqual(["Main.java"]);
 });
 
 it("does not let a renamed download displace Main.java", async () => {
   const plan = await planImport([
-    createEntry("Item (1).java", "class Item {}"),
-    createEntry("Main.java", MAIN_SOURCE),
+    createIncomingFile("Item (1).java", "class Item {}"),
+    createIncomingFile("Main.java", MAIN_SOURCE),
   ]);
   expect(listPaths(plan.files)).toEqual(["Item (1).java", "Main.java"]);
 });
 
 it("keeps the name of package-info.java", async () => {
-  const plan = await planImport([createEntry("package-info.java", "package shop;")]);
+  const plan = await planImport([createIncomingFile("package-info.java", "package shop;")]);
   expect(listPaths(plan.files)).toEqual(["package-info.java"]);
 });

@@ -8,9 +8,15 @@ import {
 } from "../fileTree";
 import { findMainFile } from "../java/mainMethod";
 import { MAX_FILE_BYTES, MAX_PROJECT_FILE_COUNT } from "../project";
-import { type ImportedFile, type ImportEntry, ImportError, type ImportPlan } from "./importTypes";
 import {
-  createLoosePathMapper,
+  type ImportedFile,
+  type ImportEntry,
+  ImportError,
+  type ImportPlan,
+  type IncomingFile,
+} from "./importTypes";
+import {
+  createStandalonePathMapper,
   createZipPathMapper,
   hasUndecodedBytes,
   stripDirectory,
@@ -52,7 +58,7 @@ function assignPaths(
   return result;
 }
 
-async function planForeignFiles(
+async function planExternalFiles(
   entries: ImportEntry[],
   sourceName: string,
   getPathMapper: (files: ImportedFile[]) => (file: ImportedFile) => string,
@@ -76,8 +82,8 @@ async function planForeignFiles(
 
 async function readManifest(entry: ImportEntry, zipName: string): Promise<ProjectManifest> {
   const message = `${MANIFEST_FILE_NAME} in ${zipName} is damaged, or comes from a newer version of the app.`;
-  if (entry.sizeBytes > MAX_FILE_BYTES) throw new ImportError(message);
-  const bytes = await entry.readBytes();
+  const bytes = await entry.readBytes(MAX_FILE_BYTES);
+  if (!bytes) throw new ImportError(message);
   try {
     return manifestSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
   } catch (cause) {
@@ -85,7 +91,7 @@ async function readManifest(entry: ImportEntry, zipName: string): Promise<Projec
   }
 }
 
-async function planOwnExport(
+async function planAppExport(
   entries: ImportEntry[],
   manifestEntry: ImportEntry,
   zipName: string,
@@ -112,32 +118,40 @@ async function planOwnExport(
   };
 }
 
-async function planZip(zip: ImportEntry): Promise<ImportPlan> {
+async function planZip(zip: IncomingFile): Promise<ImportPlan> {
   const entries = normalizeEntries(await listZipEntries(zip));
   // An export that was unpacked and zipped again has its manifest inside one wrapper directory.
   const manifestEntry = entries.find(
     ({ name }) => getBaseName(name) === MANIFEST_FILE_NAME && listAncestorPaths(name).length <= 1,
   );
-  if (manifestEntry) return planOwnExport(entries, manifestEntry, zip.name);
+  if (manifestEntry) return planAppExport(entries, manifestEntry, zip.name);
   const name = zip.name.replace(/(?:-main|-master)?\.zip$/i, "").trim() || DEFAULT_PROJECT_NAME;
-  return { ...(await planForeignFiles(entries, zip.name, createZipPathMapper)), name };
+  return { ...(await planExternalFiles(entries, zip.name, createZipPathMapper)), name };
 }
 
-async function planLooseFiles(looseFiles: ImportEntry[]): Promise<ImportPlan> {
-  const plan = await planForeignFiles(
-    normalizeEntries(looseFiles),
+function convertToEntry({ name, sizeBytes, readBytes }: IncomingFile): ImportEntry {
+  return {
+    name,
+    isSymbolicLink: false,
+    readBytes: async (maxBytes) => (sizeBytes > maxBytes ? null : readBytes()),
+  };
+}
+
+async function planStandaloneFiles(incomingFiles: IncomingFile[]): Promise<ImportPlan> {
+  const plan = await planExternalFiles(
+    normalizeEntries(incomingFiles.map(convertToEntry)),
     "Your selection",
-    createLoosePathMapper,
+    createStandalonePathMapper,
   );
   const name =
     (plan.mainFile || plan.files[0]?.path)?.replace(/\.\w+$/, "") ?? DEFAULT_PROJECT_NAME;
   return { ...plan, name };
 }
 
-/** Plans the project for one zip or several loose files. Stores nothing. */
-export async function planImport(incomingFiles: ImportEntry[]): Promise<ImportPlan> {
+/** Plans the project for one zip or several standalone files. Stores nothing. */
+export async function planImport(incomingFiles: IncomingFile[]): Promise<ImportPlan> {
   const zip = incomingFiles.find(({ name }) => /\.zip$/i.test(name));
-  if (!zip) return planLooseFiles(incomingFiles);
+  if (!zip) return planStandaloneFiles(incomingFiles);
   if (incomingFiles.length > 1)
     throw new ImportError(`Import ${zip.name} on its own, without other files.`);
   return planZip(zip);

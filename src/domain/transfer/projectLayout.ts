@@ -54,7 +54,7 @@ function createLayoutMapper(files: FileContent[]): PathMapper {
 }
 
 /** Gives a file its preferred path, or its original one if another file prefers the same. */
-function preferUniquePaths(
+function createCollisionFreeMapper(
   files: FileContent[],
   getPreferredPath: PathMapper,
   getOriginalPath: PathMapper,
@@ -78,14 +78,14 @@ export function createZipPathMapper(files: FileContent[]): PathMapper {
     const path = getLayoutPath(file);
     return hasUndecodedBytes(path) && path.endsWith(".java") ? getRequiredPath(file.content) : path;
   };
-  return preferUniquePaths(files, getPreferredPath, getLayoutPath);
+  return createCollisionFreeMapper(files, getPreferredPath, getLayoutPath);
 }
 
 /** A download such as "Main (1).java" gets the name that its class requires. */
-export function createLoosePathMapper(files: FileContent[]): PathMapper {
+export function createStandalonePathMapper(files: FileContent[]): PathMapper {
   const getPreferredPath: PathMapper = ({ path, content }) =>
     path === "package-info.java" || validateNewFileName(path) === null
       ? path
       : getRequiredFileName(content);
-  return preferUniquePaths(files, getPreferredPath, ({ path }) => path);
+  return createCollisionFreeMapper(files, getPreferredPath, ({ path }) => path);
 }

@@ -2,6 +2,7 @@ import { listAncestorPaths } from "../fileTree";
 import { MAX_PROJECT_BYTES, MAX_PROJECT_FILE_COUNT } from "../project";
 import { countUtf8Bytes } from "../utf8";
 import {
+  createSizeLimitError,
   type ExcludedFile,
   type ImportedFile,
   type ImportEntry,
@@ -36,25 +37,14 @@ export function normalizeEntryPath(name: string): string {
     .replace(/\.(?:java|txt|class)$/i, (extension) => extension.toLowerCase());
 }
 
-function assertWithinLimits(
-  sourceName: string,
-  fileCount: number,
-  sizeBytes: number,
-  factor: number,
-): void {
-  if (fileCount > MAX_PROJECT_FILE_COUNT * factor) {
-    throw new ImportError(
-      `${sourceName} has more than ${MAX_PROJECT_FILE_COUNT} source and text files, the limit for a project.`,
-    );
-  }
-  if (sizeBytes > MAX_PROJECT_BYTES * factor) {
-    throw new ImportError(
-      `${sourceName} unpacks to more than ${MAX_PROJECT_BYTES / 1024 / 1024} MB of text, the limit for a project.`,
-    );
-  }
+function assertFileCount(sourceName: string, fileCount: number, maxFileCount: number): void {
+  if (fileCount <= maxFileCount) return;
+  throw new ImportError(
+    `${sourceName} has more than ${MAX_PROJECT_FILE_COUNT} source and text files, the limit for a project.`,
+  );
 }
 
-/** Classifies the entries by path and declared size, without reading any. */
+/** Classifies the entries by path and file type, without reading any. */
 function selectEntries(
   entries: ImportEntry[],
   isFromOtherTool: boolean,
@@ -65,21 +55,19 @@ function selectEntries(
   const selected: ImportEntry[] = [];
   for (const entry of entries) {
     const path = entry.name;
-    const skip =
+    const exclusion =
       (isFromOtherTool ? findToolFile(path, directories) : null) ?? findUnusableFile(path);
     if (ESCAPING_PATH.test(path))
       refused.push({ path, reason: "Its path leads outside the project." });
-    else if (skip) skippedByPath.set(skip.path, skip);
+    else if (exclusion) skippedByPath.set(exclusion.path, exclusion);
     else if (entry.isSymbolicLink)
       refused.push({ path, reason: "A link to another file, with no text of its own." });
-    else if (entry.sizeBytes > MAX_ENCODED_FILE_BYTES)
-      refused.push({ path, reason: OVERSIZED_REASON });
     else selected.push(entry);
   }
   return { selected, refused, skipped: [...skippedByPath.values()] };
 }
 
-/** A test's helpers and data go with it when they share its src/test directory. */
+/** Includes the helpers and data that share a test's src/test directory. */
 function findTestFiles(files: ImportedFile[]): Set<ImportedFile> {
   const tests = files.filter(
     ({ path, content }) => path.endsWith(".java") && needsTestLibrary(content),
@@ -99,12 +87,16 @@ export async function readEntries(
   { sourceName, isFromOtherTool }: ReadOptions,
 ): Promise<ReadResult> {
   const { selected, skipped, refused } = selectEntries(entries, isFromOtherTool);
-  const declaredBytes = selected.reduce((total, entry) => total + entry.sizeBytes, 0);
-  assertWithinLimits(sourceName, selected.length, declaredBytes, READ_LIMIT_FACTOR);
+  assertFileCount(sourceName, selected.length, MAX_PROJECT_FILE_COUNT * READ_LIMIT_FACTOR);
 
   const decodedFiles: ImportedFile[] = [];
+  let readByteCount = 0;
   for (const { name: path, readBytes } of selected) {
-    const text = decodeSourceText(await readBytes());
+    const bytes = await readBytes(MAX_ENCODED_FILE_BYTES);
+    readByteCount += bytes?.length ?? 0;
+    if (readByteCount > MAX_PROJECT_BYTES * READ_LIMIT_FACTOR)
+      throw createSizeLimitError(sourceName);
+    const text = bytes ? decodeSourceText(bytes) : { reason: OVERSIZED_REASON };
     if ("reason" in text) refused.push({ path, reason: text.reason });
     else decodedFiles.push({ path, ...text });
   }
@@ -113,6 +105,7 @@ export async function readEntries(
   for (const { path } of testFiles) skipped.push({ path, reason: TEST_SOURCE_REASON });
   const files = decodedFiles.filter((file) => !testFiles.has(file));
   const sizeBytes = files.reduce((total, file) => total + countUtf8Bytes(file.content), 0);
-  assertWithinLimits(sourceName, files.length, sizeBytes, 1);
+  assertFileCount(sourceName, files.length, MAX_PROJECT_FILE_COUNT);
+  if (sizeBytes > MAX_PROJECT_BYTES) throw createSizeLimitError(sourceName);
   return { files, skipped, refused };
 }

@@ -1,44 +1,57 @@
-import { buf as computeCrc32 } from "crc-32";
 import JSZip from "jszip";
 
-import { type ImportEntry, ImportError } from "./importTypes";
+import {
+  createSizeLimitError,
+  type ImportEntry,
+  ImportError,
+  type IncomingFile,
+} from "./importTypes";
 
 const MAX_ZIP_BYTES = 50 * 1024 * 1024;
+// Counts oversized entries too, so that many of them cannot make the import slow.
+const MAX_INFLATED_BYTES = 32 * 1024 * 1024;
 // The format allows 65,535 bytes, and listing a path's ancestors is quadratic in its length.
 const MAX_ENTRY_NAME_LENGTH = 1024;
 
 const FILE_TYPE_MASK = 0o170000;
 const SYMBOLIC_LINK_FILE_TYPE = 0o120000;
 
-// JSZip's types omit both members. `internalStream` is documented. `_data` is the only access to
-// an entry's header, and holds neither field for an empty entry.
+// `internalStream` is documented, but JSZip's types omit it.
 type ZipObject = JSZip.JSZipObject & {
-  _data: { uncompressedSize?: number; crc32?: number };
   internalStream: (type: "uint8array") => JSZip.JSZipStreamHelper<Uint8Array>;
 };
 
-/** Stops inflating as soon as the data exceeds the size that the entry declares. */
-function inflateEntry(entry: ZipObject, sizeBytes: number): Promise<Uint8Array> {
+/** `bytes` is null if inflation stopped at the limit. */
+type InflateResult = { bytes: Uint8Array | null; inflatedByteCount: number };
+
+/** Stops after the block of compressed input whose output exceeds `maxBytes`. */
+function inflateEntry(entry: ZipObject, maxBytes: number): Promise<InflateResult> {
   return new Promise((resolve, reject) => {
-    const bytes = new Uint8Array(sizeBytes);
-    let offset = 0;
     const stream = entry.internalStream("uint8array");
+    let inflatedByteCount = 0;
     stream.on("data", (chunk) => {
-      if (offset + chunk.length <= sizeBytes) {
-        bytes.set(chunk, offset);
-      } else {
-        stream.pause();
-        reject(new Error(`entry inflates past its declared ${sizeBytes} bytes`));
-      }
-      offset += chunk.length;
+      inflatedByteCount += chunk.length;
+      if (inflatedByteCount <= maxBytes) return;
+      stream.pause();
+      // The rest of the current block still arrives, synchronously, and must be counted.
+      queueMicrotask(() => resolve({ bytes: null, inflatedByteCount }));
     });
-    stream.on("error", reject);
-    stream.on("end", () => {
-      if (offset === sizeBytes && computeCrc32(bytes) === (entry._data.crc32 ?? 0)) resolve(bytes);
-      else reject(new Error("entry does not match its declared size and CRC-32"));
-    });
-    stream.resume();
+    stream.accumulate().then((bytes) => resolve({ bytes, inflatedByteCount }), reject);
   });
+}
+
+/**
+ * JSZip checks CRC-32 only on load and for every entry, which would inflate a zip bomb in full, so
+ * `entry` is checked in a zip of its own. JSZip copies the data and the stored CRC-32 when the
+ * compression method is unchanged, and does not expose the method, so both are tried.
+ */
+async function verifyChecksum(entry: ZipObject): Promise<void> {
+  const zip = new JSZip();
+  zip.files = { entry };
+  for (const compression of ["STORE", "DEFLATE"] as const) {
+    const bytes = await zip.generateAsync({ type: "uint8array", compression });
+    await JSZip.loadAsync(bytes, { checkCRC32: true });
+  }
 }
 
 function describeLoadError(error: unknown): string {
@@ -50,7 +63,7 @@ function describeLoadError(error: unknown): string {
   return "is damaged, or is not a zip file";
 }
 
-async function loadZipObjects(file: ImportEntry): Promise<ZipObject[]> {
+async function loadZipObjects(file: IncomingFile): Promise<ZipObject[]> {
   if (file.sizeBytes > MAX_ZIP_BYTES) {
     throw new ImportError(
       `${file.name} is larger than ${MAX_ZIP_BYTES / 1024 / 1024} MB. Zip only the source folder.`,
@@ -58,7 +71,7 @@ async function loadZipObjects(file: ImportEntry): Promise<ZipObject[]> {
   }
   const bytes = await file.readBytes();
   // `zip.files` is keyed by the resolved name, so "../Main.java" or a second "Main.java" would
-  // replace "Main.java" unnoticed. The proxy receives every entry.
+  // replace "Main.java" silently. The proxy receives every entry.
   const entries: ZipObject[] = [];
   const zip = new JSZip();
   zip.files = new Proxy(zip.files, {
@@ -78,28 +91,37 @@ async function loadZipObjects(file: ImportEntry): Promise<ZipObject[]> {
   return entries;
 }
 
-function createImportEntry(entry: ZipObject, zipName: string): ImportEntry {
+function getOriginalName(entry: ZipObject, zipName: string): string {
   const name = entry.unsafeOriginalName ?? entry.name;
-  if (name.length > MAX_ENTRY_NAME_LENGTH) {
-    throw new ImportError(
-      `${zipName} has a path longer than ${MAX_ENTRY_NAME_LENGTH} characters: ${name.slice(0, 40)}…`,
-    );
-  }
-  // JSZip reads the field as a signed integer.
-  const sizeBytes = (entry._data.uncompressedSize ?? 0) >>> 0;
-  return {
-    name,
-    sizeBytes,
-    isSymbolicLink: (Number(entry.unixPermissions) & FILE_TYPE_MASK) === SYMBOLIC_LINK_FILE_TYPE,
-    readBytes: () =>
-      inflateEntry(entry, sizeBytes).catch((cause: unknown) => {
-        throw new ImportError(`${zipName} is damaged: ${name} cannot be unpacked.`, { cause });
-      }),
-  };
+  if (name.length <= MAX_ENTRY_NAME_LENGTH) return name;
+  throw new ImportError(
+    `${zipName} has a path longer than ${MAX_ENTRY_NAME_LENGTH} characters: ${name.slice(0, 40)}…`,
+  );
 }
 
 /** Lists the files of a zip under their original names, which can repeat and contain "..". */
-export async function listZipEntries(file: ImportEntry): Promise<ImportEntry[]> {
-  const entries = await loadZipObjects(file);
-  return entries.filter((entry) => !entry.dir).map((entry) => createImportEntry(entry, file.name));
+export async function listZipEntries(file: IncomingFile): Promise<ImportEntry[]> {
+  let totalByteCount = 0;
+
+  async function readEntry(entry: ZipObject, maxBytes: number): Promise<Uint8Array | null> {
+    if (totalByteCount > MAX_INFLATED_BYTES) throw createSizeLimitError(file.name);
+    try {
+      const { bytes, inflatedByteCount } = await inflateEntry(entry, maxBytes);
+      totalByteCount += inflatedByteCount;
+      if (bytes) await verifyChecksum(entry);
+      return bytes;
+    } catch (cause) {
+      throw new ImportError(`${file.name} is damaged: ${entry.name} cannot be unpacked.`, {
+        cause,
+      });
+    }
+  }
+
+  return (await loadZipObjects(file))
+    .filter((entry) => !entry.dir)
+    .map((entry) => ({
+      name: getOriginalName(entry, file.name),
+      isSymbolicLink: (Number(entry.unixPermissions) & FILE_TYPE_MASK) === SYMBOLIC_LINK_FILE_TYPE,
+      readBytes: (maxBytes) => readEntry(entry, maxBytes),
+    }));
 }

@@ -2,17 +2,17 @@ import { randomUUID } from "expo-crypto";
 
 import type { Project } from "../../domain/project";
 import { createUniqueProjectName } from "../../domain/projectName";
-import { type ImportEntry, ImportError, type ImportPlan } from "../../domain/transfer/importTypes";
+import { type IncomingFile, ImportError, type ImportPlan } from "../../domain/transfer/importTypes";
 import { planImport } from "../../domain/transfer/planImport";
 import { settings$ } from "../settings";
 import { createProject } from "./projectActions";
 import { listProjectNames } from "./projectStore";
 
 // The route carries only an id. A path in it would let any link name a file for the app to read.
-let pendingImport: { id: string; loadFiles: () => Promise<ImportEntry[]> } | undefined;
+let pendingImport: { id: string; loadFiles: () => Promise<IncomingFile[]> } | undefined;
 
 /** Returns the id for the Import screen's route. */
-export function registerImport(loadFiles: () => Promise<ImportEntry[]>): string {
+export function registerImport(loadFiles: () => Promise<IncomingFile[]>): string {
   pendingImport = { id: randomUUID(), loadFiles };
   return pendingImport.id;
 }

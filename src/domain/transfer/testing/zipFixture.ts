@@ -2,7 +2,7 @@ import JSZip from "jszip";
 
 export const MAIN_SOURCE = "public class Main { public static void main(String[] args) {} }\n";
 
-export function createEntry(name, content) {
+export function createIncomingFile(name, content) {
   const bytes = typeof content === "string" ? new TextEncoder().encode(content) : content;
   return { name, sizeBytes: bytes.length, readBytes: async () => bytes };
 }
