@@ -55,7 +55,8 @@ export function buildContent(pathFilters: string[] = []): { content: Content; er
 
 function matchesFilters(sourcePath: string, pathFilters: string[]): boolean {
   return (
-    pathFilters.length === 0 || pathFilters.some((filter) => `content/${sourcePath}`.includes(filter))
+    pathFilters.length === 0 ||
+    pathFilters.some((filter) => `content/${sourcePath}`.includes(filter))
   );
 }
 

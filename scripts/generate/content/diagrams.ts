@@ -24,7 +24,10 @@ export function parseDiagram(svg: string): string {
   });
   parser.on("closetag", () => inheritedAttributes.pop());
   parser.write(svg).close();
-  return svg.replace(/>\s*\n\s*</g, "><").replace(/(?<=>)[^<]*&[^<]*/g, convertToCdata).trim();
+  return svg
+    .replace(/>\s*\n\s*</g, "><")
+    .replace(/(?<=>)[^<]*&[^<]*/g, convertToCdata)
+    .trim();
 }
 
 /** react-native-svg draws an entity such as `&lt;` literally, but it does read CDATA. */

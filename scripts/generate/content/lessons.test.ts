@@ -23,7 +23,11 @@ it.each([
   ["a sample without a result", '```java run title="One"\nint a;\n```', /must follow the sample/],
   ["an unknown attribute", SAMPLE.replace("run", "run jav=8"), /Unrecognized key: "jav"/],
   ["a long code line", SAMPLE.replace("(1)", `(${"1".repeat(30)})`), /51 characters, limit 44/],
-  ["an output fence without a sample", `${SAMPLE}\nText\n\`\`\`output\n2\n\`\`\``, /unexpected fence/],
+  [
+    "an output fence without a sample",
+    `${SAMPLE}\nText\n\`\`\`output\n2\n\`\`\``,
+    /unexpected fence/,
+  ],
   ["a diagram without a description", `${SAMPLE}\n\n![](diagram:loop)`, /needs a description/],
 ])("rejects %s", (_, body, expectedMessage) => {
   expect(() => parseLessonBody(body)).toThrow(expectedMessage);

@@ -47,7 +47,8 @@ export function extractSamples(
 
 function parseSample(fence: Fence, attachments: Fence[], defaultJavaVersion: JavaVersion): Sample {
   const attributes = parseAttributes(fence.info.replace(SAMPLE_INFO, ""));
-  const getContent = (info: string): string | undefined => attachments.find((item) => item.info === info)?.content;
+  const getContent = (info: string): string | undefined =>
+    attachments.find((item) => item.info === info)?.content;
   const output = getContent("output");
   const error = parseError(getContent("exception"), getContent("compile-error"));
   if (output === undefined && error === null) {

@@ -36,11 +36,27 @@ it("leaves a text block that looks like a declaration inside main", () => {
 });
 
 it("keeps every line of a snippet", () => {
-  const lineArbitrary = fc.constantFrom("class A {", "}", "  int a;", "static int b;", "// c", "d();");
+  const lineArbitrary = fc.constantFrom(
+    "class A {",
+    "}",
+    "  int a;",
+    "static int b;",
+    "// c",
+    "d();",
+  );
   fc.assert(
     fc.property(fc.array(lineArbitrary, { minLength: 1 }), (lines) => {
-      const wrapperLines = ["public class Main {", "public static void main(String[] args) {", "}", "}"];
-      const sortLines = (items) => items.map((line) => line.trim()).filter(Boolean).sort();
+      const wrapperLines = [
+        "public class Main {",
+        "public static void main(String[] args) {",
+        "}",
+        "}",
+      ];
+      const sortLines = (items) =>
+        items
+          .map((line) => line.trim())
+          .filter(Boolean)
+          .sort();
       const actualLines = wrapSnippet(lines.join("\n"), false).split("\n");
       expect(sortLines(actualLines)).toEqual(sortLines([...lines, ...wrapperLines]));
     }),

@@ -31,7 +31,10 @@ export function parseYaml<Output>(schema: z.ZodType<Output>, text: string): Outp
   return parseWithSchema(schema, parseYamlText(text, { schema: "failsafe" }));
 }
 
-export function parseFrontMatter<Output>(schema: z.ZodType<Output>, text: string): { attributes: Output; body: string } {
+export function parseFrontMatter<Output>(
+  schema: z.ZodType<Output>,
+  text: string,
+): { attributes: Output; body: string } {
   const [, yaml, body] = /^---\n(.*?)\n---\n(.*)$/s.exec(text) ?? [];
   if (yaml === undefined || body === undefined) {
     throw new Error("the file must start with front matter between two --- lines");

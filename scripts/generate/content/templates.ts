@@ -17,7 +17,11 @@ const manifestSchema = z.strictObject({
 });
 
 /** `sourcePath` is `templates/<number>-<id>/template.yaml`. */
-export function parseTemplate(sourcePath: string, manifest: string, files: FileContent[]): Template {
+export function parseTemplate(
+  sourcePath: string,
+  manifest: string,
+  files: FileContent[],
+): Template {
   const id = /^templates\/\d+-([^/]+)\/template\.yaml$/.exec(sourcePath)?.[1];
   if (id === undefined) throw new Error("the directory must be templates/<number>-<id>");
 

@@ -7,7 +7,9 @@ it("replaces a colour token in an attribute", () => {
 });
 
 it("replaces a font token in an attribute", () => {
-  expect(applyDiagramTheme('<text font-family="mono"/>', THEME)).toBe('<text font-family="Mono-Regular"/>');
+  expect(applyDiagramTheme('<text font-family="mono"/>', THEME)).toBe(
+    '<text font-family="Mono-Regular"/>',
+  );
 });
 
 it("does not replace a token in text content", () => {

@@ -34,7 +34,10 @@ export interface DiagramTheme {
 export function applyDiagramTheme(svg: string, theme: DiagramTheme): string {
   return svg
     .replace(/="var\(--(\w+)\)"/g, (_, token: ColorToken) => `="${theme.colors[token]}"`)
-    .replace(/font-family="(\w+)"/g, (_, token: FontToken) => `font-family="${theme.fonts[token]}"`);
+    .replace(
+      /font-family="(\w+)"/g,
+      (_, token: FontToken) => `font-family="${theme.fonts[token]}"`,
+    );
 }
 
 /** Returns width divided by height, from the `viewBox` attribute. */
