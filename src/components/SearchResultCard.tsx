@@ -37,7 +37,7 @@ export function SearchResultCard(props: SearchResultCardProps): ReactElement {
         <Text variant="rowTitle" numberOfLines={2}>
           <HighlightedText text={title} />
         </Text>
-        {entry.body !== "" && (
+        {entry.getBody().text !== "" && (
           <Text variant={isCode ? "code" : "caption"} color="textSecondary" numberOfLines={2}>
             <Excerpt entry={entry} />
           </Text>

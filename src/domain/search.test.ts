@@ -10,8 +10,8 @@ import {
 } from "./search";
 
 const entries = [
-  createSearchEntry("lists", "Lists", "A list keeps order, and a map does not."),
-  createSearchEntry("maps", "Maps", "Count words with i++ and a key."),
+  createSearchEntry("lists", "Lists", () => "A list keeps order, and a map does not."),
+  createSearchEntry("maps", "Maps", () => "Count words with i++ and a key."),
 ];
 
 function searchItems(query) {
@@ -35,7 +35,7 @@ it("returns every entry in order for a blank query", () => {
 });
 
 it("starts an excerpt at a word shortly before the match", () => {
-  const entry = createSearchEntry(null, "", `${"filler ".repeat(40)}needle end`);
+  const entry = createSearchEntry(null, "", () => `${"filler ".repeat(40)}needle end`);
   expect(getExcerpt(entry, ["needle"])).toBe("…filler filler filler filler needle end");
 });
 
@@ -46,7 +46,7 @@ it("includes the matched term in every excerpt", () => {
   });
   fc.assert(
     fc.property(textArbitrary, textArbitrary, (before, after) => {
-      const entry = createSearchEntry(null, "", `${before}Needle${after}`);
+      const entry = createSearchEntry(null, "", () => `${before}Needle${after}`);
       expect(getExcerpt(entry, ["needle"])).toContain("Needle");
     }),
     { seed: 1 },
@@ -72,4 +72,18 @@ it("keeps the whole text when splitting by any query", () => {
 
 it("strips Markdown markers and keeps the words", () => {
   expect(stripMarkdown("## Use `var`\n- **now**\n![](sample:0)").trim()).toBe("Use var\nnow");
+});
+
+it("reads no body for an empty query", () => {
+  const readBody = jest.fn(() => "");
+
+  searchEntries([createSearchEntry(null, "Lists", readBody)], []);
+
+  expect(readBody).not.toHaveBeenCalled();
+});
+
+it("puts an excerpt on one line", () => {
+  const entry = createSearchEntry(null, "", () => " one\ttwo \n three\nfour");
+
+  expect(getExcerpt(entry, [])).toBe("one two three four");
 });

@@ -4,9 +4,14 @@ const EXCERPT_CONTEXT_LENGTH = 30;
 /** An item with its text lowercased once, so that a keystroke costs only substring searches. */
 export interface SearchEntry<Item> {
   item: Item;
-  body: string;
   lowercaseTitle: string;
-  lowercaseBody: string;
+  /** Normalizes the body on the first call. An unfiltered list calls it only for visible rows. */
+  getBody: () => SearchBody;
+}
+
+interface SearchBody {
+  text: string;
+  lowercaseText: string;
 }
 
 export interface TextSpan {
@@ -17,15 +22,20 @@ export interface TextSpan {
 export function createSearchEntry<Item>(
   item: Item,
   title: string,
-  body: string,
+  readBody: () => string,
 ): SearchEntry<Item> {
-  const singleLineBody = body.replace(/\s+/g, " ").trim();
+  let body: SearchBody | undefined;
   return {
     item,
-    body: singleLineBody,
     lowercaseTitle: convertToLowercase(title),
-    lowercaseBody: convertToLowercase(singleLineBody),
+    getBody: () => (body ??= createSearchBody(readBody())),
   };
+}
+
+function createSearchBody(source: string): SearchBody {
+  // The pattern skips single spaces, which are most of the whitespace and need no replacement.
+  const text = source.replace(/\s{2,}|[^\S ]/g, " ").trim();
+  return { text, lowercaseText: convertToLowercase(text) };
 }
 
 export function parseSearchTerms(query: string): string[] {
@@ -43,7 +53,7 @@ export function searchEntries<Item>(
   const matchesByRank: SearchEntry<Item>[][] = [...terms, ""].map(() => []);
   for (const entry of entries) {
     const termsOutsideTitle = terms.filter((term) => !entry.lowercaseTitle.includes(term));
-    if (termsOutsideTitle.every((term) => entry.lowercaseBody.includes(term))) {
+    if (termsOutsideTitle.every((term) => entry.getBody().lowercaseText.includes(term))) {
       matchesByRank[termsOutsideTitle.length]?.push(entry);
     }
   }
@@ -52,7 +62,7 @@ export function searchEntries<Item>(
 
 /** Returns the part of the body around the first term that it contains, or else its start. */
 export function getExcerpt(entry: SearchEntry<unknown>, terms: string[]): string {
-  const { body, lowercaseBody } = entry;
+  const { text: body, lowercaseText: lowercaseBody } = entry.getBody();
   const matchIndex = terms.map((term) => lowercaseBody.indexOf(term)).find((index) => index >= 0);
   if (matchIndex === undefined || matchIndex <= EXCERPT_CONTEXT_LENGTH) {
     return truncateText(body);

@@ -53,5 +53,5 @@ function createQuestionEntry({
 }
 
 function createEntry(item: SearchItem, texts: string[]): SearchEntry<SearchItem> {
-  return createSearchEntry(item, item.title, texts.join(" "));
+  return createSearchEntry(item, item.title, () => texts.join(" "));
 }

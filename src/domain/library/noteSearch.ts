@@ -6,7 +6,8 @@ const entriesByNote = new WeakMap<Note, SearchEntry<Note>>();
 /** Cached by object identity, so that editing one note does not index the others again. */
 export function getNoteEntry(note: Note): SearchEntry<Note> {
   const entry =
-    entriesByNote.get(note) ?? createSearchEntry(note, note.title, stripMarkdown(note.bodyMd));
+    entriesByNote.get(note) ??
+    createSearchEntry(note, note.title, () => stripMarkdown(note.bodyMd));
   entriesByNote.set(note, entry);
   return entry;
 }

@@ -80,7 +80,7 @@ export function BookmarkList({ query, onClearQuery }: BookmarkListProps): ReactE
 function createBookmarkEntry(bookmark: Bookmark): SearchEntry<BookmarkRow> {
   const { origin, body } = describeTarget(bookmark);
   const caption = [KIND_LABELS[bookmark.kind], origin].filter(Boolean).join(" · ");
-  return createSearchEntry({ bookmark, caption }, `${bookmark.label} ${caption}`, body ?? "");
+  return createSearchEntry({ bookmark, caption }, `${bookmark.label} ${caption}`, () => body ?? "");
 }
 
 function describeTarget(bookmark: Bookmark): { origin?: string; body?: string | null } {

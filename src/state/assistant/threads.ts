@@ -1,4 +1,4 @@
-import { batch, observable } from "@legendapp/state";
+import { batch, observable, ObservableHint, type OpaqueObject } from "@legendapp/state";
 
 import {
   type ChatMessage,
@@ -24,8 +24,12 @@ const transcriptStore = createRecordStore({
 
 export const threads$ = observable<Record<string, ChatThread>>({});
 
-/** The messages of each thread that has been opened, by thread id. */
-const transcripts$ = observable<Record<string, ChatMessage[]>>({});
+/** Each opened thread's messages, by thread id. Opaque, so that Legend State does not diff them. */
+const transcripts$ = observable<Record<string, OpaqueObject<{ messages: ChatMessage[] }>>>({});
+
+function setTranscript(threadId: string, messages: ChatMessage[]): void {
+  transcripts$[threadId]?.set(ObservableHint.opaque({ messages }));
+}
 
 export function findThread(threadId: string): ChatThread | undefined {
   return findRecord(threads$, threadId);
@@ -33,7 +37,7 @@ export function findThread(threadId: string): ChatThread | undefined {
 
 /** Observable. Undefined until `loadTranscript` has read an existing thread. */
 export function findMessages(threadId: string): ChatMessage[] | undefined {
-  return transcripts$[threadId]?.get();
+  return transcripts$[threadId]?.get()?.messages;
 }
 
 export async function loadThreads(): Promise<void> {
@@ -46,7 +50,7 @@ export async function loadTranscript(threadId: string): Promise<void> {
   if (!findThread(threadId) || findMessages(threadId)) return;
   const transcript = await transcriptStore.load(threadId);
   if (findThread(threadId) && !findMessages(threadId)) {
-    transcripts$[threadId]?.set(transcript?.messages ?? []);
+    setTranscript(threadId, transcript?.messages ?? []);
   }
 }
 
@@ -72,7 +76,7 @@ async function writeMessages(id: string, messages: ChatMessage[]): Promise<void>
   };
   batch(() => {
     threads$[id]?.set(thread);
-    transcripts$[id]?.set(messages);
+    setTranscript(id, messages);
   });
   await Promise.all([transcriptStore.save(id, { id, messages }), threadStore.save(id, thread)]);
 }

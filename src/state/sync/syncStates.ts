@@ -1,6 +1,6 @@
 import { type Conflict, findConflicts } from "../../domain/sync/conflicts";
 import { isProjectSynced } from "../../domain/sync/syncEngine";
-import { findProject, listProjects } from "../projects/projectStore";
+import { findProject, projects$ } from "../projects/projectStore";
 import { pairingCode$ } from "./syncActions";
 import { syncStore } from "./syncStore";
 
@@ -13,7 +13,8 @@ export function isSyncOn(): boolean {
 }
 
 export function listConflicts(): Conflict[] {
-  return findConflicts(listProjects());
+  // Not listProjects(), which sorts: every project card calls this on each keystroke in an editor.
+  return findConflicts(Object.values(projects$.get()));
 }
 
 /** Returns the id of the copy in a conflict that involves `projectId` on either side. */
