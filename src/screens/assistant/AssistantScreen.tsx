@@ -4,21 +4,21 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { StoreLoader } from "../../components/StoreLoader";
+import { historyLoader } from "../../state/assistant/history";
 import { Button } from "../../ui/Button";
 import { useIsWideLayout } from "../../ui/layout";
 import { Screen } from "../../ui/Screen";
 import { TabHeader } from "../../ui/TabHeader";
-import { HistoryFallback } from "./HistoryFallback";
 import { ThreadList } from "./ThreadList";
 import { ThreadPaneHeader } from "./ThreadPaneHeader";
 import { ThreadView } from "./ThreadView";
-import { useHistoryStatus } from "./useHistoryStatus";
 
 const LIST_PANE_WIDTH = 340;
+const STORES = [historyLoader];
 
 export function AssistantScreen(): ReactElement {
   const isWideLayout = useIsWideLayout();
-  const { status, reload } = useHistoryStatus();
   const [selectedThreadId, setSelectedThreadId] = useState<string>(() => randomUUID());
 
   function openThread(threadId: string): void {
@@ -38,14 +38,12 @@ export function AssistantScreen(): ReactElement {
               onPress={() => openThread(randomUUID())}
             />
           </TabHeader>
-          {status === "loaded" ? (
+          <StoreLoader stores={STORES}>
             <ThreadList
               selectedThreadId={isWideLayout ? selectedThreadId : null}
               onOpenThread={openThread}
             />
-          ) : (
-            <HistoryFallback status={status} onReload={reload} />
-          )}
+          </StoreLoader>
         </View>
         {isWideLayout && (
           <View style={styles.pane}>

@@ -1,24 +1,31 @@
 import { useValue } from "@legendapp/state/react";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { StoreLoader } from "../../components/StoreLoader";
+import { createThreadLoader } from "../../state/assistant/history";
 import { findMessages } from "../../state/assistant/threads";
 import { Composer } from "./Composer";
-import { HistoryFallback } from "./HistoryFallback";
 import { MessageList } from "./MessageList";
 import { ThreadWelcome } from "./ThreadWelcome";
-import { useHistoryStatus } from "./useHistoryStatus";
 
 const COMPOSER_MARGIN = 12;
 
 /** Keeps load state for one thread, so give it `threadId` as its key. */
 export function ThreadView({ threadId }: { threadId: string }): ReactElement {
-  const { status, reload } = useHistoryStatus(threadId);
+  const [stores] = useState(() => [createThreadLoader(threadId)]);
+  return (
+    <StoreLoader stores={stores}>
+      <LoadedThread threadId={threadId} />
+    </StoreLoader>
+  );
+}
+
+function LoadedThread({ threadId }: { threadId: string }): ReactElement {
   const messages = useValue(() => findMessages(threadId));
   const bottomInset = useSafeAreaInsets().bottom;
 
-  if (status !== "loaded") return <HistoryFallback status={status} onReload={reload} />;
   return (
     <KeyboardAvoidingView
       behavior="padding"

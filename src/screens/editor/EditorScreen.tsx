@@ -1,11 +1,13 @@
 import { useValue } from "@legendapp/state/react";
 import { router, useLocalSearchParams } from "expo-router";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 
-import { findProject, loadProjectFiles } from "../../state/projects/projectStore";
-import { loadRunConfig } from "../../state/projects/runConfigs";
+import { StoreLoader } from "../../components/StoreLoader";
+import type { LoadableStore } from "../../state/lazyStore";
+import { findLoadedFiles, findProject, loadProjectFiles } from "../../state/projects/projectStore";
+import { loadRunConfig, runConfigs$ } from "../../state/projects/runConfigs";
 import { Button } from "../../ui/Button";
-import { EmptyState, LoadingState } from "../../ui/EmptyState";
+import { EmptyState } from "../../ui/EmptyState";
 import { Screen, ScreenScrollView } from "../../ui/Screen";
 import { StackHeader } from "../../ui/StackHeader";
 import { Workspace } from "./Workspace";
@@ -14,60 +16,54 @@ type EditorParams = { projectId: string; fileId?: string; line?: string };
 
 export function EditorScreen(): ReactElement {
   const params = useLocalSearchParams<EditorParams>();
-  return <ProjectLoader key={params.projectId} {...params} />;
+  const projectName = useValue(() => findProject(params.projectId)?.name);
+  return (
+    <Screen>
+      {projectName === undefined ? (
+        <MissingProject />
+      ) : (
+        <WorkspaceLoader key={params.projectId} {...params} projectName={projectName} />
+      )}
+    </Screen>
+  );
 }
 
-function ProjectLoader({ projectId, fileId, line }: EditorParams): ReactElement {
-  const projectName = useValue(() => findProject(projectId)?.name);
-  const [status, setStatus] = useState<"loading" | "loaded" | "failed">("loading");
+function createProjectLoader(projectId: string): LoadableStore {
+  return {
+    isLoaded: () => findLoadedFiles(projectId) !== undefined && projectId in runConfigs$.peek(),
+    async load() {
+      await Promise.all([loadProjectFiles(projectId), loadRunConfig(projectId)]);
+    },
+  };
+}
 
-  useEffect(() => {
-    if (status !== "loading" || projectName === undefined) return;
-    Promise.all([loadProjectFiles(projectId), loadRunConfig(projectId)]).then(
-      () => setStatus("loaded"),
-      (error: unknown) => {
-        console.warn(`project ${projectId} was not loaded`, error);
-        setStatus("failed");
-      },
-    );
-  }, [projectId, projectName, status]);
-
-  if (projectName !== undefined && status === "loaded") {
-    return (
+function WorkspaceLoader(props: EditorParams & { projectName: string }): ReactElement {
+  const { projectId, projectName, fileId, line } = props;
+  const [stores] = useState(() => [createProjectLoader(projectId)]);
+  return (
+    <StoreLoader stores={stores} fallbackHeader={<StackHeader title={projectName} />}>
       <Workspace
         projectId={projectId}
         initialFileId={fileId}
         initialLine={Number(line) || undefined}
       />
-    );
-  }
+    </StoreLoader>
+  );
+}
 
+function MissingProject(): ReactElement {
   return (
-    <Screen>
-      <StackHeader title={projectName ?? "Editor"} />
+    <>
+      <StackHeader title="Editor" />
       <ScreenScrollView>
-        {projectName === undefined && (
-          <EmptyState
-            icon="folder-open"
-            title="This project is gone"
-            message="It was deleted, here or on a synced device."
-          >
-            <Button label="Go to Projects" size="large" onPress={() => router.dismissTo("/")} />
-          </EmptyState>
-        )}
-        {projectName !== undefined && status === "loading" && (
-          <LoadingState label="Opening project" />
-        )}
-        {projectName !== undefined && status === "failed" && (
-          <EmptyState
-            icon="alert-circle"
-            title="Could not open this project"
-            message="The device’s storage could not be read."
-          >
-            <Button label="Try again" size="large" onPress={() => setStatus("loading")} />
-          </EmptyState>
-        )}
+        <EmptyState
+          icon="folder-open"
+          title="This project is gone"
+          message="It was deleted, here or on a synced device."
+        >
+          <Button label="Go to Projects" size="large" onPress={() => router.dismissTo("/")} />
+        </EmptyState>
       </ScreenScrollView>
-    </Screen>
+    </>
   );
 }

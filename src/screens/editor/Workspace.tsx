@@ -10,7 +10,6 @@ import { getLoadedFiles } from "../../state/projects/projectStore";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { useIsHeightConstrained, useIsWideLayout } from "../../ui/layout";
-import { Screen } from "../../ui/Screen";
 import { Sheet } from "../../ui/Sheet";
 import { askAssistant } from "../assistant/askAssistant";
 import { ConflictLink } from "../sync/ConflictLink";
@@ -30,7 +29,7 @@ import { WorkspaceHeader } from "./WorkspaceHeader";
 
 type WorkspaceProps = { projectId: string; initialFileId?: string; initialLine?: number };
 
-/** The Editor screen of a loaded project. */
+/** The content of the Editor screen for a loaded project. */
 export function Workspace({ projectId, initialFileId, initialLine }: WorkspaceProps): ReactElement {
   const workspace = useWorkspace(projectId, initialFileId);
   const { editorRef, activeFile, openFile } = workspace;
@@ -65,7 +64,7 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
   }
 
   return (
-    <Screen>
+    <>
       <View style={headerStyle}>
         <WorkspaceHeader
           projectId={projectId}
@@ -152,7 +151,7 @@ export function Workspace({ projectId, initialFileId, initialLine }: WorkspacePr
         <FileTree workspace={workspace} onOpenFile={openFileFromSheet} />
       </Sheet>
       <RunSettingsSheet projectId={projectId} controls={controls} />
-    </Screen>
+    </>
   );
 }
 

@@ -1,7 +1,16 @@
 import { createThreadTitle } from "../../domain/assistant/thread";
+import type { LoadableStore } from "../lazyStore";
 import { pendingAnswers$, stopAllAnswers, stopAnswer } from "./answers";
 import { drafts$, loadDrafts, removeAllDrafts, removeDraft } from "./drafts";
-import { findThread, loadThreads, removeAllThreads, removeThread, threads$ } from "./threads";
+import {
+  findMessages,
+  findThread,
+  loadThreads,
+  loadTranscript,
+  removeAllThreads,
+  removeThread,
+  threads$,
+} from "./threads";
 
 /** A row of the thread list: a thread, or a first question that was never sent. */
 export type HistoryEntry = {
@@ -13,16 +22,28 @@ export type HistoryEntry = {
 };
 
 let historyPromise: Promise<unknown> | undefined;
+let isHistoryLoaded = false;
 
 /** Reads thread titles and drafts on first use. After a failure, the next call reads them again. */
 export async function loadHistory(): Promise<void> {
   historyPromise ??= Promise.all([loadThreads(), loadDrafts()]);
   try {
     await historyPromise;
+    isHistoryLoaded = true;
   } catch (error) {
     historyPromise = undefined;
     throw error;
   }
+}
+
+export const historyLoader: LoadableStore = { isLoaded: () => isHistoryLoaded, load: loadHistory };
+
+/** Loads the history and the messages of one thread, which need not exist yet. */
+export function createThreadLoader(threadId: string): LoadableStore {
+  return {
+    isLoaded: () => isHistoryLoaded && (!findThread(threadId) || !!findMessages(threadId)),
+    load: () => loadHistory().then(() => loadTranscript(threadId)),
+  };
 }
 
 /** Observable. Newest first. */
