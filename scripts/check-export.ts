@@ -1,4 +1,4 @@
-// Bundles the release for iOS and Android, prints its size, and fails if it holds dev code.
+// Bundles the release for iOS and Android, prints its size, and fails if it contains dev code.
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
@@ -21,7 +21,7 @@ function checkBundle(outputDirectory: string, platform: string): void {
   }
   const devSources = sources.filter((source) => DEV_SOURCE.test(source));
   if (devSources.length > 0)
-    throw new Error(`the ${platform} bundle holds ${devSources.join(", ")}`);
+    throw new Error(`the ${platform} bundle contains ${devSources.join(", ")}`);
   const megabytes = statSync(mapPath.replace(/\.map$/, "")).size / 1e6;
   console.log(`${platform}: ${megabytes.toFixed(1)} MB, ${sources.length} modules, no dev code`);
 }

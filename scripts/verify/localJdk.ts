@@ -28,7 +28,7 @@ export function findJdks(): Jdk[] {
     .sort((first, second) => first.majorVersion - second.majorVersion);
 }
 
-/** Compiles with the newest JDK and runs on the oldest that fits, as the runner does. */
+/** Compiles with the newest JDK and runs on the oldest that supports `program.javaVersion`, as the runner does. */
 export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<ProgramResult> {
   const compiler = jdks.at(-1);
   const runtime = jdks.find((jdk) => jdk.majorVersion >= Number(program.javaVersion));
@@ -40,7 +40,7 @@ export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<Prog
       mkdirSync(path.join(directory, path.dirname(file.path)), { recursive: true });
       writeFileSync(path.join(directory, file.path), file.content);
     }
-    const compilation = await runCommand(path.join(compiler.home, "bin/javac"), directory, "", [
+    const compilation = await captureCommand(path.join(compiler.home, "bin/javac"), directory, "", [
       ...JVM_OPTIONS.map((option) => `-J${option}`),
       "--release",
       program.javaVersion,
@@ -54,7 +54,7 @@ export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<Prog
     if (compilation.exitCode !== 0) return { ...compilation, compileErrors: [compilation.stderr] };
 
     const mainClass = program.mainFile.replace(/\.java$/, "").replaceAll("/", ".");
-    return await runCommand(path.join(runtime.home, "bin/java"), directory, program.stdin, [
+    return await captureCommand(path.join(runtime.home, "bin/java"), directory, program.stdin, [
       ...JVM_OPTIONS,
       "-cp",
       ".classes",
@@ -66,7 +66,7 @@ export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<Prog
   }
 }
 
-function runCommand(
+function captureCommand(
   command: string,
   directory: string,
   stdin: string,

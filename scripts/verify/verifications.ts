@@ -38,9 +38,9 @@ export function listVerifications(content: Content): Verification[] {
   ];
 }
 
-type StatedProgram = Program & Pick<Sample, "output" | "error">;
+type ProgramExpectation = Program & Pick<Sample, "output" | "error">;
 
-function createSampleVerification(name: string, sample: StatedProgram): Verification {
+function createSampleVerification(name: string, sample: ProgramExpectation): Verification {
   const { javaVersion, files, mainFile, args, stdin } = sample;
   return {
     name,
@@ -49,7 +49,10 @@ function createSampleVerification(name: string, sample: StatedProgram): Verifica
   };
 }
 
-function findSampleMismatches({ output, error }: StatedProgram, result: ProgramResult): string[] {
+function findSampleMismatches(
+  { output, error }: ProgramExpectation,
+  result: ProgramResult,
+): string[] {
   if (error?.kind === "compileError") {
     if (result.compileErrors.some((message) => message.includes(error.message))) return [];
     return [`expected the compile error "${error.message}"`, ...result.compileErrors];
@@ -59,12 +62,12 @@ function findSampleMismatches({ output, error }: StatedProgram, result: ProgramR
   const mismatches: string[] = [];
   const actualOutput = normalizeOutput(result.stdout);
   if (actualOutput !== output) mismatches.push(`expected:\n${output}\nactual:\n${actualOutput}`);
-  const isExpectedEnd = error
+  const isExpectedExit = error
     ? result.exitCode === 1 && result.stderr.includes(error.message)
     : result.exitCode === 0;
-  if (!isExpectedEnd) {
-    const expectedEnd = error?.message ?? "exit code 0";
-    mismatches.push(`expected ${expectedEnd}; exit code ${result.exitCode}\n${result.stderr}`);
+  if (!isExpectedExit) {
+    const expectedExit = error?.message ?? "exit code 0";
+    mismatches.push(`expected ${expectedExit}; exit code ${result.exitCode}\n${result.stderr}`);
   }
   return mismatches;
 }

@@ -22,7 +22,7 @@ export function StoreLoader({ stores, fallbackHeader, children }: StoreLoaderPro
     stores.every((store) => store.isLoaded()) ? "loaded" : "loading",
   );
   const loadStores = useCallback(() => {
-    Promise.all(stores.map((store) => store.load())).then(
+    Promise.all(stores.map((store) => store.loadData())).then(
       () => setStatus("loaded"),
       (error: unknown) => {
         console.warn("Loading stores failed", error);

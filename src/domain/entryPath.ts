@@ -3,7 +3,7 @@ import { countUtf8Bytes } from "./utf8";
 
 const MAX_PATH_BYTES = 255;
 
-// Characters that common file systems refuse, so that an exported project unpacks anywhere.
+// Characters that common file systems reject, so that an exported project unpacks anywhere.
 const FORBIDDEN_CHARACTER = /[\\:*?"<>|\p{Cc}]/u;
 
 function validateSyntax(path: string, kind: TreeEntry["kind"]): string | null {
@@ -20,7 +20,7 @@ function validateSyntax(path: string, kind: TreeEntry["kind"]): string | null {
 }
 
 /**
- * Returns the message for the user, or null when a file or directory can be put at `path`.
+ * Returns the message for the user, or null when a file or directory can be created at `path`.
  * `currentPath` is the path of the entry that is being renamed.
  */
 export function validateEntryPath(

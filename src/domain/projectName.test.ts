@@ -25,7 +25,7 @@ describe("createUniqueProjectName", () => {
     expect(createUniqueProjectName("Lab", ["Lab"])).toBe("Lab 2");
   });
 
-  it("appends ' 3' when ' 2' is taken", () => {
+  it("appends ' 3' when ' 2' exists", () => {
     expect(createUniqueProjectName("Lab", ["Lab", "Lab 2"])).toBe("Lab 3");
   });
 

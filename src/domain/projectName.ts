@@ -22,7 +22,7 @@ export function validateProjectName(name: string, existingNames: string[]): stri
   return null;
 }
 
-/** Returns `name`, or the first of "name 2", "name 3"… that is free, cut to the length limit. */
+/** Returns `name`, or the first of "name 2", "name 3"… that is unused, truncated to the length limit. */
 export function createUniqueProjectName(name: string, existingNames: string[]): string {
   const usedNames = new Set(existingNames.map(normalizeName));
   for (let copyNumber = 1; ; copyNumber++) {

@@ -81,7 +81,7 @@ export function splitByTerms(text: string, terms: string[]): TextSpan[] {
     .filter((span) => span.text !== "");
 }
 
-/** Removes the Markdown markers that would clutter an excerpt. */
+/** Removes the Markdown markers that an excerpt must not show. */
 export function stripMarkdown(markdown: string): string {
   return markdown
     .replace(/^(```.*|!\[.*\)|\|[-|: ]+)$/gm, "")
@@ -91,7 +91,7 @@ export function stripMarkdown(markdown: string): string {
 
 function truncateText(text: string): string {
   if (text.length <= EXCERPT_LENGTH) return text;
-  // Dropping a trailing high surrogate avoids half a character.
+  // Dropping a trailing high surrogate avoids splitting a surrogate pair.
   return `${text.slice(0, EXCERPT_LENGTH).replace(/[\uD800-\uDBFF]$/, "")}…`;
 }
 

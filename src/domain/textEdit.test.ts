@@ -20,6 +20,6 @@ it("computes a diff that turns the old text into the new text", () => {
   );
 });
 
-it("keeps a surrogate pair whole in a diff", () => {
+it("does not split a surrogate pair in a diff", () => {
   expect(diffText("a😀", "a😁")).toEqual({ from: 1, to: 3, insert: "😁" });
 });

@@ -6,7 +6,7 @@ export type OutgoingFile = { name: string; bytes: Uint8Array };
 export type FileTransfer = {
   /** Resolves with no files when the user cancels. */
   pickFiles: () => Promise<IncomingFile[]>;
-  /** Returns the files behind a link for which `isIncomingFileUrl` holds. */
+  /** Returns the files of a `url` for which `isIncomingFileUrl` holds. */
   receiveFiles: (url: string) => Promise<IncomingFile[]>;
   /** Opens the share sheet, which includes nearby devices. */
   shareFile: (file: OutgoingFile) => Promise<void>;

@@ -8,7 +8,7 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 it("writes a secret that backups do not move to another device", async () => {
-  await deviceSecretStore.write("key", "value");
+  await deviceSecretStore.writeSecret("key", "value");
   expect(SecureStore.setItemAsync).toHaveBeenCalledWith("key", "value", {
     keychainAccessible: "afterFirstUnlockThisDeviceOnly",
   });

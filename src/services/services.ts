@@ -6,7 +6,7 @@ import type { FileTransfer } from "./fileTransfer";
 import type { SecretStore } from "./secretStore";
 import type { FileStore } from "./storage/fileStore";
 
-/** Everything that depends on the device. An entry point hands it to `registerApp`. */
+/** Everything that depends on the device. An entry point passes it to `registerApp`. */
 export type Services = {
   apiBaseUrl: string;
   billing: BillingClient;

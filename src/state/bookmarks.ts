@@ -20,20 +20,20 @@ type CodeTarget = {
   selection: { text: string; startLine: number } | null;
 };
 
-// Keeps a double tap from adding the same bookmark twice.
-const enqueue = createTaskQueue();
+// Serializes additions, so that a double tap does not create a duplicate.
+const enqueueTask = createTaskQueue();
 
 /** Bookmarks a file or a selection in it. Does nothing if that bookmark exists. */
 export function addCodeBookmark({ projectId, fileId, path, selection }: CodeTarget): Promise<void> {
   const snippet = selection?.text ?? null;
   const line = selection?.startLine ?? null;
   const label = line === null ? path : `${path}, line ${line}`;
-  return enqueue(async () => {
-    await bookmarkStore.load();
-    const exists = listBookmarks().some(
+  return enqueueTask(async () => {
+    await bookmarkStore.loadData();
+    const isBookmarked = listBookmarks().some(
       (other) => other.refId === fileId && other.snippet === snippet && other.line === line,
     );
-    if (!exists)
+    if (!isBookmarked)
       await addBookmark({ kind: "code", refId: fileId, projectId, snippet, line, label });
   });
 }
@@ -43,8 +43,8 @@ export function toggleContentBookmark(
   refId: string,
   label: string,
 ): Promise<void> {
-  return enqueue(async () => {
-    await bookmarkStore.load();
+  return enqueueTask(async () => {
+    await bookmarkStore.loadData();
     const bookmark = findBookmark(kind, refId);
     if (bookmark) await removeBookmark(bookmark.id);
     else await addBookmark({ kind, refId, label, projectId: null, snippet: null, line: null });
@@ -57,15 +57,15 @@ export function useIsBookmarked(kind: Bookmark["kind"], refId: string): boolean 
 }
 
 export function saveBookmark(bookmark: Bookmark): Promise<void> {
-  return bookmarkStore.update(bookmark.id, () => bookmark);
+  return bookmarkStore.updateRecord(bookmark.id, () => bookmark);
 }
 
 export function removeBookmark(id: string): Promise<void> {
-  return bookmarkStore.update(id, () => undefined);
+  return bookmarkStore.updateRecord(id, () => undefined);
 }
 
 export async function removeProjectBookmarks(projectId: string): Promise<void> {
-  await bookmarkStore.load();
+  await bookmarkStore.loadData();
   const bookmarks = listBookmarks().filter((bookmark) => bookmark.projectId === projectId);
   await Promise.all(bookmarks.map(({ id }) => removeBookmark(id)));
 }

@@ -14,12 +14,12 @@ type PreferenceOptions<Value> = {
 };
 
 type Preference<Value> = {
-  /** For reading. Write through `update`. */
+  /** For reading. Write through `updateValue`. */
   value$: Observable<Value>;
   /** Call once, at start-up. */
-  load: () => Promise<void>;
+  loadValue: () => Promise<void>;
   /** Applies `changes` at once and stores them. A failed write is reported to the user. */
-  update: (changes: Partial<Value>) => void;
+  updateValue: (changes: Partial<Value>) => void;
 };
 
 /** A small object that is kept in AsyncStorage. */
@@ -32,7 +32,7 @@ export function createPreference<Value extends object>({
   const value$ = observable<object>({ ...defaultValue });
   return {
     value$: value$ as unknown as Observable<Value>,
-    async load() {
+    async loadValue() {
       const text = await AsyncStorage.getItem(key);
       if (text === null) return;
       try {
@@ -44,7 +44,7 @@ export function createPreference<Value extends object>({
         void storageProblems.emit({ kind: "unreadable", label });
       }
     },
-    update(changes) {
+    updateValue(changes) {
       const value = schema.parse({ ...value$.peek(), ...changes });
       value$.set(value);
       AsyncStorage.setItem(key, serializeRecord(value)).catch((error: unknown) => {

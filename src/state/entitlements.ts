@@ -18,7 +18,7 @@ import { getServices } from "../services/services";
 import { createPreference } from "./createPreference";
 import { useCurrentTime } from "./useCurrentTime";
 
-const cache = createPreference<{ entitlements: Entitlement[] }>({
+const entitlementCache = createPreference<{ entitlements: Entitlement[] }>({
   key: "entitlements",
   schema: z.object({ entitlements: z.array(entitlementSchema) }),
   defaultValue: { entitlements: [] },
@@ -26,8 +26,8 @@ const cache = createPreference<{ entitlements: Entitlement[] }>({
 });
 
 /** In the order in which this install first verified them. */
-export const entitlements$ = cache.value$.entitlements;
-export const loadEntitlements = cache.load;
+export const entitlements$ = entitlementCache.value$.entitlements;
+export const loadEntitlements = entitlementCache.loadValue;
 
 export function isMember(): boolean {
   return findActiveEntitlement(entitlements$.peek(), new Date()) !== undefined;
@@ -39,7 +39,9 @@ export function useActiveEntitlement(): Entitlement | undefined {
 
 async function verifyReceipt(receipt: string): Promise<Entitlement> {
   const entitlement = await requestVerification(getServices().billing.store, receipt);
-  cache.update({ entitlements: upsertEntitlement(entitlements$.peek(), entitlement) });
+  entitlementCache.updateValue({
+    entitlements: upsertEntitlement(entitlements$.peek(), entitlement),
+  });
   return entitlement;
 }
 
@@ -67,30 +69,30 @@ function hasActiveEntitlement(productId: string): boolean {
 }
 
 /** Waits for every task, then rejects with the first failure. */
-async function waitForAll(tasks: Promise<unknown>[]): Promise<void> {
+async function waitForAllTasks(tasks: Promise<unknown>[]): Promise<void> {
   await Promise.allSettled(tasks);
   await Promise.all(tasks);
 }
 
 async function verifyCachedEntitlements(isForced: boolean): Promise<void> {
-  const dueEntitlements = entitlements$
+  const entitlementsToVerify = entitlements$
     .peek()
     .filter((entitlement) => isForced || needsVerification(entitlement, new Date()));
-  await waitForAll(dueEntitlements.map(({ receipt }) => verifyReceipt(receipt)));
+  await waitForAllTasks(entitlementsToVerify.map(({ receipt }) => verifyReceipt(receipt)));
 }
 
 export async function verifyStorePurchases(isForced: boolean): Promise<void> {
   const purchases = await getServices().billing.getPurchases();
-  const duePurchases = purchases.filter(
+  const purchasesToVerify = purchases.filter(
     ({ isFinished, productId }) => isForced || !isFinished || !hasActiveEntitlement(productId),
   );
-  await waitForAll(duePurchases.map(verifyPurchase));
+  await waitForAllTasks(purchasesToVerify.map(verifyPurchase));
 }
 
 /** Never rejects: after a failure the cache stays in use, and the next refresh retries. */
 export async function refreshEntitlements({ isForced = false } = {}): Promise<void> {
   try {
-    await waitForAll([verifyCachedEntitlements(isForced), verifyStorePurchases(false)]);
+    await waitForAllTasks([verifyCachedEntitlements(isForced), verifyStorePurchases(false)]);
   } catch (error) {
     console.warn("Entitlement refresh failed", error);
   }

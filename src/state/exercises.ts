@@ -27,7 +27,7 @@ export function getAttemptProjectId(exercise: Exercise): string {
 export function createAttemptLoader(exercise: Exercise): LoadableStore {
   return {
     isLoaded: () => findLoadedFiles(getAttemptProjectId(exercise)) !== undefined,
-    load: () => loadAttempt(exercise),
+    loadData: () => loadAttempt(exercise),
   };
 }
 

@@ -5,16 +5,19 @@ import type { z } from "zod";
 import { createTaskQueue } from "../services/createTaskQueue";
 import { createRecordStore } from "../services/storage/recordStore";
 
-export type LoadableStore = { load: () => Promise<void>; isLoaded: () => boolean };
+export type LoadableStore = { loadData: () => Promise<void>; isLoaded: () => boolean };
 
 export type LazyStore<Value> = LoadableStore & {
   /** Observable. Empty until the store is loaded. */
   getRecords: () => Record<string, Value>;
   /**
-   * Loads the store, then replaces a record by the result of `getNext`; undefined removes it.
+   * Loads the store, then replaces a record by the result of `getNextRecord`; undefined removes it.
    * Updates run in order, and memory changes only after storage has.
    */
-  update: (id: string, getNext: (current: Value | undefined) => Value | undefined) => Promise<void>;
+  updateRecord: (
+    id: string,
+    getNextRecord: (current: Value | undefined) => Value | undefined,
+  ) => Promise<void>;
 };
 
 type LazyStoreOptions<Value> = { directory: string; schema: z.ZodType<Value>; label: string };
@@ -24,7 +27,7 @@ export function createLazyStore<Value extends { id: string }>(
   options: LazyStoreOptions<Value>,
 ): LazyStore<Value> {
   const recordStore = createRecordStore(options);
-  const enqueue = createTaskQueue();
+  const enqueueTask = createTaskQueue();
   // Only the revision is observable, so Legend State does not diff a thousand records per change.
   const revision$ = observable(0);
   let records: Record<string, Value> = {};
@@ -36,26 +39,26 @@ export function createLazyStore<Value extends { id: string }>(
 
   const isLoaded = (): boolean => revision$.peek() > 0;
 
-  async function loadOnce(): Promise<void> {
+  async function loadRecordsOnce(): Promise<void> {
     if (isLoaded()) return;
-    const values = await recordStore.loadAll();
+    const values = await recordStore.loadAllRecords();
     setRecords(Object.fromEntries(values.map((value) => [value.id, value])));
   }
 
   return {
     isLoaded,
-    load: () => enqueue(loadOnce),
+    loadData: () => enqueueTask(loadRecordsOnce),
     getRecords() {
       revision$.get();
       return records;
     },
-    update: (id, getNext) =>
-      enqueue(async () => {
-        await loadOnce();
+    updateRecord: (id, getNextRecord) =>
+      enqueueTask(async () => {
+        await loadRecordsOnce();
         const { [id]: current, ...otherRecords } = records;
-        const next = getNext(current);
+        const next = getNextRecord(current);
         if (next === current) return;
-        await (next ? recordStore.save(id, next) : recordStore.remove(id));
+        await (next ? recordStore.saveRecord(id, next) : recordStore.removeRecord(id));
         setRecords(next ? { ...otherRecords, [id]: next } : otherRecords);
       }),
   };

@@ -6,7 +6,7 @@ function startApp(fileStore) {
   const services = require("../testing/testServices").installTestServices(
     fileStore && { fileStore },
   );
-  require("./libraryCleanup").cleanLibraryOnProjectDeletion();
+  require("./libraryCleanup").addLibraryCleanupTrigger();
   return {
     ...services,
     ...require("./bookmarks"),
@@ -17,7 +17,7 @@ function startApp(fileStore) {
 
 async function readAfterRestart(storeName) {
   const store = startApp(app.fileStore)[storeName];
-  await store.load();
+  await store.loadData();
   return Object.values(store.getRecords());
 }
 

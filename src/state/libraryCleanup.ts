@@ -3,7 +3,7 @@ import { unlinkProjectNotes } from "./notes";
 import { projectDeletions } from "./projects/projectStore";
 
 /** Deleting a project deletes its code bookmarks and unlinks its notes. */
-export function cleanLibraryOnProjectDeletion(): void {
+export function addLibraryCleanupTrigger(): void {
   projectDeletions.subscribe(({ id }) =>
     Promise.all([removeProjectBookmarks(id), unlinkProjectNotes(id)]),
   );

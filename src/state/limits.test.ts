@@ -14,7 +14,7 @@ import {
   loadUsage,
   recordQuestion,
   recordRun,
-  useIsAtQuestionCap,
+  useIsAtMemberQuestionLimit,
   useRemainingRunCount,
 } from "./limits";
 
@@ -84,10 +84,10 @@ it("hides the remaining runs when midnight passes on screen", async () => {
 it.each([
   [429, true],
   [402, false],
-])("after status %i, a member being at the question cap is %s", async (status, expected) => {
+])("after status %i, useIsAtMemberQuestionLimit returns %s", async (status, expected) => {
   await cacheEntitlements([LIFETIME]);
 
   handleQuestionLimitStatus(status);
 
-  expect(renderHook(useIsAtQuestionCap).result.current).toBe(expected);
+  expect(renderHook(useIsAtMemberQuestionLimit).result.current).toBe(expected);
 });

@@ -21,8 +21,8 @@ import { useCurrentTime } from "./useCurrentTime";
 
 const {
   value$: usage$,
-  load: loadUsage,
-  update: updateUsage,
+  loadValue: loadUsage,
+  updateValue: updateUsage,
 } = createPreference({
   key: "usage",
   schema: usageSchema,
@@ -38,21 +38,21 @@ export function openMembership(reason?: LimitReason): void {
   router.navigate({ pathname: "/membership", params: reason ? { reason } : {} });
 }
 
-/** Returns false, and opens Membership, when today's runs are used up. */
+/** Returns false, and opens Membership, when the daily run limit is reached. */
 export function ensureRunAllowed(): boolean {
   const isAllowed = getRemainingRunCount(usage$.peek(), isMember(), new Date()) > 0;
   if (!isAllowed) openMembership("runs");
   return isAllowed;
 }
 
-/** Returns false, and opens Membership, when today's questions are used up. */
+/** Returns false, and opens Membership, when the daily question limit is reached. */
 export function ensureQuestionAllowed(): boolean {
   const isAllowed = getRemainingQuestionCount(usage$.peek(), isMember(), new Date()) > 0;
   if (!isAllowed) openMembership("questions");
   return isAllowed;
 }
 
-/** Returns false, and opens Membership, when `projectCount` leaves no room for another project. */
+/** Returns false, and opens Membership, when `projectCount` has reached the project limit. */
 export function ensureProjectAllowed(projectCount: number): boolean {
   const isAllowed = canAddProject(projectCount, isMember());
   if (!isAllowed) openMembership("projects");
@@ -101,7 +101,7 @@ export function useRemainingQuestionCount(): number | null {
 }
 
 /** True for a member who has no question left today. */
-export function useIsAtQuestionCap(): boolean {
+export function useIsAtMemberQuestionLimit(): boolean {
   const { remainingCount, hasMembership } = useRemainingCount(getRemainingQuestionCount);
   return hasMembership && remainingCount === 0;
 }

@@ -17,13 +17,13 @@ export const noteDraftStore = createLazyStore({
 
 export const NOTE_STORES = [noteStore, noteDraftStore];
 
-// Each queued write takes the newest draft, so typing faster than storage builds no backlog.
+// Each queued write takes the newest draft, so edits that outpace storage queue no stale writes.
 const newestDraftsById = new Map<string, Note>();
 
 /** Stores `draft`, or removes the stored one when `draft` equals its note. */
 export function saveNoteDraft(draft: Note): Promise<void> {
   newestDraftsById.set(draft.id, draft);
-  return noteDraftStore.update(draft.id, () => {
+  return noteDraftStore.updateRecord(draft.id, () => {
     const newestDraft = newestDraftsById.get(draft.id) ?? draft;
     const savedNote = noteStore.getRecords()[draft.id];
     return hasUnsavedChanges(newestDraft, savedNote) ? newestDraft : undefined;
@@ -31,7 +31,7 @@ export function saveNoteDraft(draft: Note): Promise<void> {
 }
 
 export function discardNoteDraft(id: string): Promise<void> {
-  return noteDraftStore.update(id, () => undefined);
+  return noteDraftStore.updateRecord(id, () => undefined);
 }
 
 /** The draft is removed only after the note is stored. */
@@ -39,22 +39,22 @@ export async function saveNote(note: Note): Promise<void> {
   const titleError = validateNoteTitle(note.title);
   if (titleError) throw new Error(`title of note ${note.id} is invalid: ${titleError}`);
   const updatedAt = new Date().toISOString();
-  await noteStore.update(note.id, () => ({ ...note, title: note.title.trim(), updatedAt }));
+  await noteStore.updateRecord(note.id, () => ({ ...note, title: note.title.trim(), updatedAt }));
   await discardNoteDraft(note.id);
 }
 
 export async function deleteNote(id: string): Promise<void> {
   await discardNoteDraft(id);
-  await noteStore.update(id, () => undefined);
+  await noteStore.updateRecord(id, () => undefined);
 }
 
 /** Unlinks the notes and drafts that link to the project or to one of its files. */
 export async function unlinkProjectNotes(projectId: string): Promise<void> {
   for (const store of NOTE_STORES) {
-    await store.load();
+    await store.loadData();
     const notes = Object.values(store.getRecords());
     for (const { id } of notes.filter((note) => note.linkProjectId === projectId)) {
-      await store.update(id, (note) => note && { ...note, ...NO_LINK });
+      await store.updateRecord(id, (note) => note && { ...note, ...NO_LINK });
     }
   }
 }

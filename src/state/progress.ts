@@ -29,7 +29,7 @@ export const questionProgressStore = createLazyStore({
 export const PROGRESS_STORES = [lessonProgressStore, exerciseProgressStore, questionProgressStore];
 
 export function recordLessonOpened(id: string): Promise<void> {
-  return lessonProgressStore.update(id, (current) => ({
+  return lessonProgressStore.updateRecord(id, (current) => ({
     id,
     isCompleted: current?.isCompleted ?? false,
     openedAt: new Date().toISOString(),
@@ -37,7 +37,7 @@ export function recordLessonOpened(id: string): Promise<void> {
 }
 
 export function setLessonCompleted(id: string, isCompleted: boolean): Promise<void> {
-  return lessonProgressStore.update(id, (current) => ({
+  return lessonProgressStore.updateRecord(id, (current) => ({
     id,
     isCompleted,
     openedAt: current?.openedAt ?? new Date().toISOString(),
@@ -48,7 +48,7 @@ export function updateExerciseProgress(
   id: string,
   changes: Partial<Omit<ExerciseProgress, "id">>,
 ): Promise<void> {
-  return exerciseProgressStore.update(id, (current) => ({
+  return exerciseProgressStore.updateRecord(id, (current) => ({
     id,
     ...INITIAL_EXERCISE_PROGRESS,
     ...current,
@@ -57,5 +57,9 @@ export function updateExerciseProgress(
 }
 
 export function setQuestionMark(id: string, mark: QuestionMark): Promise<void> {
-  return questionProgressStore.update(id, () => ({ id, mark, markedAt: new Date().toISOString() }));
+  return questionProgressStore.updateRecord(id, () => ({
+    id,
+    mark,
+    markedAt: new Date().toISOString(),
+  }));
 }

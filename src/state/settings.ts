@@ -3,8 +3,8 @@ import { createPreference } from "./createPreference";
 
 export const {
   value$: settings$,
-  load: loadSettings,
-  update: updateSettings,
+  loadValue: loadSettings,
+  updateValue: updateSettings,
 } = createPreference({
   key: "settings",
   schema: settingsSchema,

@@ -1,9 +1,9 @@
 import { loadAssistantConsent } from "./assistant/consent";
-import { saveDraftsOnBackground } from "./assistant/drafts";
+import { addDraftSaveTrigger } from "./assistant/drafts";
 import { loadEntitlements, startEntitlementRefresh } from "./entitlements";
 import { loadUsage } from "./limits";
-import { cleanLibraryOnProjectDeletion } from "./libraryCleanup";
-import { saveOnBackground } from "./projects/autosave";
+import { addLibraryCleanupTrigger } from "./libraryCleanup";
+import { addAutosaveTrigger } from "./projects/autosave";
 import { loadProjects } from "./projects/projectStore";
 import { deleteRunsWithProjects } from "./runs/runActions";
 import { loadRunSummaries } from "./runs/runStore";
@@ -11,7 +11,7 @@ import { loadSettings } from "./settings";
 import { addSyncTriggers, resumeSync } from "./sync/syncActions";
 
 /** Loads what the first screen needs, then starts the listeners. Rejects if storage is unusable. */
-export async function startUpApp(): Promise<void> {
+export async function initializeApp(): Promise<void> {
   await Promise.all([
     loadSettings(),
     loadProjects(),
@@ -20,11 +20,11 @@ export async function startUpApp(): Promise<void> {
     loadUsage(),
     loadAssistantConsent(),
   ]);
-  saveOnBackground();
-  saveDraftsOnBackground();
+  addAutosaveTrigger();
+  addDraftSaveTrigger();
   deleteRunsWithProjects();
   startEntitlementRefresh();
-  cleanLibraryOnProjectDeletion();
+  addLibraryCleanupTrigger();
   addSyncTriggers();
   // After loadProjects(), since the first sync starts at once.
   await resumeSync();

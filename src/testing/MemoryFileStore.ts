@@ -5,7 +5,7 @@ export class MemoryFileStore {
 
   constructor(readonly files = new Map<string, string>()) {}
 
-  /** After `stepCount` more changes, the next one is cut short and all later ones do nothing. */
+  /** After `stepCount` more changes, the next one is interrupted and all later ones do nothing. */
   interruptAfter(stepCount: number) {
     this.remainingStepCount = stepCount;
   }

@@ -10,7 +10,7 @@ import { MemoryFileStore } from "./MemoryFileStore";
 import { installTestServices } from "./testServices";
 
 /** Discards the project state in memory and loads it from the files of `fileStore`. */
-export async function restartProjects(fileStore = new MemoryFileStore()) {
+export async function reloadProjectState(fileStore = new MemoryFileStore()) {
   const restartedFileStore = new MemoryFileStore(fileStore.files);
   installTestServices({ fileStore: restartedFileStore });
   projects$.set({});

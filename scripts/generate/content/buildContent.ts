@@ -14,7 +14,7 @@ const CONTENT_DIRECTORY = path.resolve(__dirname, "../../../content");
 
 /**
  * Parses the sources whose path contains one of `pathFilters`, or all of them when there is no
- * filter. A file with an error is left out of `content` and reported in `errors`.
+ * filter. A file with an error is omitted from `content` and reported in `errors`.
  */
 export function buildContent(pathFilters: string[] = []): { content: Content; errors: string[] } {
   const errors: string[] = [];
@@ -22,14 +22,14 @@ export function buildContent(pathFilters: string[] = []): { content: Content; er
   function parseFiles<Item>(
     directory: string,
     suffix: RegExp,
-    parse: (sourcePath: string, text: string) => Item | Item[],
+    parseFile: (sourcePath: string, text: string) => Item | Item[],
   ): Item[] {
     return listFiles(directory, suffix)
       .map((relativePath) => `${directory}/${relativePath}`)
       .filter((sourcePath) => matchesFilters(sourcePath, pathFilters))
       .flatMap((sourcePath) => {
         try {
-          return parse(sourcePath, readSource(sourcePath));
+          return parseFile(sourcePath, readSource(sourcePath));
         } catch (error) {
           errors.push(`content/${sourcePath}: ${error instanceof Error ? error.message : error}`);
           return [];

@@ -16,7 +16,7 @@ export function removeImports(code: string): string {
 }
 
 /**
- * Makes a program of `snippet`. It goes by indentation and not by a syntax tree, because the
+ * Wraps `snippet` in a program. It uses indentation rather than a syntax tree, because the
  * snippet of a "does this compile" question may not parse.
  */
 export function wrapSnippet(snippet: string, declaresException: boolean): string {

@@ -72,16 +72,16 @@ export function isFence(block: Block | undefined, infoPattern: RegExp): block is
 
 /** Joins the blocks that remain once a parser has consumed the fences that it knows. */
 export function joinBlocks(blocks: Block[]): string {
-  const unexpected = blocks.find((block) =>
+  const unexpectedFence = blocks.find((block) =>
     isFence(block, /^(stdin|output|exception|compile-error|hint)$| /),
   );
-  if (unexpected) throw new Error(`unexpected fence:\n${unexpected.source}`);
+  if (unexpectedFence) throw new Error(`unexpected fence:\n${unexpectedFence.source}`);
   return blocks.map((block) => block.source).join("\n\n");
 }
 
 export function validateCodeLines(code: string): void {
   const messages = code.split("\n").flatMap((line) => {
-    if (line.includes("\t")) return [`a code line holds a tab: ${line}`];
+    if (line.includes("\t")) return [`a code line contains a tab: ${line}`];
     if (line.length <= MAX_CODE_LINE_LENGTH || line.startsWith("import ")) return [];
     return [`${line.length} characters, limit ${MAX_CODE_LINE_LENGTH}: ${line}`];
   });

@@ -66,7 +66,7 @@ public class ListApi {
     Path archivePath = Path.of(System.getProperty("java.home"), "lib", "src.zip");
     try (FileSystem archive = FileSystems.newFileSystem(archivePath);
         Stream<Path> paths = Files.walk(archive.getPath("/"))) {
-      List<Path> sources = paths.filter(path -> isSourceIn(path, packageNames)).toList();
+      List<Path> sources = paths.filter(path -> isSourceInPackages(path, packageNames)).toList();
       var files = COMPILER.getStandardFileManager(null, null, null).getJavaFileObjectsFromPaths(sources);
       for (var unit : ((JavacTask) COMPILER.getTask(null, null, null, null, null, files)).parse()) {
         unit.getTypeDecls().forEach(tree -> collectParameterNames(unit.getPackageName().toString(), tree));
@@ -74,7 +74,7 @@ public class ListApi {
     }
   }
 
-  private static boolean isSourceIn(Path path, List<String> packageNames) {
+  private static boolean isSourceInPackages(Path path, List<String> packageNames) {
     // The first path segment is the module name.
     return path.toString().endsWith(".java")
         && path.getNameCount() > 2
@@ -118,7 +118,7 @@ public class ListApi {
     List<TypeMirror> supertypes = new ArrayList<>();
     collectSupertypes(type, supertypes);
     String kind = type.getKind().isInterface() ? "interface" : type.getKind().name().toLowerCase();
-    appendRow(type, "type", kind, formatFlags(type), formatTypeParameters(type), join(supertypes.stream()));
+    appendRow(type, "type", kind, formatFlags(type), formatTypeParameters(type), joinValues(supertypes.stream()));
     for (Element member : type.getEnclosedElements()) {
       if (!isApi(member)) continue;
       if (member instanceof TypeElement nestedType) {
@@ -154,7 +154,7 @@ public class ListApi {
   private static String formatParameters(TypeElement owner, ExecutableElement method) {
     var types = method.getParameters().stream().map(parameter -> parameter.asType().toString()).toList();
     var names = PARAMETER_NAMES.get(createMethodKey(owner, method.getSimpleName(), types.stream()));
-    return join(IntStream.range(0, types.size()).mapToObj(index -> {
+    return joinValues(IntStream.range(0, types.size()).mapToObj(index -> {
       boolean isVariadic = method.isVarArgs() && index == types.size() - 1;
       String type = isVariadic ? types.get(index).replaceAll("\\[]$", "...") : types.get(index);
       return type + " " + (names == null ? "arg" + index : names.get(index));
@@ -162,10 +162,10 @@ public class ListApi {
   }
 
   private static String formatTypeParameters(Parameterizable element) {
-    return join(element.getTypeParameters().stream());
+    return joinValues(element.getTypeParameters().stream());
   }
 
-  private static String join(Stream<?> values) {
+  private static String joinValues(Stream<?> values) {
     return values.map(Object::toString).collect(Collectors.joining(";"));
   }
 

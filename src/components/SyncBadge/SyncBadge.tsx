@@ -2,7 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { getSyncState, isSyncOn } from "../../state/sync/syncStates";
+import { getSyncState, isSyncEnabled } from "../../state/sync/syncStates";
 import { Chip } from "../../ui/Chip";
 import { Icon } from "../../ui/Icon";
 import { TONE_COLORS } from "../../ui/tones";
@@ -18,7 +18,7 @@ type SyncBadgeProps = { projectId: string; isIconOnly?: boolean };
 /** A project's sync state. Renders nothing while sync is off. */
 export function SyncBadge({ projectId, isIconOnly }: SyncBadgeProps): ReactElement | null {
   const badge = BADGES[useValue(() => getSyncState(projectId))];
-  const isOn = useValue(isSyncOn);
+  const isOn = useValue(isSyncEnabled);
   if (!isOn) return null;
   if (!isIconOnly) return <Chip {...badge} />;
   return (

@@ -5,7 +5,7 @@ import {
 } from "./attachment";
 
 describe("createFileAttachment", () => {
-  it("keeps a file of exactly 16 KB whole", () => {
+  it("does not truncate a file of exactly 16 KB", () => {
     const content = "x".repeat(MAX_ATTACHMENT_BYTES);
 
     expect(createFileAttachment({ path: "app/Main.java", content }, "17")).toEqual({

@@ -7,45 +7,52 @@ const files = [
 ];
 const diagnostic = { file: "Main.java", line: 50, severity: "error", message: "';' expected" };
 
-function attachError(fields) {
+function createAttachmentForError(fields) {
   return createErrorAttachment({ files, diagnostics: [], stderr: "", ...fields }, "21");
 }
 
 describe("createErrorAttachment", () => {
   it("starts with the diagnostic", () => {
-    expect(attachError({ diagnostics: [diagnostic] }).code).toMatch(
+    expect(createAttachmentForError({ diagnostics: [diagnostic] }).code).toMatch(
       /^Main.java:50: error: ';' expected\n/,
     );
   });
 
   it("includes only the 15 lines on each side of the diagnostic", () => {
-    const lines = attachError({ diagnostics: [diagnostic] }).code.split("\n");
+    const lines = createAttachmentForError({ diagnostics: [diagnostic] }).code.split("\n");
 
     expect([lines[3], lines.at(-1)]).toEqual(["35 | line35", "65 | line65"]);
   });
 
   it("is labelled with the first location", () => {
-    expect(attachError({ diagnostics: [diagnostic] }).label).toBe("Error · Main.java:50");
+    expect(createAttachmentForError({ diagnostics: [diagnostic] }).label).toBe(
+      "Error · Main.java:50",
+    );
   });
 
   it("prefers the stack trace to a warning", () => {
     const stderr =
       'log\nException in thread "main" java.lang.Error\n\tat shop.Cart.add(Cart.java:1)';
 
-    const { code } = attachError({ stderr, diagnostics: [{ ...diagnostic, severity: "warning" }] });
+    const { code } = createAttachmentForError({
+      stderr,
+      diagnostics: [{ ...diagnostic, severity: "warning" }],
+    });
 
     expect(code).toBe(`${stderr.slice(4)}\n\n// shop/Cart.java\n1 | class Cart {}`);
   });
 
-  it("keeps the code beside a very long stack trace", () => {
+  it("includes the code after a 1,024-frame stack trace", () => {
     const frames = "\tat Main.sum(Main.java:50)\n".repeat(1024);
 
-    const { code } = attachError({ stderr: `Exception in thread "main" Error\n${frames}` });
+    const { code } = createAttachmentForError({
+      stderr: `Exception in thread "main" Error\n${frames}`,
+    });
 
     expect(code).toContain("50 | line50");
   });
 
   it("includes every source when the error has no location", () => {
-    expect(attachError({}).code).toMatch(/100 \| line100[^]*class Cart/);
+    expect(createAttachmentForError({}).code).toMatch(/100 \| line100[^]*class Cart/);
   });
 });

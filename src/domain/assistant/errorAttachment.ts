@@ -8,7 +8,7 @@ import { type Attachment, createAttachment } from "./attachment";
 
 const CONTEXT_LINE_COUNT = 15;
 const MAX_LOCATION_COUNT = 5;
-// A quarter of an attachment, so that a stack overflow's trace leaves room for the code.
+// A quarter of an attachment, so that a stack overflow's trace does not displace the code.
 const MAX_ERROR_TEXT_BYTES = 4096;
 
 export type RunError = { files: FileContent[]; diagnostics: Diagnostic[]; stderr: string };
@@ -20,7 +20,9 @@ type ErrorReport = { text: string; locations: Location[] };
 export function createErrorAttachment(error: RunError, javaVersion: JavaVersion): Attachment {
   const compileErrors = error.diagnostics.filter(({ severity }) => severity === "error");
   const report =
-    compileErrors.length > 0 ? reportCompileErrors(compileErrors) : reportStackTrace(error);
+    compileErrors.length > 0
+      ? createCompileErrorReport(compileErrors)
+      : createStackTraceReport(error);
   const locations = report.locations.slice(0, MAX_LOCATION_COUNT);
 
   // Without a location, as after a timeout, any line may be the cause.
@@ -41,7 +43,7 @@ export function createErrorAttachment(error: RunError, javaVersion: JavaVersion)
   return createAttachment(label, sections.join("\n\n"), javaVersion);
 }
 
-function reportCompileErrors(diagnostics: Diagnostic[]): ErrorReport {
+function createCompileErrorReport(diagnostics: Diagnostic[]): ErrorReport {
   const messages = diagnostics
     .slice(0, MAX_LOCATION_COUNT)
     .map(({ file, line, message }) => `${line > 0 ? `${file}:${line}: ` : ""}error: ${message}`);
@@ -53,7 +55,7 @@ function reportCompileErrors(diagnostics: Diagnostic[]): ErrorReport {
   };
 }
 
-function reportStackTrace({ files, stderr }: RunError): ErrorReport {
+function createStackTraceReport({ files, stderr }: RunError): ErrorReport {
   const trace = stderr.slice(Math.max(0, stderr.lastIndexOf("Exception in thread "))).trim();
   const paths = files.map(({ path }) => path);
   const locations = trace.split("\n").flatMap((line) => {

@@ -16,7 +16,7 @@ describe("getNextVisibleLength", () => {
     expect(listVisibleTexts("Use equals here")).toEqual(["Use", "Use equals", "Use equals here"]);
   });
 
-  it("catches up with a burst of 10,000 characters within 40 steps", () => {
+  it("reveals a burst of 10,000 characters within 40 steps", () => {
     expect(listVisibleTexts("word ".repeat(2000)).length).toBeLessThanOrEqual(40);
   });
 

@@ -1,4 +1,4 @@
-/** Each step reveals this share of the hidden text, so a burst spreads out but never lags far. */
+/** Each step reveals this fraction of the hidden text, which smooths a burst and bounds the lag. */
 const REVEAL_FRACTION = 0.2;
 const MAX_WORD_LENGTH = 16;
 

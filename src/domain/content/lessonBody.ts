@@ -27,5 +27,5 @@ function resolveBlock(part: string, lesson: LessonBody): LessonBlock {
   if (kind === "sample" && sample) return { kind, sample };
   const svg = lesson.diagrams[reference];
   if (kind === "diagram" && svg) return { kind, svg, description };
-  throw new Error(`bodyMd refers to ${kind}:${reference}, which the lesson does not hold`);
+  throw new Error(`bodyMd refers to ${kind}:${reference}, which the lesson does not define`);
 }

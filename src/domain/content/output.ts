@@ -1,4 +1,4 @@
-/** Removes the whitespace that a reader cannot see: at the end of each line and of `text`. */
+/** Removes trailing whitespace from each line and from `text`. */
 export function normalizeOutput(text: string): string {
   return text
     .split("\n")

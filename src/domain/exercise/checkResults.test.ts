@@ -23,7 +23,7 @@ it("passes a check whose call returns the expected text, whatever that text is",
   );
 });
 
-it("ignores what a call prints when the check is about its value", () => {
+it("ignores what a call prints when the check expects a return value", () => {
   expect(evaluateCheck("returns", "7", { value: "7", stdout: "debug" }).isPassed).toBe(true);
 });
 
@@ -48,7 +48,7 @@ it("describes an exception with its line and message", () => {
   );
 });
 
-it("reports a check whose result line was cut off as not run", () => {
+it("reports a check whose result line was truncated as not run", () => {
   const stdout = formatResultLine({ value: "é" }).slice(0, -8);
   const [result] = evaluateChecks([{ expectedKind: "returns", expected: "é" }], stdout);
   expect(describeActual(result)).toBe("Did not run");

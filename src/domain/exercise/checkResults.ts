@@ -37,7 +37,11 @@ export function evaluateChecks(checks: ExerciseCheck[], stdout: string): CheckRe
   const executions = (stdout.match(RESULT_LINE) ?? []).map(parseExecution);
   return checks.map((check, index) => {
     const execution = executions[index] ?? null;
-    return { check, execution, isPassed: execution !== null && isExpected(check, execution) };
+    return {
+      check,
+      execution,
+      isPassed: execution !== null && matchesExpectedResult(check, execution),
+    };
   });
 }
 
@@ -54,7 +58,7 @@ function parseExecution(resultLine: string): CheckExecution {
   };
 }
 
-function isExpected(check: ExerciseCheck, execution: CheckExecution): boolean {
+function matchesExpectedResult(check: ExerciseCheck, execution: CheckExecution): boolean {
   switch (check.expectedKind) {
     case "throws":
       return execution.exceptionNames.includes(check.expected);

@@ -14,12 +14,12 @@ import java.util.concurrent.*;
 
 public class ExerciseCheckRunner {
   private static final int MAX_TEXT_LENGTH = 4000;
-  private static final PrintStream REPORT = System.out;
+  private static final PrintStream RESULT_STREAM = System.out;
   private static volatile BoundedBuffer stdout = new BoundedBuffer();
   private static volatile BoundedBuffer stderr = new BoundedBuffer();
 
   public static void main(String[] args) throws Exception {
-    Runtime.getRuntime().addShutdownHook(new Thread(() -> report("exited", "", "", 0)));
+    Runtime.getRuntime().addShutdownHook(new Thread(() -> printResult("exited", "", "", 0)));
     for (int index = 0; index < ExerciseChecks.STDIN.length; index++) {
       if (!runCheck(index)) break;
     }
@@ -42,11 +42,11 @@ public class ExerciseCheckRunner {
     FutureTask<String> task = new FutureTask<>(() -> formatValue(check.invoke(null)));
     new Thread(task, "main").start();
     try {
-      report("returned", task.get(${CHECK_TIMEOUT_SECONDS}, TimeUnit.SECONDS), "", 0);
+      printResult("returned", task.get(${CHECK_TIMEOUT_SECONDS}, TimeUnit.SECONDS), "", 0);
     } catch (ExecutionException exception) {
-      reportException(exception.getCause());
+      printException(exception.getCause());
     } catch (TimeoutException exception) {
-      report("timedOut", "", "", 0);
+      printResult("timedOut", "", "", 0);
       return false;
     }
     return true;
@@ -74,7 +74,7 @@ public class ExerciseCheckRunner {
     return wrapped.substring(1, wrapped.length() - 1);
   }
 
-  private static void reportException(Throwable exception) {
+  private static void printException(Throwable exception) {
     while (exception instanceof InvocationTargetException
         || exception instanceof ExceptionInInitializerError) {
       exception = exception.getCause();
@@ -88,10 +88,10 @@ public class ExerciseCheckRunner {
         .mapToInt(StackTraceElement::getLineNumber)
         .findFirst()
         .orElse(0);
-    report("threw", Objects.toString(exception.getMessage(), ""), names.toString(), line);
+    printResult("threw", Objects.toString(exception.getMessage(), ""), names.toString(), line);
   }
 
-  private static void report(String outcome, String value, String exceptionNames, int line) {
+  private static void printResult(String outcome, String value, String exceptionNames, int line) {
     try {
       StringJoiner fields = new StringJoiner("\t", "${CHECK_RESULT_PREFIX}\t", "\n");
       for (String field : new String[] {
@@ -100,8 +100,8 @@ public class ExerciseCheckRunner {
         String truncated = field.substring(0, Math.min(field.length(), MAX_TEXT_LENGTH));
         fields.add(URLEncoder.encode(truncated, "UTF-8").replace("+", "%20"));
       }
-      REPORT.print(fields);
-      REPORT.flush();
+      RESULT_STREAM.print(fields);
+      RESULT_STREAM.flush();
     } catch (UnsupportedEncodingException exception) {
       throw new UncheckedIOException(exception);
     }

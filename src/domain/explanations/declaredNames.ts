@@ -2,7 +2,7 @@ import { maskCommentsAndLiterals } from "../java/mask";
 
 export type SymbolKind = "class" | "method" | "variable";
 
-// The sources do not compile, so declarations are found by shape: a name that follows a type.
+// The sources do not compile, so declarations are matched by pattern: a name that follows a type.
 const TYPE_END = String.raw`(?:\b(?!(?:return|new|throw|else|case|yield|assert)\s)[\w$]+|[\w\]?>]>|\])\s+`;
 
 const DECLARATION_PATTERNS: Record<SymbolKind, RegExp> = {

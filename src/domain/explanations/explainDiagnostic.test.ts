@@ -24,17 +24,17 @@ it("applies a fix to its line after edits above have moved it", () => {
   expect(applyTextEdits(content, fix.edits)).toBe(`${content};`);
 });
 
-it("withdraws a fix once its line has changed", () => {
+it("omits a fix once its line has changed", () => {
   expect(explainForSource(createDiagnosticFixture(), "int total = 1;").fix).toBeUndefined();
 });
 
-it("withdraws a fix when the moved line cannot be told from another", () => {
+it("omits a fix when the moved line occurs twice", () => {
   expect(
     explainForSource(createDiagnosticFixture(), "\nint total = 1\nint total = 1").fix,
   ).toBeUndefined();
 });
 
-it("withdraws an import fix once the class is imported", () => {
+it("omits an import fix once the class is imported", () => {
   const diagnostic = createDiagnosticFixture({
     diagnosticCode: "compiler.err.cant.resolve.location",
     message: "cannot find symbol\n  symbol:   class List\n  location: class Main",
@@ -45,7 +45,7 @@ it("withdraws an import fix once the class is imported", () => {
   expect(explainForSource(diagnostic, "import java.util.*;\nList names;").fix).toBeUndefined();
 });
 
-it("withdraws a version switch once the project has that version", () => {
+it("omits a version switch once the project has that version", () => {
   const diagnostic = createDiagnosticFixture({ suggestedJavaVersion: "11" });
 
   expect(explainForSource(diagnostic, "", { javaVersion: "11" }).fix).toBeUndefined();

@@ -7,7 +7,7 @@ import {
   explainUnavailableVersion,
   explainVersionMismatch,
 } from "./projectSetup";
-import { explainMissingSemicolon, explainPastedCharacter } from "./punctuation";
+import { explainMissingSemicolon, explainTypographicCharacter } from "./punctuation";
 import { applyRules } from "./rules";
 import { RUNNER_RULES } from "./runnerRules";
 import { getSourceFromColumn } from "./sourcePosition";
@@ -29,9 +29,9 @@ export const DIAGNOSTIC_RULES = [
 const EXPLAINERS_BY_KEY: Record<string, Explainer[]> = {
   expected: [explainKeywordCase, explainMissingSemicolon],
   expected4: [explainKeywordCase],
-  "illegal.char": [explainPastedCharacter],
-  "unclosed.str.lit": [explainPastedCharacter],
-  "unclosed.char.lit": [explainPastedCharacter],
+  "illegal.char": [explainTypographicCharacter],
+  "unclosed.str.lit": [explainTypographicCharacter],
+  "unclosed.char.lit": [explainTypographicCharacter],
   "cant.resolve": [explainUnresolvedSymbol],
   "cant.resolve.args": [explainUnresolvedSymbol],
   "cant.resolve.location": [explainUnresolvedSymbol],
@@ -44,12 +44,12 @@ const EXPLAINERS_BY_KEY: Record<string, Explainer[]> = {
 export function explainDiagnostic(context: DiagnosticContext): Explanation | null {
   const { diagnostic } = context;
   const key = diagnostic.diagnosticCode.replace("compiler.err.", "");
-  for (const explain of [
+  for (const explainer of [
     explainUnavailableVersion,
     explainVersionMismatch,
     ...(EXPLAINERS_BY_KEY[key] ?? []),
   ]) {
-    const explanation = explain(context);
+    const explanation = explainer(context);
     if (explanation) return explanation;
   }
   return applyRules(DIAGNOSTIC_RULES, {

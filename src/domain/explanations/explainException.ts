@@ -16,7 +16,7 @@ export interface ExceptionExplanation extends Explanation {
   needsInput: boolean;
 }
 
-const OUT_OF_INPUT_EXPLANATION: Explanation = {
+const END_OF_INPUT_EXPLANATION: Explanation = {
   title: "The program ran out of input",
   body: "It tried to read more than it was given. All input is sent when the run starts, so enter every line beforehand.",
   lessonId: "scanner-input",
@@ -27,15 +27,15 @@ const DATA_MESSAGE_PATTERN = /NumberFormat|File|DateTimeParse/;
 
 /** Explains the root cause of the last uncaught exception in `stderr`, if there is one. */
 export function explainException(stderr: string, paths: string[]): ExceptionExplanation | null {
-  const chain = parseUncaughtException(stderr);
-  const rootCause = chain.at(-1);
+  const causeChain = parseUncaughtException(stderr);
+  const rootCause = causeChain.at(-1);
   if (!rootCause) return null;
-  const locations = [...chain]
+  const locations = [...causeChain]
     .reverse()
     .flatMap(({ frames }) => frames.map((frame) => locateStackFrame(frame, paths)));
-  const needsInput = isOutOfInput(rootCause);
+  const needsInput = isEndOfInput(rootCause);
   return {
-    ...(needsInput ? OUT_OF_INPUT_EXPLANATION : explainByClassName(rootCause)),
+    ...(needsInput ? END_OF_INPUT_EXPLANATION : explainByClassName(rootCause)),
     javaMessage: [rootCause.className, rootCause.message].filter(Boolean).join(": "),
     location: locations.find((location) => location !== null) ?? null,
     needsInput,
@@ -62,7 +62,7 @@ function removePackageNames(text: string): string {
   return text.replace(/(^|[^\w.])(?:[a-z]\w*\.)+(?=[A-Z])/g, "$1");
 }
 
-function isOutOfInput({ className, message, frames }: JavaException): boolean {
+function isEndOfInput({ className, message, frames }: JavaException): boolean {
   if (className === "java.util.NoSuchElementException") {
     return frames[0]?.className === "java.util.Scanner";
   }

@@ -1,7 +1,7 @@
 import type { DiagnosticContext, Explanation } from "./explanation";
 import { findCurrentPosition } from "./sourcePosition";
 
-// "class" and the primitive types are left out: Class, Double and Long are valid at a line's start.
+// "class" and the primitive types are omitted: Class, Double and Long are valid at a line's start.
 const STATEMENT_KEYWORDS =
   "public private protected static final import package if else while for switch try return".split(
     " ",

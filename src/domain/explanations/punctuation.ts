@@ -7,7 +7,7 @@ const CURLY_QUOTE_PATTERN = /[“”‘’]/;
 const NO_BREAK_SPACE = "\u00a0";
 
 // Valid comments and literals come first, so that the characters inside them stay as they are.
-const PASTED_TOKEN_PATTERN = new RegExp(
+const TYPOGRAPHIC_TOKEN_PATTERN = new RegExp(
   [
     /\/\/.*|\/\*[^]*?\*\/|"""[^]*?"""/,
     /"(?:\\.|[^"\\\n])*"|'(?:\\.|[^'\\\n])'/,
@@ -45,8 +45,8 @@ export function explainMissingSemicolon(context: DiagnosticContext): Explanation
   };
 }
 
-/** Explains curly quotes and no-break spaces, which arrive with code from documents and slides. */
-export function explainPastedCharacter({
+/** Explains curly quotes and no-break spaces, which occur in code pasted from documents. */
+export function explainTypographicCharacter({
   diagnostic,
   files,
 }: DiagnosticContext): Explanation | null {
@@ -70,7 +70,7 @@ export function explainPastedCharacter({
   const position = findCurrentPosition(diagnostic, files);
   if (!position) return explanation;
   const { path, content } = position.file;
-  const edits = createPastedCharacterEdits(content);
+  const edits = createTypographicCharacterEdits(content);
   const fixesDiagnostic = edits.some(
     ({ from, to }) => from <= position.offset && position.offset < to,
   );
@@ -79,8 +79,8 @@ export function explainPastedCharacter({
   return { ...explanation, fix: { kind: "editText", label, path, edits } };
 }
 
-function createPastedCharacterEdits(content: string): TextEdit[] {
-  return [...content.matchAll(PASTED_TOKEN_PATTERN)].flatMap(({ 0: token, index }) => {
+function createTypographicCharacterEdits(content: string): TextEdit[] {
+  return [...content.matchAll(TYPOGRAPHIC_TOKEN_PATTERN)].flatMap(({ 0: token, index }) => {
     const insert = normalizeToken(token);
     return insert === token ? [] : [{ from: index, to: index + token.length, insert }];
   });

@@ -10,7 +10,7 @@ export interface SourcePosition {
 
 /**
  * Finds the line of `diagnostic` in the current `files`, following it when edits elsewhere have
- * moved it. Returns null when the line itself has changed or cannot be told from another.
+ * moved it. Returns null when the line itself has changed or occurs more than once.
  */
 export function findCurrentPosition(
   diagnostic: RunDiagnostic,

@@ -20,7 +20,7 @@ describe("findLessonToContinue", () => {
     expect(findLessonToContinue(lessons, progress).id).toBe("classes");
   });
 
-  it("moves on from a completed lesson", () => {
+  it("returns the lesson after a completed one", () => {
     expect(findLessonToContinue(lessons, { classes: createProgress(1, true) }).id).toBe("records");
   });
 
@@ -30,7 +30,7 @@ describe("findLessonToContinue", () => {
     );
   });
 
-  it("finds nothing once every lesson is completed", () => {
+  it("returns undefined once every lesson is completed", () => {
     const progress = Object.fromEntries(lessons.map(({ id }) => [id, createProgress(1, true)]));
     expect(findLessonToContinue(lessons, progress)).toBeUndefined();
   });

@@ -39,7 +39,7 @@ it("alternates topics in a session", () => {
   expect(ids).toEqual(["pool", "compact", "strip"]);
 });
 
-it("starts a review with the question that was marked longest ago", () => {
+it("starts a review with the question that has the oldest markedAt", () => {
   const marks = {
     pool: { mark: "review", markedAt: "2025-01-02T00:00:00.000Z" },
     strip: { mark: "review", markedAt: "2025-01-01T00:00:00.000Z" },

@@ -11,11 +11,11 @@ import {
 
 const MAX_SESSION_QUESTION_COUNT = 20;
 
-/** An absent field accepts any value. The filter travels in a link, so an invalid field is dropped. */
+/** An absent field accepts any value. The filter is parsed from a URL, so an invalid field is dropped. */
 export const questionFilterSchema = z.object({
   topic: z.string().optional().catch(undefined),
   difficulty: z.enum(DIFFICULTIES).optional().catch(undefined),
-  /** Leaves out the questions that need a newer version. */
+  /** Excludes the questions that need a newer version. */
   javaVersion: javaVersionSchema.optional().catch(undefined),
   mark: z.enum(QUESTION_MARKS).optional().catch(undefined),
 });
@@ -62,7 +62,7 @@ export function groupByTopic(questions: Question[]): TopicGroup[] {
 
 /**
  * Takes unmarked questions first and known ones last, so that a session continues the previous one.
- * Within a mark, the longest unpractised come first and topics alternate.
+ * Within a mark, the oldest `markedAt` comes first and topics alternate.
  */
 export function selectSessionQuestions(
   questions: Question[],

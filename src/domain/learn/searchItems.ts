@@ -1,6 +1,6 @@
 import type { CategoryId, Content, Exercise, Lesson, Question } from "../content/types";
 import type { Note } from "../library/note";
-import { getNoteEntry } from "../library/noteSearch";
+import { getNoteSearchEntry } from "../library/noteSearch";
 import { createSearchEntry, type SearchEntry, stripMarkdown } from "../search";
 
 export type SearchItem = { id: string; title: string } & (
@@ -37,7 +37,7 @@ function createExerciseEntry({ id, title, taskMd }: Exercise): SearchEntry<Searc
 }
 
 function createNoteEntry(note: Note): SearchEntry<SearchItem> {
-  return { ...getNoteEntry(note), item: { kind: "note", id: note.id, title: note.title } };
+  return { ...getNoteSearchEntry(note), item: { kind: "note", id: note.id, title: note.title } };
 }
 
 function createQuestionEntry({

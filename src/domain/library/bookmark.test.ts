@@ -8,10 +8,10 @@ it("follows a snippet that moved up", () => {
   expect(findBookmarkLine({ snippet: "run();", line: 3 }, "run();\na\nb")).toBe(1);
 });
 
-it("picks the occurrence nearest to the bookmarked line", () => {
+it("returns the occurrence nearest to the bookmarked line", () => {
   expect(findBookmarkLine({ snippet: "run();", line: 4 }, "run();\na\nb\nc\nrun();")).toBe(5);
 });
 
-it("falls back to the bookmarked line, within the file, once the snippet is gone", () => {
+it("falls back to the bookmarked line, within the file, once the snippet is deleted", () => {
   expect(findBookmarkLine({ snippet: "run();", line: 9 }, "a\nb")).toBe(2);
 });

@@ -9,7 +9,7 @@ const MAX_HISTORY_LENGTH = 8;
 
 const serverCommitSchema = commitSchema.extend({ epoch: z.string(), revision: z.number().int() });
 
-/** What a device remembers of one project between syncs. `id` is the project's. */
+/** A device's persistent sync metadata for one project. `id` is the project's. */
 export const ledgerSchema = z.object({
   id: z.string(),
   /** The project's state on this device when it was last synced. */
@@ -23,7 +23,7 @@ export const ledgerSchema = z.object({
 export type ServerCommit = z.infer<typeof serverCommitSchema>;
 export type Ledger = z.infer<typeof ledgerSchema>;
 
-/** A server commit of an earlier epoch says nothing about what the server holds now. */
+/** A server commit of an earlier epoch does not describe the current server state. */
 export function getServerCommit(
   ledger: Ledger | undefined,
   epoch: string | null,

@@ -117,7 +117,7 @@ export async function reconcileProject(
   downloadedContents: ContentMap,
 ): Promise<ReconcileResult> {
   const { projects, store } = context;
-  // Before the ledger is read: finding a damaged file removes it.
+  // Before the ledger is read: finding a corrupt file removes it.
   await projects.loadFiles(projectId);
   if (!(await replacePlaceholderSettings(context, projectId, remote)))
     return { status: "interrupted" };

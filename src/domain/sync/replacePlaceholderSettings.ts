@@ -3,8 +3,8 @@ import { mergeSettings } from "./mergeManifests";
 import type { SyncContext } from "./syncContext";
 
 /**
- * Gives a recovered project its synced settings, so that the merge does not take the placeholders
- * for changes by the user. Returns false if a concurrent edit prevented the update.
+ * Gives a recovered project its synced settings, so that the merge does not treat the placeholders
+ * as changes by the user. Returns false if a concurrent edit prevented the update.
  */
 export async function replacePlaceholderSettings(
   { projects, store }: SyncContext,

@@ -3,7 +3,7 @@ import type { Ledger } from "./ledger";
 import type { Commit, ProjectSnapshot } from "./manifest";
 import type { VersionVector } from "./versionVector";
 
-/** A position in the server's change log. `epoch` is null while the server holds no copy. */
+/** An offset in the server's change log. `epoch` is null while the server holds no copy. */
 export type Cursor = { epoch: string | null; revision: number };
 
 export const INITIAL_CURSOR: Cursor = { epoch: null, revision: 0 };
@@ -27,11 +27,11 @@ export type Upload = {
 
 export type UploadReceipt = { epoch: string; previousRevision: number; revision: number };
 
-/** The server has no room for this upload, but may accept others. */
-export class UploadRefusedError extends Error {
+/** The upload exceeds a server limit, but the server may accept others. */
+export class UploadRejectedError extends Error {
   constructor(readonly reason: "quota" | "tooLarge") {
-    super(`the server refused an upload; reason: ${reason}`);
-    this.name = "UploadRefusedError";
+    super(`the server rejected an upload; reason: ${reason}`);
+    this.name = "UploadRejectedError";
   }
 }
 
@@ -39,7 +39,7 @@ export class UploadRefusedError extends Error {
 export interface SyncServer {
   /** Starts from revision 0 if the server's epoch differs from `cursor.epoch`. */
   fetchChanges(cursor: Cursor): Promise<ChangePage>;
-  /** Resolves to null if `epoch` or `upload.baseRevision` is out of date. Can throw UploadRefusedError. */
+  /** Resolves to null if `epoch` or `upload.baseRevision` is out of date. Can throw UploadRejectedError. */
   uploadProject(epoch: string | null, upload: Upload): Promise<UploadReceipt | null>;
 }
 

@@ -1,5 +1,5 @@
-import { UploadRefusedError } from "./syncContext";
-import { createDevicePair, FILES, syncInOrder } from "./testing/devicePair";
+import { UploadRejectedError } from "./syncContext";
+import { createDevicePair, FILES, syncDevicesInOrder } from "./testing/devicePair";
 
 let server, phone, tablet, projectId, expectSyncedContents, expectSyncedSettings;
 
@@ -8,11 +8,11 @@ beforeEach(async () => {
     await createDevicePair());
 });
 
-async function syncAndFailAt(device, failingStepName) {
+async function failSyncAtStep(device, failingStepName) {
   device.beforeStep = async (stepName) => {
     if (stepName === failingStepName) throw new Error("Injected fault");
   };
-  await expect(device.sync()).rejects.toThrow("Injected fault");
+  await expect(device.runSync()).rejects.toThrow("Injected fault");
   device.beforeStep = async () => {};
 }
 
@@ -20,7 +20,7 @@ describe("a server whose quota admits no new project", () => {
   beforeEach(() => {
     const uploadProject = server.uploadProject.bind(server);
     server.uploadProject = async (epoch, upload) => {
-      if (upload.baseRevision === 0) throw new UploadRefusedError("quota");
+      if (upload.baseRevision === 0) throw new UploadRejectedError("quota");
       return uploadProject(epoch, upload);
     };
   });
@@ -28,37 +28,37 @@ describe("a server whose quota admits no new project", () => {
   it("still receives changes to other projects", async () => {
     phone.createProject("Large", FILES);
     phone.deleteFile(projectId, "Util.java");
-    await expect(phone.sync()).rejects.toThrow(UploadRefusedError);
-    await tablet.sync();
+    await expect(phone.runSync()).rejects.toThrow(UploadRejectedError);
+    await tablet.runSync();
     expect(tablet.getContents()).toEqual({ Lab: { "Main.java": "main" } });
   });
 
-  it("keeps a remote edit whose conflict copy it refused", async () => {
+  it("keeps a remote edit whose conflict copy it rejected", async () => {
     phone.writeFile(projectId, "Main.java", "phone");
     tablet.writeFile(projectId, "Main.java", "tablet");
-    await phone.sync();
-    await expect(tablet.sync()).rejects.toThrow(UploadRefusedError);
-    await phone.sync();
+    await phone.runSync();
+    await expect(tablet.runSync()).rejects.toThrow(UploadRejectedError);
+    await phone.runSync();
     expect(phone.getContents().Lab["Main.java"]).toBe("phone");
   });
 });
 
 describe("faults", () => {
-  it("creates no duplicate when another device builds on an unacknowledged upload", async () => {
+  it("creates no duplicate when another device edits on top of an unacknowledged upload", async () => {
     phone.writeFile(projectId, "Main.java", "first");
-    await syncAndFailAt(phone, "uploadResponse");
-    await tablet.sync();
+    await failSyncAtStep(phone, "uploadResponse");
+    await tablet.runSync();
     tablet.writeFile(projectId, "Main.java", "second");
-    await tablet.sync();
+    await tablet.runSync();
     phone.writeFile(projectId, "Util.java", "edited");
     await expectSyncedContents({ Lab: { "Main.java": "second", "Util.java": "edited" } });
   });
 
   it("creates no duplicate after a crash between saving a project and its ledger", async () => {
     phone.writeFile(projectId, "Main.java", "edited");
-    await phone.sync();
-    await syncAndFailAt(tablet, "saveLedger");
-    tablet.restart();
+    await phone.runSync();
+    await failSyncAtStep(tablet, "saveLedger");
+    tablet.restartApp();
     await expectSyncedContents({ Lab: { ...FILES, "Main.java": "edited" } });
   });
 
@@ -71,7 +71,7 @@ describe("faults", () => {
   it("keeps edits that a database restore removed from the server", async () => {
     const backup = server.createBackup();
     phone.writeFile(projectId, "Main.java", "after the backup");
-    await phone.sync();
+    await phone.runSync();
     server.restoreBackup(backup);
     await expectSyncedContents({ Lab: { ...FILES, "Main.java": "after the backup" } });
   });
@@ -79,7 +79,7 @@ describe("faults", () => {
   it("keeps a deletion that a database restore removed from the server", async () => {
     const backup = server.createBackup();
     phone.deleteProject(projectId);
-    await syncInOrder(phone, tablet);
+    await syncDevicesInOrder(phone, tablet);
     server.restoreBackup(backup);
     await expectSyncedContents({});
   });
@@ -95,7 +95,7 @@ describe("a project that was recovered without its record", () => {
 
   beforeEach(async () => {
     phone.updateProject(projectId, SETTINGS);
-    await syncInOrder(phone, tablet);
+    await syncDevicesInOrder(phone, tablet);
     phone.recoverProject(projectId);
   });
 
@@ -110,7 +110,7 @@ describe("a project that was recovered without its record", () => {
 
   it("takes a setting that another device changed meanwhile", async () => {
     tablet.updateProject(projectId, { name: "Exam" });
-    await tablet.sync();
+    await tablet.runSync();
     await expectSyncedSettings({ ...SETTINGS, name: "Exam" });
   });
 

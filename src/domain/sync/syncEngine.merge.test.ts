@@ -1,5 +1,5 @@
 import { findConflicts } from "./conflicts";
-import { createDevicePair, FILES, syncInOrder } from "./testing/devicePair";
+import { createDevicePair, FILES, syncDevicesInOrder } from "./testing/devicePair";
 
 let server, phone, tablet, projectId, expectSyncedContents, expectSyncedSettings;
 
@@ -24,7 +24,7 @@ describe("concurrent changes", () => {
   it("merges changes to different project settings", async () => {
     phone.updateProject(projectId, { javaVersion: "8", directories: ["a"] });
     tablet.updateProject(projectId, { name: "Exam", directories: ["b"] });
-    await syncInOrder(phone, tablet, phone);
+    await syncDevicesInOrder(phone, tablet, phone);
     expect(phone.getProject(projectId)).toMatchObject({
       name: "Exam",
       javaVersion: "8",
@@ -51,7 +51,7 @@ describe("concurrent changes", () => {
   it("reports the conflict on the device that did not merge it", async () => {
     phone.writeFile(projectId, "Main.java", "phone");
     tablet.writeFile(projectId, "Main.java", "tablet");
-    await syncInOrder(phone, tablet, phone);
+    await syncDevicesInOrder(phone, tablet, phone);
     const projects = [...phone.snapshots.values()].map(({ project }) => project);
     expect(findConflicts(projects).map(({ project }) => project.id)).toEqual([projectId]);
   });
@@ -59,7 +59,7 @@ describe("concurrent changes", () => {
   it("uploads the conflict copy before it overwrites the remote edit", async () => {
     phone.writeFile(projectId, "Main.java", "phone");
     tablet.writeFile(projectId, "Main.java", "tablet");
-    await syncInOrder(phone, tablet);
+    await syncDevicesInOrder(phone, tablet);
     const names = server.uploads.slice(-2).map(({ commit }) => commit.manifest.project.name);
     expect(names).toEqual(["Lab (other device)", "Lab"]);
   });
@@ -110,13 +110,13 @@ describe("concurrent changes", () => {
 
   it("keeps text that is typed while a remote change is being merged", async () => {
     phone.writeFile(projectId, "Main.java", "phone");
-    await phone.sync();
+    await phone.runSync();
     tablet.beforeStep = async (stepName) => {
       if (stepName !== "applyUpdate") return;
       tablet.beforeStep = async () => {};
       tablet.writeFile(projectId, "Main.java", "typed");
     };
-    await tablet.sync();
+    await tablet.runSync();
     expect(tablet.getContents().Lab["Main.java"]).toBe("typed");
   });
 });

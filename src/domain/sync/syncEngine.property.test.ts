@@ -101,14 +101,14 @@ class Simulation {
       if (event === "otherDeviceSyncs") {
         const otherDevice = this.devices[(deviceIndex + 1) % this.devices.length];
         this.performAction(otherDevice, eventAction);
-        await otherDevice.sync();
+        await otherDevice.runSync();
       }
       if (event === "crash") {
-        device.restart();
+        device.restartApp();
         throw new InjectedFault();
       }
     };
-    await device.sync().catch((error) => {
+    await device.runSync().catch((error) => {
       if (!(error instanceof InjectedFault)) throw error;
     });
     device.beforeStep = async () => {};
@@ -122,7 +122,8 @@ class Simulation {
 
   /** The first round uploads every device's changes, and the second distributes them. */
   async syncAllDevices() {
-    for (const device of [...this.devices, ...this.devices, ...this.devices]) await device.sync();
+    for (const device of [...this.devices, ...this.devices, ...this.devices])
+      await device.runSync();
   }
 }
 
@@ -170,7 +171,7 @@ describe("three devices with random edits, deletions, clock skew and faults", ()
   it("leave a server copy from which a new device gets every project", () =>
     assertAfterRandomSteps(async ({ devices, server }) => {
       const newDevice = new TestDevice("new", server);
-      await newDevice.sync();
+      await newDevice.runSync();
       expect(newDevice.getContents()).toEqual(devices[0].getContents());
     }));
 
@@ -179,7 +180,7 @@ describe("three devices with random edits, deletions, clock skew and faults", ()
       fc.asyncProperty(fc.array(stepArbitrary, { maxLength: 30, size: "max" }), async (steps) => {
         const simulation = new Simulation();
         for (const step of steps) {
-          await simulation.devices[step.deviceIndex].sync();
+          await simulation.devices[step.deviceIndex].runSync();
           // One action changes one project, so it reaches the server even if the response is dropped.
           await simulation.runStep({ ...step, actions: [step.eventAction], event: "none" });
         }

@@ -11,20 +11,20 @@ beforeEach(async () => {
 describe("requests", () => {
   it("makes one request when nothing changed", async () => {
     server.requestCount = 0;
-    await phone.sync();
+    await phone.runSync();
     expect(server.requestCount).toBe(1);
   });
 
   it("reads no file and writes no ledger when nothing changed", async () => {
     const stepNames = [];
     phone.beforeStep = async (stepName) => stepNames.push(stepName);
-    await phone.sync();
+    await phone.runSync();
     expect(stepNames).toEqual(["fetchChanges", "saveCursor"]);
   });
 
   it("uploads only the edited file", async () => {
     phone.writeFile(projectId, "Util.java", "edited");
-    await phone.sync();
+    await phone.runSync();
     expect(server.uploads.at(-1).files.map((file) => file.content)).toEqual(["edited"]);
   });
 });

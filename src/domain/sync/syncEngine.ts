@@ -9,7 +9,7 @@ import {
   type SyncContext,
   type SyncStore,
   type Upload,
-  UploadRefusedError,
+  UploadRejectedError,
 } from "./syncContext";
 
 const MAX_ATTEMPT_COUNT = 3;
@@ -54,7 +54,7 @@ export function findUnsyncedProjectIds(store: SyncStore, projects: readonly Proj
   const { epoch } = store.getCursor();
   const localIds = new Set(projects.map((project) => project.id));
   const changedProjects = projects.filter((project) => !isProjectSynced(store, project));
-  // An absent project has a deletion to upload, or went missing and can be downloaded again.
+  // An absent project has a deletion to upload, or was lost and can be downloaded again.
   const absentProjects = [...store.getLedgers().values()]
     .filter((ledger) => !localIds.has(ledger.id))
     .filter((ledger) =>
@@ -67,7 +67,7 @@ export function findUnsyncedProjectIds(store: SyncStore, projects: readonly Proj
 }
 
 /**
- * Deletions go first because they free quota. New projects precede updates so that a conflict copy
+ * Deletions come first because they free quota. New projects precede updates so that a conflict copy
  * is on the server before the content that it preserves is overwritten there.
  */
 function getUploadPriority({ commit, baseRevision }: Upload): number {
@@ -92,23 +92,23 @@ async function pushUpload({ server, store }: SyncContext, upload: Upload): Promi
   return true;
 }
 
-/** A refused project does not block the others. Its error is thrown after they are uploaded. */
+/** A rejected project does not block the others. Its error is thrown after they are uploaded. */
 async function pushUploads(context: SyncContext, uploads: Upload[]): Promise<boolean> {
   uploads.sort((first, second) => getUploadPriority(first) - getUploadPriority(second));
-  const idsWithRefusedCopy = new Set<string>();
-  let refusal: UploadRefusedError | undefined;
+  const idsWithRejectedCopy = new Set<string>();
+  let rejection: UploadRejectedError | undefined;
   for (const upload of uploads) {
-    if (idsWithRefusedCopy.has(upload.projectId)) continue;
+    if (idsWithRejectedCopy.has(upload.projectId)) continue;
     try {
       if (!(await pushUpload(context, upload))) return false;
     } catch (error) {
-      if (!(error instanceof UploadRefusedError)) throw error;
-      refusal = error;
+      if (!(error instanceof UploadRejectedError)) throw error;
+      rejection = error;
       const conflictSourceId = upload.commit.manifest.project?.conflictSourceId;
-      if (conflictSourceId) idsWithRefusedCopy.add(conflictSourceId);
+      if (conflictSourceId) idsWithRejectedCopy.add(conflictSourceId);
     }
   }
-  if (refusal) throw refusal;
+  if (rejection) throw rejection;
   return true;
 }
 

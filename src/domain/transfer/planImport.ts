@@ -34,7 +34,7 @@ function normalizeEntries(entries: ImportEntry[]): ImportEntry[] {
     .filter(({ name }) => !name.endsWith("/"));
 }
 
-/** Gives each file its path in the project, and refuses one whose path is invalid or taken. */
+/** Gives each file its path in the project, and refuses one whose path is invalid or a duplicate. */
 function assignPaths(
   files: ImportedFile[],
   getProjectPath: (file: ImportedFile) => string,

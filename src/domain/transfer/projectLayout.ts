@@ -53,7 +53,7 @@ function createLayoutMapper(files: FileContent[]): PathMapper {
       : stripDirectory(path, resourceDirectory, workingDirectory, wrapperDirectory);
 }
 
-/** Gives a file its preferred path, or its original one if another file prefers the same. */
+/** Maps a file to `getPreferredPath`, or to `getOriginalPath` if that collides with another file. */
 function createCollisionFreeMapper(
   files: FileContent[],
   getPreferredPath: PathMapper,

@@ -9,7 +9,12 @@ import {
   ImportError,
   type ImportPlan,
 } from "./importTypes";
-import { findToolFile, findUnusableFile, needsTestLibrary, TEST_SOURCE_REASON } from "./skipRules";
+import {
+  findToolExclusion,
+  findUnsupportedFileExclusion,
+  needsTestLibrary,
+  TEST_SOURCE_REASON,
+} from "./skipRules";
 import { decodeSourceText, MAX_ENCODED_FILE_BYTES, OVERSIZED_REASON } from "./sourceText";
 
 // Tests and refused files are read but not kept, so reading may exceed the limits by this factor.
@@ -48,23 +53,24 @@ function assertFileCount(sourceName: string, fileCount: number, maxFileCount: nu
 function selectEntries(
   entries: ImportEntry[],
   isFromOtherTool: boolean,
-): Omit<ReadResult, "files"> & { selected: ImportEntry[] } {
+): Omit<ReadResult, "files"> & { selectedEntries: ImportEntry[] } {
   const directories = new Set(entries.flatMap(({ name }) => listAncestorPaths(name)));
   const skippedByPath = new Map<string, ExcludedFile>();
   const refused: ExcludedFile[] = [];
-  const selected: ImportEntry[] = [];
+  const selectedEntries: ImportEntry[] = [];
   for (const entry of entries) {
     const path = entry.name;
     const exclusion =
-      (isFromOtherTool ? findToolFile(path, directories) : null) ?? findUnusableFile(path);
+      (isFromOtherTool ? findToolExclusion(path, directories) : null) ??
+      findUnsupportedFileExclusion(path);
     if (ESCAPING_PATH.test(path))
       refused.push({ path, reason: "Its path leads outside the project." });
     else if (exclusion) skippedByPath.set(exclusion.path, exclusion);
     else if (entry.isSymbolicLink)
       refused.push({ path, reason: "A link to another file, with no text of its own." });
-    else selected.push(entry);
+    else selectedEntries.push(entry);
   }
-  return { selected, refused, skipped: [...skippedByPath.values()] };
+  return { selectedEntries, refused, skipped: [...skippedByPath.values()] };
 }
 
 /** Includes the helpers and data that share a test's src/test directory. */
@@ -86,12 +92,12 @@ export async function readEntries(
   entries: ImportEntry[],
   { sourceName, isFromOtherTool }: ReadOptions,
 ): Promise<ReadResult> {
-  const { selected, skipped, refused } = selectEntries(entries, isFromOtherTool);
-  assertFileCount(sourceName, selected.length, MAX_PROJECT_FILE_COUNT * READ_LIMIT_FACTOR);
+  const { selectedEntries, skipped, refused } = selectEntries(entries, isFromOtherTool);
+  assertFileCount(sourceName, selectedEntries.length, MAX_PROJECT_FILE_COUNT * READ_LIMIT_FACTOR);
 
   const decodedFiles: ImportedFile[] = [];
   let readByteCount = 0;
-  for (const { name: path, readBytes } of selected) {
+  for (const { name: path, readBytes } of selectedEntries) {
     const bytes = await readBytes(MAX_ENCODED_FILE_BYTES);
     readByteCount += bytes?.length ?? 0;
     if (readByteCount > MAX_PROJECT_BYTES * READ_LIMIT_FACTOR)

@@ -24,7 +24,7 @@ function getDirectorySkipReason(directory: string, allDirectories: Set<string>):
 }
 
 /** Returns why no project can hold the file at `path`, or null. */
-export function findUnusableFile(path: string): ExcludedFile | null {
+export function findUnsupportedFileExclusion(path: string): ExcludedFile | null {
   const macDirectory = /^(?:.*\/)?__MACOSX\//.exec(path)?.[0];
   if (macDirectory || getBaseName(path).startsWith("._")) {
     return { path: macDirectory ?? path, reason: "Added by macOS." };
@@ -34,8 +34,8 @@ export function findUnusableFile(path: string): ExcludedFile | null {
   return /\.(?:java|txt)$/.test(path) ? null : { path, reason: "Not .java or .txt files." };
 }
 
-/** Returns the directory or file to leave out of a project from another tool, or null. */
-export function findToolFile(path: string, allDirectories: Set<string>): ExcludedFile | null {
+/** Returns the directory or file to exclude from a project from another tool, or null. */
+export function findToolExclusion(path: string, allDirectories: Set<string>): ExcludedFile | null {
   for (const directory of listAncestorPaths(path)) {
     const reason = getDirectorySkipReason(directory, allDirectories);
     if (reason) return { path: `${directory}/`, reason };

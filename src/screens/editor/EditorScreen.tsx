@@ -31,7 +31,7 @@ export function EditorScreen(): ReactElement {
 function createProjectLoader(projectId: string): LoadableStore {
   return {
     isLoaded: () => findLoadedFiles(projectId) !== undefined && projectId in runConfigs$.peek(),
-    async load() {
+    async loadData() {
       await Promise.all([loadProjectFiles(projectId), loadRunConfig(projectId)]);
     },
   };

@@ -1,4 +1,4 @@
-import { createEntry, MAIN_SOURCE } from "../../domain/transfer/testing/zipFixture";
+import { createIncomingFile, MAIN_SOURCE } from "../../domain/transfer/testing/zipFixture";
 import { planRegisteredImport } from "../../state/projects/imports";
 import { installTestServices } from "../../testing/testServices";
 import { redirectSystemPath } from "./redirectSystemPath";
@@ -6,7 +6,7 @@ import { redirectSystemPath } from "./redirectSystemPath";
 it.each(["file:///inbox/Main.java", "content://downloads/7", "demitasse://expo-sharing"])(
   "opens the import of %s",
   async (url) => {
-    const receiveFiles = jest.fn(async () => [createEntry("Main.java", MAIN_SOURCE)]);
+    const receiveFiles = jest.fn(async () => [createIncomingFile("Main.java", MAIN_SOURCE)]);
     installTestServices({ fileTransfer: { receiveFiles } });
 
     const [, importId] = redirectSystemPath({ path: url }).split("/import?importId=");

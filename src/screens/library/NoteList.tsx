@@ -6,7 +6,7 @@ import { SearchResultCard } from "../../components/SearchResultCard";
 import { SearchResultList } from "../../components/SearchResultList";
 import { formatEditedTime } from "../../domain/editedTime";
 import { NO_LINK, type Note } from "../../domain/library/note";
-import { getNoteEntry } from "../../domain/library/noteSearch";
+import { getNoteSearchEntry } from "../../domain/library/noteSearch";
 import type { SearchEntry } from "../../domain/search";
 import { useRecords } from "../../state/lazyStore";
 import { noteDraftStore, noteStore } from "../../state/notes";
@@ -24,7 +24,7 @@ export function NoteList({ query, onClearQuery }: NoteListProps): ReactElement {
   const draftsById = useRecords(noteDraftStore);
   const entries = Object.values({ ...notesById, ...draftsById })
     .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1))
-    .map(getNoteEntry);
+    .map(getNoteSearchEntry);
   if (entries.length === 0) {
     return (
       <ScreenScrollView>

@@ -13,7 +13,7 @@ import { runAction, showToast } from "../../ui/overlays/toasts";
 /** Opens a blank note with `link`, or the unsaved note that was begun for the same target. */
 export function openNewNote({ linkKind, linkId, linkProjectId }: NoteLink): void {
   runAction("Could not open a new note", async () => {
-    await Promise.all(NOTE_STORES.map((store) => store.load()));
+    await Promise.all(NOTE_STORES.map((store) => store.loadData()));
     const draft = Object.values(noteDraftStore.getRecords()).find(
       (other) => linkId !== null && other.linkId === linkId && !noteStore.getRecords()[other.id],
     );

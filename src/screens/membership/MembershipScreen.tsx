@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { findActiveEntitlement, isEntitlementActive } from "../../domain/entitlement";
 import { limitReasonSchema } from "../../domain/limits";
 import { entitlements$, refreshEntitlements } from "../../state/entitlements";
-import { useIsAtQuestionCap } from "../../state/limits";
+import { useIsAtMemberQuestionLimit } from "../../state/limits";
 import { useCurrentTime } from "../../state/useCurrentTime";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
@@ -28,7 +28,7 @@ export function MembershipScreen(): ReactElement {
   const now = useCurrentTime();
   const entitlements = useValue(entitlements$);
   const activeEntitlement = findActiveEntitlement(entitlements, now);
-  const isAtQuestionCap = useIsAtQuestionCap();
+  const isAtQuestionCap = useIsAtMemberQuestionLimit();
   const checkout = useCheckout(activeEntitlement?.plan);
 
   useEffect(() => void refreshEntitlements({ isForced: true }), []);

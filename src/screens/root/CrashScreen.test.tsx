@@ -2,13 +2,13 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 
 import { readSourceFiles } from "../../services/storage/projectRepository";
 import { editFileContent } from "../../state/projects/projectActions";
-import { createProjectFixture, restartProjects } from "../../testing/projectFixture";
+import { createProjectFixture, reloadProjectState } from "../../testing/projectFixture";
 import { CrashScreen } from "./CrashScreen";
 
 // Icons load their font asynchronously, which would update state after a test has ended.
 jest.mock("../../ui/Icon", () => ({ Icon: () => null }));
 
-beforeEach(() => restartProjects());
+beforeEach(() => reloadProjectState());
 
 it("saves a pending edit", async () => {
   const { projectId, fileId } = await createProjectFixture();

@@ -4,7 +4,7 @@ import { useEffect, useState } from "react";
 
 import { storageProblems } from "../../services/storage/storageProblems";
 import { settings$ } from "../../state/settings";
-import { startUpApp } from "../../state/startUp";
+import { initializeApp } from "../../state/startUp";
 import { fontAssets } from "../../ui/fontAssets";
 import { applyTheme } from "./applyTheme";
 import { showStorageProblem } from "./showStorageProblem";
@@ -15,7 +15,7 @@ let hasStarted = false;
 async function startUpOnce(): Promise<void> {
   if (hasStarted) return;
   storageProblems.subscribe(showStorageProblem);
-  await Promise.all([loadAsync(fontAssets), startUpApp()]);
+  await Promise.all([loadAsync(fontAssets), initializeApp()]);
   applyTheme(settings$.theme.peek());
   settings$.theme.onChange(({ value }) => applyTheme(value));
   hasStarted = true;

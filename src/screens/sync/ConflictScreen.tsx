@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native-unistyles";
 import { formatCount } from "../../domain/formatCount";
 import { type Conflict, findFileDifferences } from "../../domain/sync/conflicts";
 import { findLoadedFiles, loadProjectFiles } from "../../state/projects/projectStore";
-import { keepBoth, keepCopy, keepOriginal } from "../../state/sync/conflictActions";
+import { keepBothVersions, keepCopy, keepOriginal } from "../../state/sync/conflictActions";
 import { listConflicts } from "../../state/sync/syncStates";
 import { Button } from "../../ui/Button";
 import { EmptyState, LoadingState } from "../../ui/EmptyState";
@@ -42,7 +42,7 @@ function chooseOneVersion(conflict: Conflict, letter: "A" | "B"): void {
 
 function chooseBothVersions(conflict: Conflict): void {
   runAction(FAILURE_MESSAGE, async () => {
-    await keepBoth(conflict);
+    await keepBothVersions(conflict);
     showToast("Kept both as separate projects");
     navigateBack();
   });

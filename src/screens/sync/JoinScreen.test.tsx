@@ -13,7 +13,7 @@ jest.mock("expo-camera", () => ({
   useCameraPermissions: jest.fn(),
 }));
 jest.mock("../../state/sync/syncActions", () => ({ joinSync: jest.fn() }));
-jest.mock("../../state/sync/syncStates", () => ({ isSyncOn: () => false }));
+jest.mock("../../state/sync/syncStates", () => ({ isSyncEnabled: () => false }));
 jest.mock("../../ui/haptics");
 jest.mock("../../ui/Icon", () => ({ Icon: () => null }));
 

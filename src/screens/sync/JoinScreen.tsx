@@ -4,7 +4,7 @@ import { type ReactElement, useRef, useState } from "react";
 
 import type { PairingCodeError } from "../../domain/sync/pairingCode";
 import { joinSync } from "../../state/sync/syncActions";
-import { isSyncOn } from "../../state/sync/syncStates";
+import { isSyncEnabled } from "../../state/sync/syncStates";
 import { Button } from "../../ui/Button";
 import { playLightHaptic } from "../../ui/haptics";
 import { Notice } from "../../ui/Notice";
@@ -32,7 +32,7 @@ function submitCode(text: string, onInvalid: (error: PairingCodeError) => void):
 }
 
 export function JoinScreen(): ReactElement {
-  const isOn = useValue(isSyncOn);
+  const isOn = useValue(isSyncEnabled);
   const [inputMethod, setInputMethod] = useState<"scan" | "type">("scan");
   const [typedCode, setTypedCode] = useState("");
   const [typedCodeError, setTypedCodeError] = useState<string | null>(null);

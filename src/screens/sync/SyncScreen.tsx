@@ -7,7 +7,7 @@ import { formatCount } from "../../domain/formatCount";
 import type { Project } from "../../domain/project";
 import { listProjects } from "../../state/projects/projectStore";
 import { requestSync } from "../../state/sync/syncActions";
-import { findConflictCopyId, isSyncOn } from "../../state/sync/syncStates";
+import { findConflictCopyId, isSyncEnabled } from "../../state/sync/syncStates";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { ListRow } from "../../ui/ListRow";
@@ -18,7 +18,7 @@ import { confirmDeleteCopy, confirmTurnOff, openConflict, turnOnAndShowCode } fr
 import { SyncStatusCard } from "./SyncStatusCard";
 
 export function SyncScreen(): ReactElement {
-  const isOn = useValue(isSyncOn);
+  const isOn = useValue(isSyncEnabled);
   useFocusEffect(useCallback(() => void requestSync(), []));
   return (
     <Screen>

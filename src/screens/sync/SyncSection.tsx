@@ -2,7 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
-import { isSyncOn } from "../../state/sync/syncStates";
+import { isSyncEnabled } from "../../state/sync/syncStates";
 import { ListRow } from "../../ui/ListRow";
 import { ListSection } from "../../ui/ListSection";
 import { Switch } from "../../ui/Switch";
@@ -11,7 +11,7 @@ import { useSyncStatus } from "./useSyncStatus";
 
 /** Sync's part of the Settings screen. */
 export function SyncSection(): ReactElement {
-  const isOn = useValue(isSyncOn);
+  const isOn = useValue(isSyncEnabled);
   return (
     <ListSection title="Sync" footer="Projects are encrypted, so only you can read them.">
       <ListRow

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 
-import { deleteSyncedCopy, turnOffSync, turnOnSync } from "../../state/sync/syncActions";
+import { deleteSyncedCopy, disableSync, enableSync } from "../../state/sync/syncActions";
 import { confirmAction } from "../../ui/overlays/dialogs";
 import { runAction, showToast } from "../../ui/overlays/toasts";
 
@@ -10,7 +10,7 @@ export function openConflict(copyId: string): void {
 
 export function turnOnAndShowCode(): void {
   runAction("Sync could not be turned on. Try again.", async () => {
-    await turnOnSync();
+    await enableSync();
     router.push("/sync/pair");
   });
 }
@@ -23,7 +23,7 @@ export function confirmTurnOff(): void {
         "Your projects stay here, and the synced copy stays on our server. This device forgets the sync code, which you need to join again or to delete that copy.",
       confirmLabel: "Turn off",
     });
-    if (isConfirmed) await turnOffSync();
+    if (isConfirmed) await disableSync();
   });
 }
 

@@ -21,7 +21,7 @@ export type AnswerResult =
   | { status: "failed"; failure: Exclude<AnswerFailure, "quotaExceeded"> }
   | { status: "failed"; failure: "quotaExceeded"; httpStatus: 402 | 429 };
 
-/** Calls `onText` with each piece of the answer. Never rejects. */
+/** Calls `onText` with each text delta of the answer. Never rejects. */
 export async function streamAnswer(
   body: QuestionRequest,
   signal: AbortSignal,

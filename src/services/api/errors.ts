@@ -1,4 +1,4 @@
-/** The server answered with an error status. */
+/** The server responded with an error status. */
 export class ApiError extends Error {
   constructor(
     readonly status: number,
@@ -10,7 +10,7 @@ export class ApiError extends Error {
   }
 }
 
-/** The server was unreachable, did not answer in time, or the connection broke. */
+/** The server was unreachable, timed out, or the connection was lost. */
 export class NetworkError extends Error {
   constructor(message: string, cause?: unknown) {
     super(message, { cause });

@@ -83,7 +83,7 @@ function isTransientError(error: unknown): boolean {
   return error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
 }
 
-/** The system can deny a backgrounded app the network, which would use up every reconnection. */
+/** The system can deny a backgrounded app the network, which would exhaust RECONNECT_DELAYS_MS. */
 function waitUntilForeground(): Promise<void> {
   if (AppState.currentState !== "background") return Promise.resolve();
   return new Promise((resolve) => {

@@ -10,7 +10,7 @@ const FILE_NAME_PATTERN = /^([\w-]+)\.(\d+)\.json$/;
  * replace, so each write adds a generation and keeps the one before it.
  */
 export class RecordDirectory {
-  readonly enqueue = createTaskQueue();
+  readonly enqueueTask = createTaskQueue();
   /** Generation numbers by record id, newest first. */
   private index: Map<string, number[]> | undefined;
 
@@ -45,7 +45,7 @@ export class RecordDirectory {
     await this.deleteGenerations(id, generations.slice(1));
   }
 
-  /** Deletes oldest first, so that an interruption never brings older data back. */
+  /** Deletes oldest first, so that an interruption never restores an older generation. */
   async deleteGenerations(id: string, generations: number[]): Promise<void> {
     for (const generation of [...generations].reverse()) {
       await this.fileStore.deleteFile(this.getFilePath(id, generation));
@@ -53,14 +53,14 @@ export class RecordDirectory {
     }
   }
 
-  /** Moves the file where no later write replaces it. */
+  /** Moves the file to UNREADABLE_DIRECTORY, where no later write replaces it. */
   async quarantineGeneration(id: string, generation: number): Promise<void> {
     const filePath = this.getFilePath(id, generation);
     await this.fileStore.moveFile(filePath, `${UNREADABLE_DIRECTORY}/${filePath}.${Date.now()}`);
     this.removeFromIndex(id, generation);
   }
 
-  async deleteAll(): Promise<void> {
+  async deleteAllRecords(): Promise<void> {
     this.index = undefined;
     await this.fileStore.deleteDirectory(this.path);
     await this.fileStore.deleteDirectory(`${UNREADABLE_DIRECTORY}/${this.path}`);
@@ -74,8 +74,8 @@ export class RecordDirectory {
   }
 
   private removeFromIndex(id: string, generation: number): void {
-    const remaining = this.index?.get(id)?.filter((other) => other !== generation) ?? [];
-    if (remaining.length > 0) this.index?.set(id, remaining);
+    const remainingGenerations = this.index?.get(id)?.filter((other) => other !== generation) ?? [];
+    if (remainingGenerations.length > 0) this.index?.set(id, remainingGenerations);
     else this.index?.delete(id);
   }
 

@@ -34,23 +34,23 @@ export const runConfigStore = createRecordStore({
   label: "run setting",
 });
 
-/** Emits the id of a project with a damaged source file. Reading its files waits for the listeners. */
-export const projectDamage = createEmitter<string>();
+/** Emits the id of a project with a corrupt source file. Reading its files waits for the listeners. */
+export const projectCorruptions = createEmitter<string>();
 
 function getSourceFileStore(projectId: string): RecordStore<SourceFile> {
   return createRecordStore({
     directory: `${SOURCE_FILES_DIRECTORY}/${projectId}`,
     schema: sourceFileSchema,
     label: "source file",
-    onDamage: () => projectDamage.emit(projectId),
+    onCorruption: () => projectCorruptions.emit(projectId),
   });
 }
 
 export function readSourceFiles(projectId: string): Promise<SourceFile[]> {
-  return getSourceFileStore(projectId).loadAll();
+  return getSourceFileStore(projectId).loadAllRecords();
 }
 
-/** Writes only the files whose object is not in `storedFiles`, and removes those that are gone. */
+/** Writes only the files whose object is not in `storedFiles`, and removes those that are not in `files`. */
 export async function writeProject(
   project: Project,
   files: SourceFile[],
@@ -59,39 +59,40 @@ export async function writeProject(
   const sourceFileStore = getSourceFileStore(project.id);
   const unchangedFiles = new Set(storedFiles);
   for (const file of files) {
-    if (!unchangedFiles.has(file)) await sourceFileStore.save(file.id, file);
+    if (!unchangedFiles.has(file)) await sourceFileStore.saveRecord(file.id, file);
   }
   const fileIds = new Set(files.map((file) => file.id));
   for (const file of storedFiles) {
-    if (!fileIds.has(file.id)) await sourceFileStore.remove(file.id);
+    if (!fileIds.has(file.id)) await sourceFileStore.removeRecord(file.id);
   }
-  await projectStore.save(project.id, project);
+  await projectStore.saveRecord(project.id, project);
 }
 
 /** Stores all of the project or, after a failure or an interruption, none of it. */
 export async function writeNewProject(project: Project, files: SourceFile[]): Promise<void> {
-  await incompleteProjectStore.save(project.id, project.id);
+  await incompleteProjectStore.saveRecord(project.id, project.id);
   try {
     await writeProject(project, files, []);
   } catch (error) {
     await discardProject(project.id);
     throw error;
   }
-  await incompleteProjectStore.remove(project.id);
+  await incompleteProjectStore.removeRecord(project.id);
 }
 
 /** Writes nothing, so that it works on a full disk. */
 export async function discardProject(projectId: string): Promise<void> {
-  await getSourceFileStore(projectId).removeAll();
-  await runConfigStore.remove(projectId);
-  await projectStore.remove(projectId);
-  await incompleteProjectStore.remove(projectId);
+  await getSourceFileStore(projectId).removeAllRecords();
+  await runConfigStore.removeRecord(projectId);
+  await projectStore.removeRecord(projectId);
+  await incompleteProjectStore.removeRecord(projectId);
 }
 
 /** Reads the project records, without source files unless a record must be rebuilt from them. */
 export async function readProjects(): Promise<Project[]> {
-  for (const projectId of await incompleteProjectStore.loadAll()) await discardProject(projectId);
-  const projects = await projectStore.loadAll();
+  for (const projectId of await incompleteProjectStore.loadAllRecords())
+    await discardProject(projectId);
+  const projects = await projectStore.loadAllRecords();
   const projectIds = new Set(projects.map((project) => project.id));
   for (const projectId of await getServices().fileStore.listEntries(SOURCE_FILES_DIRECTORY)) {
     if (projectIds.has(projectId)) continue;

@@ -26,38 +26,38 @@ beforeEach(() => {
 afterEach(() => unsubscribe());
 
 it("loads the last of several concurrent saves after a restart", async () => {
-  await Promise.all(Array.from({ length: 11 }, (_, index) => store.save("a", `v${index}`)));
+  await Promise.all(Array.from({ length: 11 }, (_, index) => store.saveRecord("a", `v${index}`)));
   restartApp();
-  expect(await store.loadAll()).toEqual(["v10"]);
+  expect(await store.loadAllRecords()).toEqual(["v10"]);
 });
 
 it("keeps only the two newest generations", async () => {
-  for (const value of ["one", "two", "three"]) await store.save("a", value);
+  for (const value of ["one", "two", "three"]) await store.saveRecord("a", value);
   expect([...fileStore.files.keys()]).toEqual(["notes/a.2.json", "notes/a.3.json"]);
 });
 
 it("does not load a removed record", async () => {
-  await store.save("a", "one");
-  await store.save("a", "two");
-  await store.remove("a");
+  await store.saveRecord("a", "one");
+  await store.saveRecord("a", "two");
+  await store.removeRecord("a");
   restartApp();
-  expect(await store.load("a")).toBeUndefined();
+  expect(await store.loadRecord("a")).toBeUndefined();
 });
 
 it.each([0, 1])("keeps a complete value when a save is interrupted at step %i", async (step) => {
-  await store.save("a", "one");
-  await store.save("a", "two");
+  await store.saveRecord("a", "one");
+  await store.saveRecord("a", "two");
   fileStore.interruptAfter(step);
-  await expect(store.save("a", "three")).rejects.toThrow("interrupted");
+  await expect(store.saveRecord("a", "three")).rejects.toThrow("interrupted");
   restartApp();
-  expect(await store.load("a")).toBe(step === 0 ? "two" : "three");
+  expect(await store.loadRecord("a")).toBe(step === 0 ? "two" : "three");
 });
 
 describe("on a full disk", () => {
   beforeEach(async () => {
-    await store.save("a", "one");
+    await store.saveRecord("a", "one");
     fileStore.isFull = true;
-    await expect(store.save("a", "two")).rejects.toThrow("ENOSPC");
+    await expect(store.saveRecord("a", "two")).rejects.toThrow("ENOSPC");
   });
 
   it("reports the failed write", () => {
@@ -66,36 +66,36 @@ describe("on a full disk", () => {
 
   it("keeps the previous value", async () => {
     restartApp();
-    expect(await store.load("a")).toBe("one");
+    expect(await store.loadRecord("a")).toBe("one");
   });
 });
 
-describe("when the newest generation is damaged", () => {
+describe("when the newest generation is corrupt", () => {
   beforeEach(async () => {
-    await store.save("a", "one");
-    await store.save("a", "two");
-    fileStore.files.set("notes/a.2.json", "damaged");
+    await store.saveRecord("a", "one");
+    await store.saveRecord("a", "two");
+    fileStore.files.set("notes/a.2.json", "corrupt");
     restartApp();
   });
 
   it("loads the previous generation and reports it", async () => {
-    expect(await store.load("a")).toBe("one");
+    expect(await store.loadRecord("a")).toBe("one");
     expect(problems).toEqual(["restored"]);
   });
 
-  it("never overwrites the damaged file", async () => {
-    await store.load("a");
-    for (const value of ["three", "four", "five"]) await store.save("a", value);
-    expect([...fileStore.files.values()]).toContain("damaged");
+  it("never overwrites the corrupt file", async () => {
+    await store.loadRecord("a");
+    for (const value of ["three", "four", "five"]) await store.saveRecord("a", value);
+    expect([...fileStore.files.values()]).toContain("corrupt");
   });
 });
 
 it("reports a record with an unknown schema version as unreadable", async () => {
   fileStore.files.set("notes/a.1.json", '{"schemaVersion":2,"value":"one"}');
-  expect(await store.loadAll()).toEqual([]);
+  expect(await store.loadAllRecords()).toEqual([]);
   expect(problems).toEqual(["unreadable"]);
 });
 
 it("rejects an id that escapes the directory", async () => {
-  await expect(store.save("../a", "one")).rejects.toThrow("record id");
+  await expect(store.saveRecord("../a", "one")).rejects.toThrow("record id");
 });

@@ -11,18 +11,18 @@ type RecordStoreOptions<Value> = {
   schema: z.ZodType<Value>;
   /** What a record is, in the user's words. Storage problems are reported with it. */
   label: string;
-  /** Awaited before an unreadable generation is set aside. */
-  onDamage?: () => Promise<void>;
+  /** Awaited before an unreadable generation is quarantined. */
+  onCorruption?: () => Promise<void>;
 };
 
 /** Calls run in order. Ids consist of letters, digits, "_" and "-". */
 export type RecordStore<Value> = {
-  load: (id: string) => Promise<Value | undefined>;
-  loadAll: () => Promise<Value[]>;
-  /** On failure, tells the user and rejects. The previous value stays intact. */
-  save: (id: string, value: Value) => Promise<void>;
-  remove: (id: string) => Promise<void>;
-  removeAll: () => Promise<void>;
+  loadRecord: (id: string) => Promise<Value | undefined>;
+  loadAllRecords: () => Promise<Value[]>;
+  /** On failure, emits a storage problem and rejects. The previous value stays intact. */
+  saveRecord: (id: string, value: Value) => Promise<void>;
+  removeRecord: (id: string) => Promise<void>;
+  removeAllRecords: () => Promise<void>;
 };
 
 // Stores on the same directory share its queue and index.
@@ -39,12 +39,14 @@ function getRecordDirectory(path: string): RecordDirectory {
 export function createRecordStore<Value>(options: RecordStoreOptions<Value>): RecordStore<Value> {
   const { schema, label } = options;
 
-  function enqueue<Result>(task: (directory: RecordDirectory) => Promise<Result>): Promise<Result> {
+  function enqueueTask<Result>(
+    task: (directory: RecordDirectory) => Promise<Result>,
+  ): Promise<Result> {
     const directory = getRecordDirectory(options.directory);
-    return directory.enqueue(() => task(directory));
+    return directory.enqueueTask(() => task(directory));
   }
 
-  async function readNewestValid(
+  async function readNewestValidGeneration(
     directory: RecordDirectory,
     id: string,
   ): Promise<Value | undefined> {
@@ -56,7 +58,7 @@ export function createRecordStore<Value>(options: RecordStoreOptions<Value>): Re
         return value;
       } catch (error) {
         console.warn(`generation ${generation} of ${options.directory}/${id} is unreadable`, error);
-        await options.onDamage?.();
+        await options.onCorruption?.();
         await directory.quarantineGeneration(id, generation);
       }
     }
@@ -65,27 +67,27 @@ export function createRecordStore<Value>(options: RecordStoreOptions<Value>): Re
   }
 
   return {
-    load: (id) => enqueue((directory) => readNewestValid(directory, id)),
-    loadAll: () =>
-      enqueue(async (directory) => {
+    loadRecord: (id) => enqueueTask((directory) => readNewestValidGeneration(directory, id)),
+    loadAllRecords: () =>
+      enqueueTask(async (directory) => {
         const ids = await directory.listIds();
-        const values = await Promise.all(ids.map((id) => readNewestValid(directory, id)));
+        const values = await Promise.all(ids.map((id) => readNewestValidGeneration(directory, id)));
         return values.filter((value) => value !== undefined);
       }),
-    async save(id, value) {
-      // A value that the schema rejects would be written now and set aside at the next start.
+    async saveRecord(id, value) {
+      // A value that the schema rejects would be written now and quarantined at the next start.
       const text = serializeRecord(schema.parse(value));
       try {
-        await enqueue((directory) => directory.appendGeneration(id, text));
+        await enqueueTask((directory) => directory.appendGeneration(id, text));
       } catch (error) {
         void storageProblems.emit({ kind: "writeFailed", label });
         throw error;
       }
     },
-    remove: (id) =>
-      enqueue(async (directory) => {
+    removeRecord: (id) =>
+      enqueueTask(async (directory) => {
         await directory.deleteGenerations(id, await directory.listGenerations(id));
       }),
-    removeAll: () => enqueue((directory) => directory.deleteAll()),
+    removeAllRecords: () => enqueueTask((directory) => directory.deleteAllRecords()),
   };
 }

@@ -19,5 +19,5 @@ it.each([
   const ciphertext = Buffer.alloc(12 + plaintext.length + 16).toString("base64");
   const cipher = await createRecordCipher(new Uint8Array(32));
 
-  await expect(cipher.decrypt("record", ciphertext)).resolves.toBe("class Café {}");
+  await expect(cipher.decryptRecord("record", ciphertext)).resolves.toBe("class Café {}");
 });

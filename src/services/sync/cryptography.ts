@@ -9,15 +9,15 @@ import {
   digestStringAsync,
 } from "expo-crypto";
 
-import type { Sha256 } from "../../domain/sync/pairingCode";
+import type { Sha256Function } from "../../domain/sync/pairingCode";
 
 /** AES-256-GCM with a random nonce for each record. A ciphertext is valid only for its record id. */
 export type RecordCipher = {
-  encrypt: (recordId: string, value: unknown) => Promise<string>;
-  decrypt: (recordId: string, ciphertext: string) => Promise<unknown>;
+  encryptRecord: (recordId: string, value: unknown) => Promise<string>;
+  decryptRecord: (recordId: string, ciphertext: string) => Promise<unknown>;
 };
 
-export const sha256: Sha256 = async (bytes) =>
+export const computeSha256: Sha256Function = async (bytes) =>
   new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes));
 
 /** JSON escapes unpaired surrogates, which the platforms would encode differently. */
@@ -29,13 +29,13 @@ export async function createRecordCipher(keyBytes: Uint8Array): Promise<RecordCi
   const key = await AESEncryptionKey.import(keyBytes);
   const encoder = new TextEncoder();
   return {
-    async encrypt(recordId, value) {
+    async encryptRecord(recordId, value) {
       const sealedData = await aesEncryptAsync(encoder.encode(JSON.stringify(value)), key, {
         additionalData: encoder.encode(recordId),
       });
       return sealedData.combined("base64");
     },
-    async decrypt(recordId, ciphertext) {
+    async decryptRecord(recordId, ciphertext) {
       // On Android, fromCombined() takes only bytes.
       const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
       const plaintext = await aesDecryptAsync(sealedData, key, {

@@ -2,10 +2,10 @@ import { z } from "zod";
 
 import { commitSchema } from "../../domain/sync/manifest";
 import { deriveKeys } from "../../domain/sync/pairingCode";
-import { type SyncServer, UploadRefusedError } from "../../domain/sync/syncContext";
+import { type SyncServer, UploadRejectedError } from "../../domain/sync/syncContext";
 import { callApi } from "../api/client";
 import { ApiError } from "../api/errors";
-import { createRecordCipher, sha256 } from "./cryptography";
+import { createRecordCipher, computeSha256 } from "./cryptography";
 
 // A page or a project can be several megabytes.
 const TRANSFER_TIMEOUT_MS = 120_000;
@@ -25,17 +25,17 @@ export async function createSyncClient(
   secret: Uint8Array,
   signal: AbortSignal,
 ): Promise<SyncClient> {
-  const { syncKey, encryptionKey } = await deriveKeys(secret, sha256);
+  const { syncKey, encryptionKey } = await deriveKeys(secret, computeSha256);
   const cipher = await createRecordCipher(encryptionKey);
   const path = { key: syncKey };
   const options = { signal, timeoutMs: TRANSFER_TIMEOUT_MS };
 
-  async function decryptRecord<Value>(
+  async function decodeRecord<Value>(
     { id, ciphertext }: { id: string; ciphertext: string },
     schema: z.ZodType<Value>,
   ): Promise<Value> {
     try {
-      return schema.parse(await cipher.decrypt(id, ciphertext));
+      return schema.parse(await cipher.decryptRecord(id, ciphertext));
     } catch (error) {
       throw new UnreadableRecordError(id, error);
     }
@@ -55,10 +55,10 @@ export async function createSyncClient(
           projects.map(async (record) => ({
             id: record.id,
             revision: record.revision,
-            commit: await decryptRecord(record, commitSchema),
+            commit: await decodeRecord(record, commitSchema),
           })),
         ),
-        fileContents: await Promise.all(files.map((record) => decryptRecord(record, z.string()))),
+        fileContents: await Promise.all(files.map((record) => decodeRecord(record, z.string()))),
       };
     },
 
@@ -70,13 +70,13 @@ export async function createSyncClient(
         project: {
           id: projectId,
           updatedAt: commit.manifest.project?.updatedAt ?? new Date().toISOString(),
-          ciphertext: await cipher.encrypt(projectId, commit),
+          ciphertext: await cipher.encryptRecord(projectId, commit),
         },
         files: await Promise.all(
           files.map(async ({ id, updatedAt, content }) => ({
             id,
             updatedAt,
-            ciphertext: await cipher.encrypt(id, content),
+            ciphertext: await cipher.encryptRecord(id, content),
           })),
         ),
       };
@@ -88,7 +88,7 @@ export async function createSyncClient(
       } catch (error) {
         if (error instanceof ApiError && error.code === "stale_write") return null;
         if (error instanceof ApiError && error.status === 413) {
-          throw new UploadRefusedError(error.code === "quota_exceeded" ? "quota" : "tooLarge");
+          throw new UploadRejectedError(error.code === "quota_exceeded" ? "quota" : "tooLarge");
         }
         throw error;
       }

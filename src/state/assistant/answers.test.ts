@@ -217,7 +217,7 @@ describe("stopAnswer", () => {
   });
 });
 
-describe("the history", () => {
+describe("history", () => {
   it("lists a first question that was never sent", async () => {
     updateDraft(THREAD_ID, { text: "Unsent" });
 

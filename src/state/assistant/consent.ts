@@ -4,8 +4,8 @@ import { createPreference } from "../createPreference";
 
 export const {
   value$: assistantConsent$,
-  load: loadAssistantConsent,
-  update: updateAssistantConsent,
+  loadValue: loadAssistantConsent,
+  updateValue: updateAssistantConsent,
 } = createPreference({
   key: "assistantConsent",
   schema: z.object({ isGranted: z.boolean() }),

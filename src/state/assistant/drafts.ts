@@ -27,7 +27,7 @@ export function hasDraftText(threadId: string): boolean {
 }
 
 export async function loadDrafts(): Promise<void> {
-  const drafts = await draftStore.loadAll();
+  const drafts = await draftStore.loadAllRecords();
   drafts$.set(Object.fromEntries(drafts.map((draft) => [draft.id, draft])));
 }
 
@@ -49,7 +49,7 @@ export async function removeDraft(threadId: string): Promise<void> {
 
 export async function removeAllDrafts(): Promise<void> {
   drafts$.set({});
-  await draftStore.removeAll();
+  await draftStore.removeAllRecords();
 }
 
 export async function saveDrafts(): Promise<void> {
@@ -57,7 +57,7 @@ export async function saveDrafts(): Promise<void> {
   await Promise.all([...unsavedThreadIds].map(saveDraft));
 }
 
-export function saveDraftsOnBackground(): void {
+export function addDraftSaveTrigger(): void {
   AppState.addEventListener("change", () => void saveDrafts());
 }
 
@@ -66,7 +66,9 @@ async function saveDraft(threadId: string): Promise<void> {
   const draft = findDraft(threadId);
   try {
     // An attachment without a question is a copy of code that the project still holds.
-    await (draft?.text.trim() ? draftStore.save(threadId, draft) : draftStore.remove(threadId));
+    await (draft?.text.trim()
+      ? draftStore.saveRecord(threadId, draft)
+      : draftStore.removeRecord(threadId));
   } catch (error) {
     console.warn(`the draft of thread ${threadId} was not saved`, error);
     unsavedThreadIds.add(threadId);

@@ -36,13 +36,16 @@ export async function loadHistory(): Promise<void> {
   }
 }
 
-export const historyLoader: LoadableStore = { isLoaded: () => isHistoryLoaded, load: loadHistory };
+export const historyLoader: LoadableStore = {
+  isLoaded: () => isHistoryLoaded,
+  loadData: loadHistory,
+};
 
 /** Loads the history and the messages of one thread, which need not exist yet. */
 export function createThreadLoader(threadId: string): LoadableStore {
   return {
     isLoaded: () => isHistoryLoaded && (!findThread(threadId) || !!findMessages(threadId)),
-    load: () => loadHistory().then(() => loadTranscript(threadId)),
+    loadData: () => loadHistory().then(() => loadTranscript(threadId)),
   };
 }
 

@@ -41,14 +41,14 @@ export function findMessages(threadId: string): ChatMessage[] | undefined {
 }
 
 export async function loadThreads(): Promise<void> {
-  const threads = await threadStore.loadAll();
+  const threads = await threadStore.loadAllRecords();
   threads$.set(Object.fromEntries(threads.map((thread) => [thread.id, thread])));
   transcripts$.set({});
 }
 
 export async function loadTranscript(threadId: string): Promise<void> {
   if (!findThread(threadId) || findMessages(threadId)) return;
-  const transcript = await transcriptStore.load(threadId);
+  const transcript = await transcriptStore.loadRecord(threadId);
   if (findThread(threadId) && !findMessages(threadId)) {
     setTranscript(threadId, transcript?.messages ?? []);
   }
@@ -78,14 +78,17 @@ async function writeMessages(id: string, messages: ChatMessage[]): Promise<void>
     threads$[id]?.set(thread);
     setTranscript(id, messages);
   });
-  await Promise.all([transcriptStore.save(id, { id, messages }), threadStore.save(id, thread)]);
+  await Promise.all([
+    transcriptStore.saveRecord(id, { id, messages }),
+    threadStore.saveRecord(id, thread),
+  ]);
 }
 
 export async function renameThread(threadId: string, title: string): Promise<void> {
   const thread = findThread(threadId);
   if (!thread) return;
   threads$[threadId]?.set({ ...thread, title });
-  await threadStore.save(threadId, { ...thread, title });
+  await threadStore.saveRecord(threadId, { ...thread, title });
 }
 
 export async function removeThread(threadId: string): Promise<void> {
@@ -93,7 +96,7 @@ export async function removeThread(threadId: string): Promise<void> {
     threads$[threadId]?.delete();
     transcripts$[threadId]?.delete();
   });
-  await Promise.all([transcriptStore.remove(threadId), threadStore.remove(threadId)]);
+  await Promise.all([transcriptStore.removeRecord(threadId), threadStore.removeRecord(threadId)]);
 }
 
 export async function removeAllThreads(): Promise<void> {
@@ -101,5 +104,5 @@ export async function removeAllThreads(): Promise<void> {
     threads$.set({});
     transcripts$.set({});
   });
-  await Promise.all([transcriptStore.removeAll(), threadStore.removeAll()]);
+  await Promise.all([transcriptStore.removeAllRecords(), threadStore.removeAllRecords()]);
 }

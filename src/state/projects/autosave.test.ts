@@ -1,8 +1,8 @@
 import { AppState } from "react-native";
 
 import { readSourceFiles } from "../../services/storage/projectRepository";
-import { createProjectFixture, restartProjects } from "../../testing/projectFixture";
-import { saveOnBackground, savePendingChanges, saveStatus$ } from "./autosave";
+import { createProjectFixture, reloadProjectState } from "../../testing/projectFixture";
+import { addAutosaveTrigger, savePendingChanges, saveStatus$ } from "./autosave";
 import { editFileContent } from "./projectActions";
 
 let fileStore;
@@ -16,7 +16,7 @@ async function readStoredContent() {
 beforeEach(async () => {
   jest.useFakeTimers();
   jest.spyOn(console, "warn").mockImplementation(() => {});
-  fileStore = await restartProjects();
+  fileStore = await reloadProjectState();
   ({ projectId, fileId } = await createProjectFixture(["Main.java", "Other.java"]));
 });
 
@@ -35,7 +35,7 @@ it("saves 1 s after the last keystroke", async () => {
 
 it("saves at once when the app leaves the foreground", async () => {
   const addListener = jest.spyOn(AppState, "addEventListener");
-  saveOnBackground();
+  addAutosaveTrigger();
   editFileContent(projectId, fileId, "edited");
 
   addListener.mock.calls.at(-1)[1]("background");

@@ -59,6 +59,6 @@ async function saveProject(projectId: string): Promise<boolean> {
 }
 
 /** The system can end a backgrounded app without notice. On return, this retries a failed save. */
-export function saveOnBackground(): void {
+export function addAutosaveTrigger(): void {
   AppState.addEventListener("change", () => void savePendingChanges());
 }

@@ -1,4 +1,4 @@
-import { createProjectFixture, restartProjects } from "../../testing/projectFixture";
+import { createProjectFixture, reloadProjectState } from "../../testing/projectFixture";
 import { savePendingChanges } from "./autosave";
 import { deleteEntry, moveEntry } from "./fileActions";
 import { getProject, loadProjectFiles } from "./projectStore";
@@ -7,7 +7,7 @@ let fileStore;
 let projectId;
 
 beforeEach(async () => {
-  fileStore = await restartProjects();
+  fileStore = await reloadProjectState();
   ({ projectId } = await createProjectFixture(["shop/Main.java", "shop/Item.java", "notes.txt"]));
 });
 
@@ -29,7 +29,7 @@ it("removes a deleted directory's files from storage", async () => {
   await deleteEntry(projectId, "shop");
   await savePendingChanges();
 
-  await restartProjects(fileStore);
+  await reloadProjectState(fileStore);
 
   expect(await loadProjectFiles(projectId)).toMatchObject([{ path: "notes.txt" }]);
 });

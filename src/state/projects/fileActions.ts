@@ -40,12 +40,16 @@ export function moveEntry(projectId: string, oldPath: string, newPath: string): 
   if (newPath === oldPath) return;
   const { mainFile, directories } = getProject(projectId);
   const updatedAt = new Date().toISOString();
-  const rebase = (path: string): string => rebasePath(path, oldPath, newPath);
+  const getNewPath = (path: string): string => rebasePath(path, oldPath, newPath);
   const files = getLoadedFiles(projectId).map((file) =>
-    isPathWithin(file.path, oldPath) ? { ...file, path: rebase(file.path), updatedAt } : file,
+    isPathWithin(file.path, oldPath) ? { ...file, path: getNewPath(file.path), updatedAt } : file,
   );
-  const newMainFile = rebase(mainFile).endsWith(".java") ? rebase(mainFile) : "";
-  updateProject(projectId, { mainFile: newMainFile, directories: directories.map(rebase) }, files);
+  const newMainFile = getNewPath(mainFile).endsWith(".java") ? getNewPath(mainFile) : "";
+  updateProject(
+    projectId,
+    { mainFile: newMainFile, directories: directories.map(getNewPath) },
+    files,
+  );
 }
 
 /** Deletes a file, or a directory with everything in it. The parent directory stays. */

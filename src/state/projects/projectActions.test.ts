@@ -1,4 +1,4 @@
-import { createProjectFixture, restartProjects } from "../../testing/projectFixture";
+import { createProjectFixture, reloadProjectState } from "../../testing/projectFixture";
 import { savePendingChanges } from "./autosave";
 import { createProject, deleteProject, duplicateProject, editFileContent } from "./projectActions";
 import {
@@ -14,7 +14,7 @@ let fileStore;
 
 beforeEach(async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});
-  fileStore = await restartProjects();
+  fileStore = await reloadProjectState();
 });
 
 afterEach(() => savePendingChanges());
@@ -23,7 +23,7 @@ it("reads no source file at start-up", async () => {
   await createProjectFixture();
   const readText = jest.spyOn(Object.getPrototypeOf(fileStore), "readText");
 
-  await restartProjects(fileStore);
+  await reloadProjectState(fileStore);
 
   expect(readText.mock.calls).toEqual([[expect.stringMatching(/^projects\//)]]);
   readText.mockRestore();
@@ -35,7 +35,7 @@ it.each([0, 1, 2, 3, 4])(
     fileStore.interruptAfter(step);
     await expect(createProjectFixture(["A.java", "B.java"])).rejects.toThrow("interrupted");
 
-    await restartProjects(fileStore);
+    await reloadProjectState(fileStore);
 
     expect(listProjects()).toEqual([]);
     expect([...fileStore.files.keys()].filter((path) => path.startsWith("source-files/"))).toEqual(
@@ -46,9 +46,9 @@ it.each([0, 1, 2, 3, 4])(
 
 it("recovers the files of a project whose record is unreadable", async () => {
   const { projectId } = await createProjectFixture();
-  fileStore.files.set(`projects/${projectId}.1.json`, "damaged");
+  fileStore.files.set(`projects/${projectId}.1.json`, "corrupt");
 
-  await restartProjects(fileStore);
+  await reloadProjectState(fileStore);
 
   expect(listProjectNames()).toEqual(["Recovered project"]);
   expect(await loadProjectFiles(projectId)).toMatchObject([{ content: "// Main.java" }]);
@@ -61,8 +61,8 @@ it.each([
 ])("recovers a project of the kind %s without listing it", async (kind, id) => {
   const files = [{ path: "Main.java", content: "" }];
   await createProject({ id, kind, name: "Lab", javaVersion: "21", mainFile: "Main.java", files });
-  fileStore.files.set(`projects/${id}.1.json`, "damaged");
-  await restartProjects(fileStore);
+  fileStore.files.set(`projects/${id}.1.json`, "corrupt");
+  await reloadProjectState(fileStore);
 
   expect(getProject(id)).toMatchObject({ kind, mainFile: "Main.java" });
 });
@@ -114,7 +114,7 @@ it("removes a project from the list before its files are deleted", async () => {
   await deletion;
 });
 
-it("keeps a whole project when its deletion fails halfway", async () => {
+it("keeps a whole project when its deletion fails partway", async () => {
   const { projectId } = await createProjectFixture();
   const deleteDirectory = fileStore.deleteDirectory.bind(fileStore);
   jest.spyOn(fileStore, "deleteDirectory").mockImplementationOnce(async (directory) => {
@@ -124,7 +124,7 @@ it("keeps a whole project when its deletion fails halfway", async () => {
   await expect(deleteProject(projectId)).rejects.toThrow("EIO");
   await savePendingChanges();
 
-  await restartProjects(fileStore);
+  await reloadProjectState(fileStore);
 
   expect(await loadProjectFiles(projectId)).toHaveLength(1);
 });

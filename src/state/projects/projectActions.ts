@@ -98,7 +98,7 @@ export function updateProject(
   void replaceProject({ ...project, ...changes, fileCount, ...createChangeStamp() }, files);
 }
 
-/** Records typing. Does nothing if the file was deleted meanwhile. */
+/** Applies an edit and schedules its save. Does nothing if the file was deleted meanwhile. */
 export function editFileContent(projectId: string, fileId: string, content: string): void {
   const project = findProject(projectId);
   if (!project) return;
@@ -128,7 +128,7 @@ export async function duplicateProject(projectId: string, name?: string): Promis
   return copy;
 }
 
-/** The project leaves memory before this returns, so that nothing can be typed into it meanwhile. */
+/** The project is removed from memory before this returns, so that nothing can be typed into it meanwhile. */
 export async function deleteProject(projectId: string): Promise<void> {
   const project = getProject(projectId);
   const files = findLoadedFiles(projectId);
@@ -140,7 +140,7 @@ export async function deleteProject(projectId: string): Promise<void> {
     try {
       await discardProject(projectId);
     } catch (error) {
-      // Part of it may be gone from storage, so the next save writes all of it again.
+      // Part of it may be deleted from storage, so the next save writes all of it again.
       storedFilesByProjectId.set(projectId, []);
       setProjectInMemory(project, files);
       scheduleSave(projectId);

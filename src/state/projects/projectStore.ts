@@ -24,7 +24,7 @@ export const projectDeletions = createEmitter<Project>();
 /** Emits the files that the user deleted from a project that still exists. */
 export const fileDeletions = createEmitter<SourceFile[]>();
 
-/** Orders all reads and writes of projects, so that none sees another half done. */
+/** Orders all reads and writes of projects, so that none observes a partial write. */
 export const enqueueProjectTask = createTaskQueue();
 
 export async function loadProjects(): Promise<void> {

@@ -12,7 +12,7 @@ export function getRunConfig(projectId: string): RunConfig {
 
 export async function loadRunConfig(projectId: string): Promise<RunConfig> {
   if (!runConfigs$[projectId]?.peek()) {
-    const storedConfig = await runConfigStore.load(projectId);
+    const storedConfig = await runConfigStore.loadRecord(projectId);
     runConfigs$[projectId]?.set((current) => current ?? storedConfig ?? getRunConfig(projectId));
   }
   return getRunConfig(projectId);
@@ -25,7 +25,7 @@ export function updateRunConfig(
   const config = { ...getRunConfig(projectId), ...changes };
   runConfigs$[projectId]?.set(config);
   // The store reports a failed write to the user, and the value stays in memory.
-  runConfigStore.save(projectId, config).catch((error: unknown) => {
+  runConfigStore.saveRecord(projectId, config).catch((error: unknown) => {
     console.warn(`run settings of project ${projectId} were not saved`, error);
   });
 }

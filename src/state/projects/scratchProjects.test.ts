@@ -1,9 +1,9 @@
-import { restartProjects } from "../../testing/projectFixture";
+import { reloadProjectState } from "../../testing/projectFixture";
 import { openQuickRun, openSample } from "./scratchProjects";
 
 const SAMPLE = { name: "Loop", mainFile: "Main.java", files: [{ path: "Main.java", content: "" }] };
 
-beforeEach(() => restartProjects());
+beforeEach(() => reloadProjectState());
 
 it.each([
   ["openQuickRun", openQuickRun],

@@ -38,21 +38,21 @@ export function setRunRecord(record: RunRecord): void {
 }
 
 export async function loadRunSummaries(): Promise<void> {
-  const summaries = await summaryStore.loadAll();
+  const summaries = await summaryStore.loadAllRecords();
   runSummaries$.set(Object.fromEntries(summaries.map((summary) => [summary.projectId, summary])));
 }
 
 /** Reads the project's last run from storage, unless a newer one is in memory. */
 export async function loadRunRecord(projectId: string): Promise<void> {
   if (findRunRecord(projectId)) return;
-  const storedRecord = await recordStore.load(projectId);
+  const storedRecord = await recordStore.loadRecord(projectId);
   if (storedRecord && !findRunRecord(projectId)) setRunRecord(storedRecord);
 }
 
 export async function saveRunRecord(record: RunRecord): Promise<void> {
   await Promise.all([
-    recordStore.save(record.projectId, record),
-    summaryStore.save(record.projectId, summarizeRun(record)),
+    recordStore.saveRecord(record.projectId, record),
+    summaryStore.saveRecord(record.projectId, summarizeRun(record)),
   ]);
 }
 
@@ -60,5 +60,5 @@ export async function deleteRunRecord(projectId: string): Promise<void> {
   runRecords$[projectId]?.delete();
   runSummaries$[projectId]?.delete();
   isRunBlocked$[projectId]?.delete();
-  await Promise.all([recordStore.remove(projectId), summaryStore.remove(projectId)]);
+  await Promise.all([recordStore.removeRecord(projectId), summaryStore.removeRecord(projectId)]);
 }

@@ -1,5 +1,5 @@
 import { getLoadedFiles } from "../projects/projectStore";
-import { keepBoth, keepCopy, keepOriginal } from "./conflictActions";
+import { keepBothVersions, keepCopy, keepOriginal } from "./conflictActions";
 import { requestSync } from "./syncActions";
 import { getSyncState, listConflicts } from "./syncStates";
 import {
@@ -19,7 +19,7 @@ jest.mock("../../services/sync/cryptography", () =>
 
 const fixture = setUpSyncFixture();
 
-describe("a conflict with unsaved typing", () => {
+describe("a conflict with an unsaved edit", () => {
   const LOCAL_FILES = { "Main.java": "typed", "Util.java": "util" };
   const REMOTE_FILES = { "Main.java": "remote", "Util.java": "util" };
 
@@ -29,18 +29,22 @@ describe("a conflict with unsaved typing", () => {
     await requestSync();
   });
 
-  it("keeps the typing in the project", () => {
+  it("keeps the edit in the project", () => {
     expect(getContents(getLoadedFiles(PROJECT_ID))).toEqual(LOCAL_FILES);
   });
 
-  it("marks the project", () => {
+  it("sets the sync state to conflict", () => {
     expect(getSyncState(PROJECT_ID)).toBe("conflict");
   });
 
   it.each([
     ["keepOriginal", keepOriginal, { Lab: LOCAL_FILES }],
     ["keepCopy", keepCopy, { Lab: REMOTE_FILES }],
-    ["keepBoth", keepBoth, { Lab: LOCAL_FILES, "Lab (other device)": REMOTE_FILES }],
+    [
+      "keepBothVersions",
+      keepBothVersions,
+      { Lab: LOCAL_FILES, "Lab (other device)": REMOTE_FILES },
+    ],
   ])("is resolved on every device by %s", async (_name, resolveConflict, expectedContents) => {
     await resolveConflict(listConflicts()[0]);
     await jest.runAllTimersAsync();

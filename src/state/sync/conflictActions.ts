@@ -27,7 +27,7 @@ export async function keepCopy({ project, copy }: Conflict): Promise<void> {
   await deleteProject(copy.id);
 }
 
-export async function keepBoth({ copy }: Conflict): Promise<void> {
+export async function keepBothVersions({ copy }: Conflict): Promise<void> {
   const project = { ...getProject(copy.id), conflictSourceId: undefined, ...createChangeStamp() };
   if (!(await replaceProject(project))) throw new ProjectSaveError();
 }

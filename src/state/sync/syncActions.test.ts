@@ -9,9 +9,9 @@ import {
   pairingCode$,
   requestSync,
   resumeSync,
-  turnOffSync,
+  disableSync,
 } from "./syncActions";
-import { isSyncOn } from "./syncStates";
+import { isSyncEnabled } from "./syncStates";
 import {
   editMainFile,
   getContents,
@@ -71,13 +71,13 @@ describe("triggers", () => {
   });
 });
 
-describe("turning sync off", () => {
+describe("disabling sync", () => {
   it("stops the retries of two overlapping joins", async () => {
     const fetchChanges = jest.spyOn(fixture.server, "fetchChanges");
     fetchChanges.mockRejectedValue(new NetworkError("request failed"));
     await Promise.all([joinSync(pairingCode$.get()), joinSync(pairingCode$.get())]);
     await requestSync();
-    await turnOffSync();
+    await disableSync();
     fetchChanges.mockRestore();
     fixture.server.requestCount = 0;
     await jest.runAllTimersAsync();
@@ -85,7 +85,7 @@ describe("turning sync off", () => {
   });
 
   it("stops making requests", async () => {
-    await turnOffSync();
+    await disableSync();
     fixture.server.requestCount = 0;
     editMainFile("edited");
     fixture.changeAppState("active");
@@ -94,21 +94,21 @@ describe("turning sync off", () => {
   });
 
   it("removes the secret", async () => {
-    await turnOffSync();
+    await disableSync();
     expect(fixture.secrets.size).toBe(0);
   });
 
-  it("stays off at launch when only a secret from an earlier install remains", async () => {
+  it("stays disabled at launch when only a secret from an earlier install remains", async () => {
     const storedSecrets = new Map(fixture.secrets);
-    await turnOffSync();
+    await disableSync();
     fixture.secrets = storedSecrets;
     await resumeSync();
-    expect(isSyncOn()).toBe(false);
+    expect(isSyncEnabled()).toBe(false);
   });
 
   it("takes remote edits without a conflict after rejoining", async () => {
     const pairingCode = pairingCode$.get();
-    await turnOffSync();
+    await disableSync();
     await pushMainFile(fixture.otherDevice, "remote");
     await joinSync(pairingCode);
     await jest.runAllTimersAsync();
@@ -123,9 +123,9 @@ describe("turning sync off", () => {
     expect(fixture.server.createBackup().records.size).toBe(0);
   });
 
-  it("stays on if the copy could not be deleted", async () => {
+  it("stays enabled if the copy could not be deleted", async () => {
     jest.spyOn(fixture.server, "deleteCopy").mockRejectedValue(new NetworkError("request failed"));
     await expect(deleteSyncedCopy()).rejects.toThrow(NetworkError);
-    expect(isSyncOn()).toBe(true);
+    expect(isSyncEnabled()).toBe(true);
   });
 });

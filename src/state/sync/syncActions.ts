@@ -11,8 +11,8 @@ import {
 } from "../../domain/sync/pairingCode";
 import { INITIAL_CURSOR } from "../../domain/sync/syncContext";
 import { getServices } from "../../services/services";
-import { projectDamage } from "../../services/storage/projectRepository";
-import { sha256 } from "../../services/sync/cryptography";
+import { projectCorruptions } from "../../services/storage/projectRepository";
+import { computeSha256 } from "../../services/sync/cryptography";
 import {
   fileDeletions,
   findProject,
@@ -35,64 +35,64 @@ export async function requestSync(): Promise<void> {
 }
 
 function startRunner(secret: Uint8Array, pairingCode: string): void {
-  // Two joins can overlap, and a runner that is not stopped goes on retrying.
-  runner?.stop();
+  // Two joins can overlap, and a runner that is not stopped keeps retrying.
+  runner?.stopSyncing();
   runner = new SyncRunner(secret);
   pairingCode$.set(pairingCode);
   void requestSync();
 }
 
 async function stopRunner(): Promise<void> {
-  runner?.stop();
+  runner?.stopSyncing();
   runner = undefined;
   // Queued, so that a sync that is still ending does not write after it.
   await enqueueSyncTask(async () => {
-    syncPreference.update({ cursor: INITIAL_CURSOR, lastSyncedAt: null });
+    syncPreference.updateValue({ cursor: INITIAL_CURSOR, lastSyncedAt: null });
     syncActivity$.failure.set(null);
   });
 }
 
-async function enableSync(secret: Uint8Array): Promise<void> {
-  const pairingCode = await formatPairingCode(secret, sha256);
-  await getServices().secretStore.write(SECRET_KEY, pairingCode);
+async function enableSyncWithSecret(secret: Uint8Array): Promise<void> {
+  const pairingCode = await formatPairingCode(secret, computeSha256);
+  await getServices().secretStore.writeSecret(SECRET_KEY, pairingCode);
   await stopRunner();
-  syncPreference.update({ isEnabled: true });
+  syncPreference.updateValue({ isEnabled: true });
   startRunner(secret, pairingCode);
 }
 
-export function turnOnSync(): Promise<void> {
-  return enableSync(getRandomValues(new Uint8Array(SECRET_BYTE_COUNT)));
+export function enableSync(): Promise<void> {
+  return enableSyncWithSecret(getRandomValues(new Uint8Array(SECRET_BYTE_COUNT)));
 }
 
-/** Syncs under another device's code from now on. Resolves with the error if `text` is no code. */
+/** Syncs under another device's code from now on. Resolves with the error if `text` is not a valid pairing code. */
 export async function joinSync(text: string): Promise<PairingCodeError | null> {
-  const parsedCode = await parsePairingCode(text, sha256);
+  const parsedCode = await parsePairingCode(text, computeSha256);
   if (parsedCode.error) return parsedCode.error;
-  await enableSync(parsedCode.secret);
+  await enableSyncWithSecret(parsedCode.secret);
   return null;
 }
 
 /** Keeps the projects on this device and the copy on the server. */
-export async function turnOffSync(): Promise<void> {
+export async function disableSync(): Promise<void> {
   await stopRunner();
-  syncPreference.update({ isEnabled: false });
+  syncPreference.updateValue({ isEnabled: false });
   pairingCode$.set(null);
-  await getServices().secretStore.remove(SECRET_KEY);
+  await getServices().secretStore.removeSecret(SECRET_KEY);
 }
 
 /** Deletes the copy on the server and turns sync off. Sync stays on if the request fails. */
 export async function deleteSyncedCopy(): Promise<void> {
-  await runner?.deleteCopyAndStop();
-  await turnOffSync();
+  await runner?.deleteServerCopyAndStop();
+  await disableSync();
 }
 
 /** Call at start-up. An unreadable secret leaves sync off, and the app still starts. */
 export async function resumeSync(): Promise<void> {
-  await syncPreference.load();
+  await syncPreference.loadValue();
   if (!syncPreference.value$.isEnabled.peek()) return;
   try {
-    const pairingCode = (await getServices().secretStore.read(SECRET_KEY)) ?? "";
-    const { secret } = await parsePairingCode(pairingCode, sha256);
+    const pairingCode = (await getServices().secretStore.readSecret(SECRET_KEY)) ?? "";
+    const { secret } = await parsePairingCode(pairingCode, computeSha256);
     if (secret) startRunner(secret, pairingCode);
   } catch (error) {
     console.warn("the sync secret is unreadable", error);
@@ -119,8 +119,8 @@ export function addSyncTriggers(): void {
     recordDeletions(project.id, [project.id]);
     runner.scheduleUpload();
   });
-  // The older copy that replaces a damaged file must not be taken for an edit.
-  projectDamage.subscribe(async (projectId) => {
+  // The older copy that replaces a corrupt file must not be treated as an edit.
+  projectCorruptions.subscribe(async (projectId) => {
     await removeLedger(projectId);
     runner?.scheduleUpload();
   });

@@ -1,8 +1,8 @@
-import { UploadRefusedError } from "../../domain/sync/syncContext";
+import { UploadRejectedError } from "../../domain/sync/syncContext";
 import { ApiError, NetworkError } from "../../services/api/errors";
 import { readSourceFiles } from "../../services/storage/projectRepository";
 import { getLoadedFiles, getProject, loadProjects, sourceFiles$ } from "../projects/projectStore";
-import { joinSync, pairingCode$, requestSync, turnOffSync } from "./syncActions";
+import { joinSync, pairingCode$, requestSync, disableSync } from "./syncActions";
 import { syncActivity$ } from "./syncRunner";
 import { getSyncState } from "./syncStates";
 import {
@@ -37,7 +37,7 @@ describe("sync state", () => {
 describe("failures", () => {
   it.each([
     ["offline", new NetworkError("request failed")],
-    ["quota", new UploadRefusedError("quota")],
+    ["quota", new UploadRejectedError("quota")],
     ["other", new ApiError(503, "service_unavailable", "")],
   ])("reports %s", async (expectedFailure, error) => {
     jest.spyOn(fixture.server, "uploadProject").mockRejectedValueOnce(error);
@@ -46,7 +46,7 @@ describe("failures", () => {
     expect(syncActivity$.failure.get()).toBe(expectedFailure);
   });
 
-  it("retries until the server answers", async () => {
+  it("retries until the server responds", async () => {
     const error = new NetworkError("request failed");
     jest
       .spyOn(fixture.server, "fetchChanges")
@@ -57,7 +57,7 @@ describe("failures", () => {
     expect(syncActivity$.failure.get()).toBeNull();
   });
 
-  it("stores a download that a full disk refused once there is room", async () => {
+  it("saves a download after a full disk has free space again", async () => {
     await pushMainFile(fixture.otherDevice, "remote");
     const writeText = jest
       .spyOn(fixture.fileStore, "writeText")
@@ -72,19 +72,19 @@ describe("failures", () => {
 });
 
 describe("storage", () => {
-  it("holds text that was typed during a sync before the server does", async () => {
+  it("saves an edit made during a sync before uploading it", async () => {
     editMainFileDuringNextSync(fixture.server, "typed");
     await requestSync();
     expect(getContents(await readSourceFiles(PROJECT_ID))["Main.java"]).toBe("typed");
   });
 
-  it("does not overwrite the synced content with the older copy of a damaged file", async () => {
+  it("does not overwrite the synced content with the older copy of a corrupt file", async () => {
     editMainFile("newest");
     await jest.runAllTimersAsync();
     const pairingCode = pairingCode$.get();
-    await turnOffSync();
+    await disableSync();
     const { id: fileId } = getLoadedFiles(PROJECT_ID).find(({ path }) => path === "Main.java");
-    await fixture.fileStore.writeText(`source-files/${PROJECT_ID}/${fileId}.2.json`, "damaged");
+    await fixture.fileStore.writeText(`source-files/${PROJECT_ID}/${fileId}.2.json`, "corrupt");
     sourceFiles$.set({});
 
     await joinSync(pairingCode);
@@ -97,7 +97,7 @@ describe("storage", () => {
   });
 
   it("restores the synced settings of a project whose record is unreadable", async () => {
-    await fixture.fileStore.writeText(`projects/${PROJECT_ID}.1.json`, "damaged");
+    await fixture.fileStore.writeText(`projects/${PROJECT_ID}.1.json`, "corrupt");
     await loadProjects();
     await requestSync();
     await loadProjects();

@@ -1,7 +1,7 @@
 import { observable } from "@legendapp/state";
 import { randomUUID } from "expo-crypto";
 
-import { UploadRefusedError } from "../../domain/sync/syncContext";
+import { UploadRejectedError } from "../../domain/sync/syncContext";
 import { findUnsyncedProjectIds, syncProjects } from "../../domain/sync/syncEngine";
 import { createVersionIncrementer } from "../../domain/sync/versionVector";
 import { NetworkError } from "../../services/api/errors";
@@ -16,7 +16,7 @@ import { listProjects } from "../projects/projectStore";
 import { localProjects, ProjectSaveError } from "./localProjects";
 import { loadLedgers, syncPreference, syncStore } from "./syncStore";
 
-// The saves within this time become one upload.
+// Saves within this delay are batched into one upload.
 const CHANGE_DELAY_MS = 2000;
 const FIRST_RETRY_DELAY_MS = 5000;
 const MAX_RETRY_DELAY_MS = 5 * 60_000;
@@ -35,11 +35,11 @@ function classifyFailure(error: unknown): SyncFailure {
   if (error instanceof NetworkError) return "offline";
   if (error instanceof ProjectSaveError) return "storage";
   if (error instanceof UnreadableRecordError) return "unreadable";
-  if (error instanceof UploadRefusedError) return error.reason;
+  if (error instanceof UploadRejectedError) return error.reason;
   return "other";
 }
 
-/** Schedules and runs the syncs of one pairing secret until `stop`. */
+/** Schedules and runs the syncs of one pairing secret until `stopSyncing`. */
 export class SyncRunner {
   // The last 48 bits of a UUID are random, and keep version vectors short.
   private readonly incrementVersion = createVersionIncrementer(randomUUID().slice(-12));
@@ -61,7 +61,7 @@ export class SyncRunner {
     return this.queuedSync;
   }
 
-  /** Syncs soon, unless the change came from sync itself and leaves nothing to upload. */
+  /** Syncs after CHANGE_DELAY_MS, unless the change came from sync itself and leaves nothing to upload. */
   scheduleUpload(): void {
     this.changeTimer ??= setTimeout(() => {
       this.changeTimer = undefined;
@@ -70,15 +70,15 @@ export class SyncRunner {
   }
 
   /** Stops within the same task, so that no queued sync uploads the copy again. */
-  deleteCopyAndStop(): Promise<void> {
+  deleteServerCopyAndStop(): Promise<void> {
     return enqueueSyncTask(async () => {
       const client = await this.getClient();
       await client.deleteCopy();
-      this.stop();
+      this.stopSyncing();
     });
   }
 
-  stop(): void {
+  stopSyncing(): void {
     this.abortController.abort();
     clearTimeout(this.retryTimer);
     clearTimeout(this.changeTimer);
@@ -117,7 +117,7 @@ export class SyncRunner {
 
     if (isComplete) {
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
-      syncPreference.update({ lastSyncedAt: new Date().toISOString() });
+      syncPreference.updateValue({ lastSyncedAt: new Date().toISOString() });
     } else {
       this.retryTimer = setTimeout(() => void this.requestSync(), this.retryDelayMs);
       this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAX_RETRY_DELAY_MS);

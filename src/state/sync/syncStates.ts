@@ -8,7 +8,7 @@ export type SyncState = "local" | "synced" | "conflict";
 
 // These getters are observable, so `useValue` follows them.
 
-export function isSyncOn(): boolean {
+export function isSyncEnabled(): boolean {
   return pairingCode$.get() !== null;
 }
 
@@ -29,5 +29,5 @@ export function findConflictCopyId(projectId: string): string | undefined {
 export function getSyncState(projectId: string): SyncState {
   if (findConflictCopyId(projectId)) return "conflict";
   const project = findProject(projectId);
-  return project && isSyncOn() && isProjectSynced(syncStore, project) ? "synced" : "local";
+  return project && isSyncEnabled() && isProjectSynced(syncStore, project) ? "synced" : "local";
 }

@@ -21,7 +21,7 @@ export const syncPreference = createPreference({
   defaultValue: { isEnabled: false, cursor: INITIAL_CURSOR, lastSyncedAt: null, deletedIds: {} },
 });
 
-// Ledgers outlast turning sync off, so that rejoining merges from where it stopped.
+// Ledgers persist while sync is disabled, so that rejoining has a merge base.
 const ledgerStore = createRecordStore({
   directory: "sync-ledgers",
   schema: ledgerSchema,
@@ -36,19 +36,19 @@ function setLedgers(ledgers: Ledger[]): void {
 }
 
 export async function loadLedgers(): Promise<void> {
-  setLedgers(await ledgerStore.loadAll());
+  setLedgers(await ledgerStore.loadAllRecords());
 }
 
 /** The project's next merge then has no base, so any difference from the server is a conflict. */
 export async function removeLedger(projectId: string): Promise<void> {
-  await ledgerStore.remove(projectId);
+  await ledgerStore.removeRecord(projectId);
   setLedgers([...ledgers$.peek().byId.values()].filter((ledger) => ledger.id !== projectId));
 }
 
 function setDeletedIds(projectId: string, ids: string[]): void {
   const deletedIds = { ...syncPreference.value$.deletedIds.peek(), [projectId]: ids };
   if (ids.length === 0) delete deletedIds[projectId];
-  syncPreference.update({ deletedIds });
+  syncPreference.updateValue({ deletedIds });
 }
 
 /** `ids` are those of the project's deleted files, or the project's own. */
@@ -59,12 +59,12 @@ export function recordDeletions(projectId: string, ids: string[]): void {
 /** The getters are observable. */
 export const syncStore: SyncStore = {
   getCursor: () => syncPreference.value$.cursor.get(),
-  saveCursor: async (cursor) => syncPreference.update({ cursor }),
+  saveCursor: async (cursor) => syncPreference.updateValue({ cursor }),
   getLedgers: () => ledgers$.get().byId,
   async saveLedger(ledger) {
     // If storage lacked content that the ledger describes, a restart would upload the older text.
     if (!(await savePendingChanges())) throw new ProjectSaveError();
-    await ledgerStore.save(ledger.id, ledger);
+    await ledgerStore.saveRecord(ledger.id, ledger);
     setLedgers([...ledgers$.peek().byId.values(), ledger]);
   },
   getDeletedIds: () => syncPreference.value$.deletedIds.get(),

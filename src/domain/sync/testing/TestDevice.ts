@@ -24,10 +24,10 @@ export class TestDevice {
   constructor(name, server) {
     this.name = name;
     this.server = server;
-    this.restart();
+    this.restartApp();
   }
 
-  restart() {
+  restartApp() {
     this.incrementVersion = createVersionIncrementer(this.createId());
   }
 
@@ -44,8 +44,8 @@ export class TestDevice {
 
   updateProject(projectId, changes, files = this.snapshots.get(projectId).files) {
     const { project } = this.snapshots.get(projectId);
-    const stamp = { updatedAt: this.getTimestamp(), changeId: this.createId() };
-    this.snapshots.set(projectId, { project: { ...project, ...changes, ...stamp }, files });
+    const changeStamp = { updatedAt: this.getTimestamp(), changeId: this.createId() };
+    this.snapshots.set(projectId, { project: { ...project, ...changes, ...changeStamp }, files });
   }
 
   deleteProject(projectId) {
@@ -103,12 +103,12 @@ export class TestDevice {
     );
   }
 
-  sync() {
+  runSync() {
     const createStep =
-      (stepName, run) =>
+      (stepName, runStep) =>
       async (...args) => {
         await this.beforeStep(stepName);
-        return run(...args);
+        return runStep(...args);
       };
     return syncProjects({
       server: {

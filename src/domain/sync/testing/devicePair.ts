@@ -3,8 +3,8 @@ import { TestDevice } from "./TestDevice";
 
 export const FILES = { "Main.java": "main", "Util.java": "util" };
 
-export async function syncInOrder(...devices) {
-  for (const device of devices) await device.sync();
+export async function syncDevicesInOrder(...devices) {
+  for (const device of devices) await device.runSync();
 }
 
 /** Returns two devices that have both synced the project "Lab", which holds `FILES`. */
@@ -13,16 +13,16 @@ export async function createDevicePair() {
   const phone = new TestDevice("phone", server);
   const tablet = new TestDevice("tablet", server);
   const projectId = phone.createProject("Lab", FILES);
-  await syncInOrder(phone, tablet);
+  await syncDevicesInOrder(phone, tablet);
 
   async function expectSyncedContents(expectedContents) {
-    await syncInOrder(phone, tablet, phone, tablet);
+    await syncDevicesInOrder(phone, tablet, phone, tablet);
     expect(phone.getContents()).toEqual(expectedContents);
     expect(tablet.getContents()).toEqual(expectedContents);
   }
 
   async function expectSyncedSettings(expectedSettings) {
-    await syncInOrder(phone, tablet, phone, tablet);
+    await syncDevicesInOrder(phone, tablet, phone, tablet);
     expect(phone.getProject(projectId)).toMatchObject(expectedSettings);
     expect(tablet.getProject(projectId)).toMatchObject(expectedSettings);
   }

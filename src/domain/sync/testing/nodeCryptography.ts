@@ -1,6 +1,6 @@
 import { createHash } from "node:crypto";
 
-export async function sha256(bytes) {
+export async function computeSha256(bytes) {
   return new Uint8Array(createHash("sha256").update(bytes).digest());
 }
 

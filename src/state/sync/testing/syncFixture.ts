@@ -6,7 +6,7 @@ import { createSyncClient } from "../../../services/sync/syncClient";
 import { installTestServices } from "../../../testing/testServices";
 import { createProject, editFileContent } from "../../projects/projectActions";
 import { getLoadedFiles, projects$ } from "../../projects/projectStore";
-import { addSyncTriggers, turnOffSync, turnOnSync } from "../syncActions";
+import { addSyncTriggers, disableSync, enableSync } from "../syncActions";
 
 export const PROJECT_ID = "lab";
 const FILES = [
@@ -33,9 +33,9 @@ export function setUpSyncFixture() {
     jest.spyOn(console, "warn").mockImplementation(() => {});
     fixture.secrets = new Map();
     const secretStore = {
-      read: async (key) => fixture.secrets.get(key) ?? null,
-      write: async (key, value) => fixture.secrets.set(key, value),
-      remove: async (key) => fixture.secrets.delete(key),
+      readSecret: async (key) => fixture.secrets.get(key) ?? null,
+      writeSecret: async (key, value) => fixture.secrets.set(key, value),
+      removeSecret: async (key) => fixture.secrets.delete(key),
     };
     fixture.fileStore = installTestServices({ secretStore }).fileStore;
     fixture.server = new FakeSyncServer();
@@ -45,13 +45,13 @@ export function setUpSyncFixture() {
     projects$.set({});
     const settings = { name: "Lab", javaVersion: "11", mainFile: "Main.java" };
     await createProject({ ...settings, id: PROJECT_ID, files: FILES });
-    await turnOnSync();
+    await enableSync();
     await jest.runAllTimersAsync();
-    await fixture.otherDevice.sync();
+    await fixture.otherDevice.runSync();
   });
 
   afterEach(async () => {
-    await turnOffSync();
+    await disableSync();
     jest.useRealTimers();
   });
 
@@ -77,10 +77,10 @@ export function editMainFileDuringNextSync(server, content) {
 
 export async function pushMainFile(device, content) {
   device.writeFile(PROJECT_ID, "Main.java", content);
-  await device.sync();
+  await device.runSync();
 }
 
 export async function pullContents(device) {
-  await device.sync();
+  await device.runSync();
   return device.getContents();
 }
