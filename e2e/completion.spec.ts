@@ -18,14 +18,54 @@ test("a dot after a call chain offers the members of its type", async ({ page })
   await expectCode(page, createMainSource(STRING_LIST, "names.get(0).length()"));
 });
 
-test("the end of a long list leads to its next rows", async ({ page }) => {
+test("a long list scrolls to its last option", async ({ page }) => {
   await openCode(page, createMainSource('"text"‸'));
   await getButton(page, "Dot").click();
-  await expect(getCompletions(page).first()).toContainText("length()");
   const list = getEditorFrame(page).getByRole("listbox");
   await list.evaluate((element) => element.scrollTo(0, element.scrollHeight));
-  await list.click({ position: { x: 100, y: (await list.boundingBox()).height - 20 } });
-  await expect(getCompletions(page).first()).not.toContainText("length()");
+  const optionCount = await getCompletions(page).first().getAttribute("aria-setsize");
+  await expect(getCompletions(page).nth(Number(optionCount) - 1)).toBeInViewport();
+});
+
+test("the arrow keys select the option that Enter accepts", async ({ page }) => {
+  await openCode(page, createMainSource('"text"‸'), { javaVersion: "11" });
+  await page.keyboard.type(".is");
+  await expect(getCompletions(page)).toHaveText([/isEmpty/, /isBlank/]);
+  await page.keyboard.press("ArrowDown");
+  await page.keyboard.press("Enter");
+  await expectCode(page, createMainSource('"text".isBlank()'));
+});
+
+test("the selected option scrolls into view", async ({ page }) => {
+  await openCode(page, createMainSource('"text"‸'));
+  await page.keyboard.type(".");
+  await expect(getCompletions(page).first()).toBeVisible();
+  await page.keyboard.press("ArrowUp");
+  await expect(getEditorFrame(page).getByRole("option", { selected: true })).toBeInViewport();
+});
+
+test("Escape closes the list", async ({ page }) => {
+  await openCode(page, createMainSource("Math‸"));
+  await page.keyboard.type(".");
+  await expect(getCompletions(page).first()).toBeVisible();
+  await page.keyboard.press("Escape");
+  await expect(getCompletions(page)).toHaveCount(0);
+});
+
+test("hiding the keyboard closes the list", async ({ page }) => {
+  await openCode(page, createMainSource("Math‸"));
+  await page.keyboard.type(".");
+  await expect(getCompletions(page).first()).toBeVisible();
+  await getButton(page, "Hide keyboard").click();
+  await expect(getCompletions(page)).toHaveCount(0);
+});
+
+test("an option replaces a word that the keyboard is still composing", async ({ page }) => {
+  await openCode(page, createMainSource("Math.‸"));
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.imeSetComposition", { text: "sq", selectionStart: 2, selectionEnd: 2 });
+  await getCompletions(page).filter({ hasText: "sqrt" }).click();
+  await expectCode(page, createMainSource("Math.sqrt()"));
 });
 
 test("the list narrows as the word grows", async ({ page }) => {

@@ -6,7 +6,7 @@ import {
   type Transaction,
   type TransactionSpec,
 } from "@codemirror/state";
-import { EditorView } from "@codemirror/view";
+import { EditorView, logException } from "@codemirror/view";
 
 import type { EditorSettings, LineMarker } from "../src/components/CodeEditor/protocol";
 import type { LibraryIndex } from "../src/domain/java/libraryIndex";
@@ -45,6 +45,7 @@ export class Workspace {
           .filter((file) => file !== this.activeFile && file.path.endsWith(".java"))
           .map((file) => file.state.doc),
       requestLibrary: () => postToHost({ type: "libraryRequested" }),
+      reportError: (error) => logException(this.view.state, error),
     });
   }
 
@@ -56,7 +57,7 @@ export class Workspace {
   }
 
   loadLibrary(library: LibraryIndex): void {
-    this.completion.loadLibrary(library);
+    this.completion.loadLibrary(library, this.view);
   }
 
   /** The language is added when the file is first shown, so that hidden files are not parsed. */

@@ -1,4 +1,4 @@
-import { acceptCompletion, closeBracketsKeymap, nextSnippetField } from "@codemirror/autocomplete";
+import { closeBracketsKeymap, nextSnippetField } from "@codemirror/autocomplete";
 import {
   cursorCharLeft,
   cursorCharRight,
@@ -19,6 +19,7 @@ import { type Command, type EditorView, keymap } from "@codemirror/view";
 
 import type { EditorCommand, PageMessage } from "../src/components/CodeEditor/protocol";
 import { postToHost } from "./bridge";
+import { acceptCompletion } from "./completion/list/commands";
 import { computeReindentation } from "./indentation";
 import { requireSearch } from "./search";
 

@@ -1,9 +1,9 @@
 import { EditorState, type Extension, StateField, type Text } from "@codemirror/state";
 
-const encoder = new TextEncoder();
+import { countUtf8Bytes } from "../src/domain/utf8";
 
 function countBytes(text: Text): number {
-  return encoder.encode(text.toString()).length;
+  return countUtf8Bytes(text.toString());
 }
 
 /** The UTF-8 size of the document, updated from the changed ranges only. */

@@ -1,12 +1,13 @@
 import type { SyntaxNode } from "@lezer/common";
 
 import { getDeclaredType, type OutlineEntry } from "../../../src/domain/java/outline";
-import { getNodeText, parseMembers } from "../../../src/domain/java/parser";
+import { getNodeText } from "../../../src/domain/java/parser";
 import type { Project } from "../model/Project";
 import { getSignatures, readTypeParameters } from "../model/signatures";
 import type { SourceFile } from "../model/SourceFile";
 import { SourceType } from "../model/SourceType";
 import { TypeScope } from "../model/TypeScope";
+import { parseIncrementally } from "./incrementalParse";
 import { repairCode } from "./repair";
 
 /** Stands for the word at the cursor, so that `names.` parses as a complete field access. */
@@ -102,7 +103,7 @@ export function analyzeCursor(project: Project, file: SourceFile, offset: number
       ? `{${file.masked.slice(file.entries[0]?.from ?? offset, end)}`
       : file.masked.slice(entry?.from ?? offset, end),
   );
-  const node = parseMembers(code).resolveInner(code.lastIndexOf(PLACEHOLDER), 1);
+  const node = parseIncrementally(code).resolveInner(code.lastIndexOf(PLACEHOLDER), 1);
   const scope = type?.scope ?? createImplicitClassScope(project, file);
   return { code, node, scope: addLocalDeclarations(scope, node, code) };
 }

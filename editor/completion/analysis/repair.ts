@@ -5,6 +5,8 @@ const CALL_OR_ASSIGNMENT = new RegExp(
   String.raw`^\s*(?!(?:if|for|while|switch|try|catch|return|throw|assert|yield|synchronized)\b)` +
     String.raw`${IDENTIFIER_PATTERN}(?:\.${IDENTIFIER_PATTERN})*\s*(?:\(|[-+*/]?=|\+\+|--)`,
 );
+// An `if` is absent, because a pattern variable of its condition can stay in scope after it.
+const LOOP_OR_SWITCH = /^\s*(?:for|while|switch)\s*\(/;
 const CLOSING_TEXT: Record<string, string> = { "(": ")", "[": "]", "{": ";}" };
 
 /** The text after an open bracket. `statement` is the part since the last finished statement. */
@@ -48,7 +50,8 @@ export function repairCode(maskedPrefix: string): string {
       isInsideParentheses() ||
       /^\s*(?:final\s+)?var\s/.test(frame.statement);
     frame.statement += isKept ? `{${finishedText}${statement}}` : "{}";
-    if (!isInsideParentheses()) finishStatement(frame.statement);
+    if (!isInsideParentheses())
+      finishStatement(LOOP_OR_SWITCH.test(frame.statement) ? "" : frame.statement);
   }
 
   function endStatement(): void {

@@ -54,8 +54,8 @@ export const javaParser = new JavaParser(parser).configure({
 const memberParser = javaParser.configure({ top: "ClassContent" });
 
 /** Parses the members of a class body or of a compact source file. */
-export function parseMembers(source: string): SyntaxNode {
-  return memberParser.parse(source).topNode;
+export function parseMembers(source: string, fragments?: readonly TreeFragment[]): SyntaxNode {
+  return memberParser.parse(source, fragments).topNode;
 }
 
 export function getNodeText(node: SyntaxNode, source: string): string {

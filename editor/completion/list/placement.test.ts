@@ -1,0 +1,34 @@
+import fc from "fast-check";
+
+import { computePlacement } from "./placement";
+
+const REQUEST = { optionCount: 20, popupWidth: 300, windowWidth: 390, windowHeight: 500 };
+
+function createAnchor(left, top) {
+  return { left, top, bottom: top + 20 };
+}
+
+it("opens below the line when the list fits there", () => {
+  expect(computePlacement({ ...REQUEST, anchor: createAnchor(40, 250) }).top).toBe(274);
+});
+
+it("opens above a line near the keyboard", () => {
+  const { top, height } = computePlacement({ ...REQUEST, anchor: createAnchor(40, 450) });
+  expect(top + height).toBe(446);
+});
+
+it("stays inside the window and off the line", () => {
+  const property = fc.property(
+    fc.integer({ min: -100, max: 500 }),
+    fc.integer({ min: 100, max: 800 }),
+    fc.double({ min: 0, max: 1, noNaN: true }),
+    (anchorLeft, windowHeight, ratio) => {
+      const anchor = createAnchor(anchorLeft, Math.round(ratio * (windowHeight - 20)));
+      const { left, top, height } = computePlacement({ ...REQUEST, anchor, windowHeight });
+      expect(left >= 0 && left + REQUEST.popupWidth <= REQUEST.windowWidth).toBe(true);
+      expect(top >= 0 && top + height <= windowHeight).toBe(true);
+      expect(top >= anchor.bottom || top + height <= anchor.top).toBe(true);
+    },
+  );
+  fc.assert(property, { seed: 1 });
+});
