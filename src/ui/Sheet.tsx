@@ -91,7 +91,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
           aria-modal
           {...getCoveredViewProps(isCovered)}
           onAccessibilityEscape={onClose}
-          style={styles.content(insets.bottom)}
+          style={styles.content}
         >
           <View style={styles.header}>
             <Text role="heading" variant="heading" numberOfLines={2} style={styles.title}>
@@ -101,17 +101,19 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
           </View>
           {children}
         </View>
+        <BottomInsetSpacer />
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
 }
 
+/** Reads the inset in the portal, since a tab's own inset is relative to the tab bar. */
+function BottomInsetSpacer(): ReactElement {
+  return <View style={{ height: useSafeAreaInsets().bottom }} />;
+}
+
 const styles = StyleSheet.create({
-  content: (bottomInset: number) => ({
-    gap: 16,
-    paddingHorizontal: spacing.screen,
-    paddingBottom: bottomInset + spacing.screen,
-  }),
+  content: { gap: 16, paddingHorizontal: spacing.screen, paddingBottom: spacing.screen },
   header: { flexDirection: "row", alignItems: "center", gap: 8 },
   title: { flex: 1 },
 });
