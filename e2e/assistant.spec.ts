@@ -22,8 +22,13 @@ async function exhaustServerQuota(page) {
   const requestPromise = page.waitForRequest(ASSISTANT_URL);
   await sendFirstQuestion(page, QUESTION);
   const request = await requestPromise;
-  await Promise.all(Array.from({ length: 4 }, () => page.request.fetch(request)));
   await waitForAnswer(page);
+  await expect
+    .poll(async () => (await page.request.fetch(request)).status(), {
+      intervals: [0],
+      timeout: 60_000,
+    })
+    .toBe(402);
 }
 
 test("acceptance 08: at the free limit, Membership opens and the draft stays", async ({ page }) => {
