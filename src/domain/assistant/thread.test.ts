@@ -7,6 +7,16 @@ describe("createThreadTitle", () => {
     expect(createThreadTitle("  Why is\n\nthis null? ")).toBe("Why is this null?");
   });
 
+  it("starts a ready-made question with the label of its attachment", () => {
+    expect(createThreadTitle("Explain this code.", "Cart.java")).toBe(
+      "Cart.java · Explain this code.",
+    );
+  });
+
+  it("omits the attachment label from a typed question", () => {
+    expect(createThreadTitle("Why is this null?", "Cart.java")).toBe("Why is this null?");
+  });
+
   it("returns a valid title for any question", () => {
     const questions = fc.string({ unit: "binary", size: "medium" }).filter((text) => !!text.trim());
 

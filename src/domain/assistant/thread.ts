@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { stripMarkdown } from "../search";
 import { attachmentSchema } from "./attachment";
+import { CODE_SUGGESTIONS, ERROR_QUESTION } from "./questionTexts";
 
 export const MAX_QUESTION_LENGTH = 4000;
 const MAX_THREAD_TITLE_LENGTH = 60;
@@ -57,8 +58,11 @@ export const draftSchema = z.object({
 
 export type Draft = z.infer<typeof draftSchema>;
 
-export function createThreadTitle(questionText: string): string {
-  return abbreviateText(questionText, MAX_THREAD_TITLE_LENGTH);
+/** A ready-made question is the same in many threads, so its title starts with `attachmentLabel`. */
+export function createThreadTitle(questionText: string, attachmentLabel?: string): string {
+  const isReadyMade = [ERROR_QUESTION, ...CODE_SUGGESTIONS].includes(questionText);
+  const prefix = isReadyMade && attachmentLabel ? `${attachmentLabel} · ` : "";
+  return abbreviateText(prefix + questionText, MAX_THREAD_TITLE_LENGTH);
 }
 
 /** Reduces Markdown to one short line of prose. */

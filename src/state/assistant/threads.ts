@@ -69,8 +69,9 @@ async function writeMessages(id: string, messages: ChatMessage[]): Promise<void>
   if (!lastMessage) return removeThread(id);
 
   const { text, createdAt } = lastMessage;
+  const attachmentLabel = lastMessage.role === "user" ? lastMessage.attachment?.label : undefined;
   const thread: ChatThread = {
-    ...(findThread(id) ?? { id, title: createThreadTitle(text), createdAt }),
+    ...(findThread(id) ?? { id, title: createThreadTitle(text, attachmentLabel), createdAt }),
     preview: createPreview(text),
     updatedAt: createdAt,
   };
