@@ -1,7 +1,13 @@
 import { expect, test } from "@playwright/test";
 
 import { getQuestions } from "../src/state/content";
-import { clickButton, expectHeading, markQuestion, selectOption } from "./support/learn";
+import {
+  clickButton,
+  expectHeading,
+  finishReviewSession,
+  markQuestion,
+  selectOption,
+} from "./support/learn";
 
 test("a sample's result stays hidden until the answer is revealed", async ({ page }) => {
   await page.goto("/question/boxing-cache");
@@ -36,7 +42,7 @@ test("the filter narrows the questions by topic and difficulty", async ({ page }
 
   await selectOption(page, "Easy");
   await selectOption(page, "Autoboxing");
-  await clickButton(page, `Show ${expectedCount} questions`);
+  await clickButton(page, `Apply (${expectedCount} questions)`);
   await clickButton(page, "Start practice");
 
   await expect(page.getByText(`1 of ${expectedCount}`, { exact: true })).toBeVisible();
@@ -56,14 +62,13 @@ test("marks count towards their topic", async ({ page }) => {
 });
 
 test("a review session scores the marked question", async ({ page }) => {
-  await page.goto("/question/boxing-cache");
-  await markQuestion(page, "Review");
-  await page.getByRole("tab", { name: "Learn" }).click();
-  await page.getByRole("button", { name: "Question bank" }).click();
-
-  await page.getByRole("button", { name: "Review session" }).click();
-  await selectOption(page, "true, then false");
-  await markQuestion(page, "Known");
+  await finishReviewSession(page);
 
   await expect(page.getByText("Multiple choice: 1 of 1 correct.")).toBeVisible();
+});
+
+test("a session that leaves no matching question does not offer another", async ({ page }) => {
+  await finishReviewSession(page);
+
+  await expect(page.getByRole("button", { name: "Keep going" })).toBeHidden();
 });

@@ -6,6 +6,7 @@ import {
   checkClampAttempt,
   clickButton,
   expectHeading,
+  finishReviewSession,
   markQuestion,
   METHOD_EXERCISE,
   openLesson,
@@ -179,18 +180,6 @@ export const scenes: Scene[] = [
       await expectHeading(page, "Answer");
     },
   },
-  {
-    name: "session-summary",
-    async open(page) {
-      await page.goto("/question/boxing-cache");
-      await markQuestion(page, "Review");
-      await page.getByRole("tab", { name: "Learn" }).click();
-      await page.getByRole("button", { name: "Question bank" }).click();
-      await page.getByRole("button", { name: "Review session" }).click();
-      await selectOption(page, "true, then false");
-      await markQuestion(page, "Known");
-      await expectHeading(page, "Session complete");
-    },
-  },
+  { name: "session-summary", open: finishReviewSession },
   createRouteScene("session-empty", "/practice?mark=review", "Nothing left here"),
 ];

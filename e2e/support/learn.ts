@@ -70,3 +70,15 @@ export async function markQuestion(page: Page, mark: "Known" | "Review"): Promis
   await clickButton(page, /^(Show|Check) answer$/);
   await clickButton(page, mark);
 }
+
+/** Marks one question Review, then answers it correctly in a review session. */
+export async function finishReviewSession(page: Page): Promise<void> {
+  await page.goto("/question/boxing-cache");
+  await markQuestion(page, "Review");
+  await page.getByRole("tab", { name: "Learn" }).click();
+  await page.getByRole("button", { name: "Question bank" }).click();
+  await page.getByRole("button", { name: "Review session" }).click();
+  await selectOption(page, "true, then false");
+  await markQuestion(page, "Known");
+  await expectHeading(page, "Session complete");
+}

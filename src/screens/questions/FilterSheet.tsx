@@ -61,7 +61,7 @@ export function FilterSheet({ isOpen, filter, onChange, onClose }: FilterSheetPr
       />
       <Button
         size="large"
-        label={`Show ${formatCount(matches.length, "question")}`}
+        label={`Apply (${formatCount(matches.length, "question")})`}
         onPress={onClose}
       />
     </Sheet>

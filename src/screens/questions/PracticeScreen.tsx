@@ -11,6 +11,7 @@ import {
   selectSessionQuestions,
 } from "../../domain/learn/questionFilter";
 import { getQuestions } from "../../state/content";
+import { useRecords } from "../../state/lazyStore";
 import { questionProgressStore } from "../../state/progress";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
@@ -29,7 +30,7 @@ export function PracticeScreen(): ReactElement {
   return (
     <Screen>
       <StoreLoader stores={QUESTION_STORES} fallbackHeader={<StackHeader title="Question bank" />}>
-        <Session filter={filter} />
+        <PracticeSession filter={filter} />
       </StoreLoader>
     </Screen>
   );
@@ -41,10 +42,12 @@ function selectQuestions(filter: QuestionFilter): Question[] {
   return selectSessionQuestions(questions, progressById);
 }
 
-function Session({ filter }: { filter: QuestionFilter }): ReactElement {
+function PracticeSession({ filter }: { filter: QuestionFilter }): ReactElement {
   // The list is fixed at the start, so marking a question does not reorder the session.
   const [questions, setQuestions] = useState(() => selectQuestions(filter));
   const [results, setResults] = useState<QuestionResult[]>([]);
+  const hasMoreQuestions =
+    filterQuestions(getQuestions(), filter, useRecords(questionProgressStore)).length > 0;
   const question = questions[results.length];
   const title = filter.mark === "review" ? "Review session" : "Question bank";
 
@@ -58,7 +61,10 @@ function Session({ filter }: { filter: QuestionFilter }): ReactElement {
       <>
         <StackHeader title={title} />
         {questions.length > 0 ? (
-          <SessionSummary results={results} onRestart={restartSession} />
+          <SessionSummary
+            results={results}
+            onRestart={hasMoreQuestions ? restartSession : undefined}
+          />
         ) : (
           <EmptyState
             icon="checkmark-done"
@@ -83,7 +89,7 @@ function Session({ filter }: { filter: QuestionFilter }): ReactElement {
         />
         <QuestionBookmarkButton question={question} />
       </StackHeader>
-      <View style={columnStyle}>
+      <View style={{ ...columnStyle, paddingBottom: 8 }}>
         <ProgressBar value={results.length + 1} total={questions.length} label="Session progress" />
       </View>
       <QuestionView key={question.id} question={question} onFinish={addResult} />

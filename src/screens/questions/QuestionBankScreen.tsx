@@ -36,7 +36,7 @@ export function QuestionBankScreen(): ReactElement {
         <IconButton icon="options-outline" label="Filter" onPress={() => setIsFilterOpen(true)} />
       </StackHeader>
       <StoreLoader stores={PROGRESS_STORES}>
-        <Overview filter={filter} onChangeFilter={setFilter} />
+        <QuestionBankOverview filter={filter} onChangeFilter={setFilter} />
         <FilterSheet
           isOpen={isFilterOpen}
           filter={filter}
@@ -54,7 +54,7 @@ function startPractice(filter: QuestionFilter): void {
   router.push({ pathname: "/practice", params: filter });
 }
 
-function Overview({ filter, onChangeFilter }: FilterProps): ReactElement {
+function QuestionBankOverview({ filter, onChangeFilter }: FilterProps): ReactElement {
   const progressById = useRecords(questionProgressStore);
   const questions = filterQuestions(getQuestions(), filter, progressById);
   const counts = countMarks(questions, progressById);

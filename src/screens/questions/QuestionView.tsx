@@ -67,7 +67,12 @@ export function QuestionView({ question, onFinish }: QuestionViewProps): ReactEl
               tone={DIFFICULTY_TONES[question.difficulty]}
             />
             {!question.sample && <Chip label={`Java ${question.javaVersion}+`} />}
-            {savedMark !== "none" && <Chip label={MARK_LABELS[savedMark]} tone="accent" />}
+            {savedMark !== "none" && (
+              <Chip
+                label={MARK_LABELS[savedMark]}
+                tone={savedMark === "known" ? "success" : "accent"}
+              />
+            )}
           </View>
           <Text role="heading" variant="heading">
             <InlineMarkdown source={question.prompt} />
@@ -101,7 +106,7 @@ export function QuestionView({ question, onFinish }: QuestionViewProps): ReactEl
           <View style={styles.marks}>
             <Button
               size="large"
-              variant="secondary"
+              variant={isCorrect === false ? "primary" : "secondary"}
               icon="repeat"
               label="Review"
               onPress={() => saveMark("review")}
@@ -109,6 +114,7 @@ export function QuestionView({ question, onFinish }: QuestionViewProps): ReactEl
             />
             <Button
               size="large"
+              variant={isCorrect === false ? "secondary" : "primary"}
               icon="checkmark"
               label="Known"
               onPress={() => saveMark("known")}
@@ -136,7 +142,12 @@ function getVerdict(isCorrect: boolean | null): { label: string; color: "success
 }
 
 const styles = StyleSheet.create({
-  content: { ...columnStyle, gap: spacing.betweenCards, paddingVertical: spacing.betweenCards },
+  content: {
+    ...columnStyle,
+    gap: spacing.betweenCards,
+    paddingTop: 4,
+    paddingBottom: spacing.betweenCards,
+  },
   chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
   answer: { gap: 8 },
   marks: { flexDirection: "row", flexWrap: "wrap", gap: 8 },

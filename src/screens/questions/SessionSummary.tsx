@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { formatCount } from "../../domain/formatCount";
 import type { QuestionMark } from "../../domain/learn/progress";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
@@ -14,7 +15,11 @@ export type QuestionResult = {
   isCorrect: boolean | null;
 };
 
-type SessionSummaryProps = { results: QuestionResult[]; onRestart: () => void };
+type SessionSummaryProps = {
+  results: QuestionResult[];
+  /** Undefined when no question matches the session's filter any more. */
+  onRestart?: () => void;
+};
 
 export function SessionSummary({ results, onRestart }: SessionSummaryProps): ReactElement {
   const countMark = (mark: QuestionMark): number =>
@@ -24,7 +29,7 @@ export function SessionSummary({ results, onRestart }: SessionSummaryProps): Rea
   const message =
     scoredCount > 0
       ? `Multiple choice: ${correctCount} of ${scoredCount} correct.`
-      : "Questions marked Review wait in your review session.";
+      : `You went through ${formatCount(results.length, "question")}.`;
   return (
     <>
       <ScreenScrollView>
@@ -40,8 +45,13 @@ export function SessionSummary({ results, onRestart }: SessionSummaryProps): Rea
         />
       </ScreenScrollView>
       <ScreenFooter>
-        <Button size="large" label="Keep going" onPress={onRestart} />
-        <Button size="large" variant="secondary" label="Done" onPress={navigateBack} />
+        {onRestart && <Button size="large" label="Keep going" onPress={onRestart} />}
+        <Button
+          size="large"
+          variant={onRestart ? "secondary" : "primary"}
+          label="Done"
+          onPress={navigateBack}
+        />
       </ScreenFooter>
     </>
   );
