@@ -60,11 +60,11 @@ export function ActiveMembership({
         <View style={styles.upgrade}>
           <SectionLabel>Switch to lifetime</SectionLabel>
           <Text variant="caption" color="textSecondary">
-            Your subscription goes on until you cancel it.
+            Buying it does not cancel your subscription.
           </Text>
         </View>
       )}
-      {isSubscription && <PlanPicker plans={["lifetime"]} checkout={checkout} />}
+      {isSubscription && <PlanPicker isUpgrade plans={["lifetime"]} checkout={checkout} />}
     </>
   );
 }

@@ -9,12 +9,17 @@ import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 import { describePaymentTerms, getStoreName } from "./membershipText";
 import { PlanCard } from "./PlanCard";
-import { useOffers } from "./useOffers";
 import type { Checkout } from "./useCheckout";
+import { useOffers } from "./useOffers";
 
-type PlanPickerProps = { plans: readonly PaidPlan[]; checkout: Checkout };
+type PlanPickerProps = {
+  plans: readonly PaidPlan[];
+  checkout: Checkout;
+  /** Uses the secondary button style, since the user already has a plan. */
+  isUpgrade?: boolean;
+};
 
-export function PlanPicker({ plans, checkout }: PlanPickerProps): ReactElement {
+export function PlanPicker({ plans, checkout, isUpgrade }: PlanPickerProps): ReactElement {
   const { state, reloadOffers } = useOffers();
   const [preferredPlan, setPreferredPlan] = useState<PaidPlan>("yearly");
 
@@ -58,6 +63,7 @@ export function PlanPicker({ plans, checkout }: PlanPickerProps): ReactElement {
               checkout.activity === "purchasing" ? "Purchasing" : `Buy ${plan} for ${displayPrice}`
             }
             size="large"
+            variant={isUpgrade ? "secondary" : "primary"}
             isLoading={checkout.activity === "purchasing"}
             disabled={checkout.activity !== null || checkout.isAwaitingPurchase}
             onPress={() => checkout.buyPlan(plan)}
