@@ -106,7 +106,19 @@ test("an edited note shows its new title in the list", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Hash maps" })).not.toContainText("Draft");
 });
 
-test("a note without a title is not saved", async ({ page }) => {
+test("a linked note without a title is named after its link", async ({ page }) => {
+  await openLesson(page);
+  await clickButton(page, "Add note");
+  await fillNote(page, "", "Remember the semicolon.");
+
+  await saveNote(page);
+
+  await page.goto("/library");
+  await selectOption(page, "Notes");
+  await expect(page.getByText(LESSON.title, { exact: true })).toBeVisible();
+});
+
+test("an unlinked note without a title is not saved", async ({ page }) => {
   await page.goto("/library");
   await clickButton(page, "New note");
 

@@ -1,3 +1,4 @@
+import { useValue } from "@legendapp/state/react";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
@@ -29,6 +30,7 @@ import { StackHeader } from "../../ui/StackHeader";
 import { Text } from "../../ui/Text";
 import { TextField } from "../../ui/TextField";
 import { NoteLinkRow } from "./NoteLinkRow";
+import { getLinkLabel } from "./noteLinks";
 
 const MODES = [
   { value: "write", label: "Write" },
@@ -48,7 +50,10 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactEleme
   );
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
-  const titleError = validateNoteTitle(note.title);
+  const defaultTitle = useValue(() => getLinkLabel(note));
+  const title = note.title.trim() || (defaultTitle ?? "");
+  const titleError = validateNoteTitle(title);
+  const isNewNote = !savedNote && !hasChanges;
 
   function editNote(changes: Partial<Note>): void {
     const draft = { ...note, ...changes, updatedAt: new Date().toISOString() };
@@ -60,7 +65,7 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactEleme
     setHasTriedToSave(true);
     if (titleError) return setMode("write");
     setIsSaving(true);
-    await saveNote(note).finally(() => setIsSaving(false));
+    await saveNote({ ...note, title }).finally(() => setIsSaving(false));
     showToast("Note saved");
     navigateBack();
   }
@@ -68,7 +73,7 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactEleme
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: savedNote ? "Delete this note?" : "Delete this draft?",
-      message: `"${note.title.trim() || "Untitled"}" will be gone for good.`,
+      message: `“${title || "Untitled"}” will be gone for good.`,
       confirmLabel: "Delete",
       isDestructive: true,
     });
@@ -119,21 +124,23 @@ export function NoteEditor({ noteId, initialLink }: NoteEditorProps): ReactEleme
             <TextField
               label="Title"
               value={note.title}
-              autoFocus={!savedNote && !hasChanges}
+              placeholder={defaultTitle}
+              autoFocus={isNewNote && defaultTitle === undefined}
               error={hasTriedToSave || note.title.trim() !== "" ? titleError : null}
-              onChangeText={(title) => editNote({ title })}
+              onChangeText={(text) => editNote({ title: text })}
             />
             <TextField
               multiline
               label="Note"
               hint="Markdown works here: **bold**, `code`, lists and ```java blocks."
               minHeight={220}
+              autoFocus={isNewNote && defaultTitle !== undefined}
               value={note.bodyMd}
               onChangeText={(bodyMd) => editNote({ bodyMd })}
             />
           </>
         ) : (
-          <NotePreview note={note} />
+          <NotePreview title={title} bodyMd={note.bodyMd} />
         )}
         <NoteLinkRow link={note} onChange={editNote} />
         {savedNote && hasChanges && (
@@ -152,16 +159,16 @@ function createBlankNote(id: string, link: NoteLink): Note {
   return { id, title: "", bodyMd: "", updatedAt: new Date().toISOString(), ...link };
 }
 
-function NotePreview({ note }: { note: Note }): ReactElement {
+function NotePreview({ title, bodyMd }: Pick<Note, "title" | "bodyMd">): ReactElement {
   return (
     <View style={styles.preview}>
       <Text role="heading" variant="pageTitle">
-        {note.title.trim() || "Untitled"}
+        {title || "Untitled"}
       </Text>
-      {note.bodyMd.trim() === "" ? (
+      {bodyMd.trim() === "" ? (
         <Text color="textTertiary">Nothing written yet.</Text>
       ) : (
-        <Markdown source={note.bodyMd} />
+        <Markdown source={bodyMd} />
       )}
     </View>
   );

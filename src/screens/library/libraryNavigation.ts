@@ -44,7 +44,7 @@ export async function openBookmark(bookmark: Bookmark): Promise<void> {
 
   const isConfirmed = await confirmAction({
     title: "That file was deleted",
-    message: `The bookmark "${bookmark.label}" has nothing to open.`,
+    message: `The bookmark “${bookmark.label}” has nothing to open.`,
     confirmLabel: "Remove bookmark",
     isDestructive: true,
   });
