@@ -40,7 +40,16 @@ test("starts a new Java file with its package and class", async ({ page }) => {
   await expect(getCodeArea(page)).toContainText(/package shop;\s*public class Item/);
 });
 
-test("refuses a file name without .java or .txt", async ({ page }) => {
+test("appends .java to a file name without an extension", async ({ page }) => {
+  await getButton(page, "Files").click();
+  await getButton(page, "Add file").click();
+
+  await submitPrompt(page, "Item");
+
+  await expect(page.getByRole("tab", { name: "Item.java" })).toBeVisible();
+});
+
+test("refuses an extension other than .java and .txt", async ({ page }) => {
   await getButton(page, "Files").click();
   await getButton(page, "Add file").click();
 

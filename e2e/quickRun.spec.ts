@@ -37,11 +37,10 @@ test("wraps bare statements in main with one tap", async ({ page }) => {
   await expect(getCodeArea(page)).toContainText(/public static void main.*println\(6 \* 7\)/);
 });
 
-test("offers to wrap bare statements on Run", async ({ page }) => {
+test("wraps bare statements on Run", async ({ page }) => {
   await setCode(page, "System.out.println(6 * 7);");
 
   await runProject(page);
-  await getButton(page, "Wrap and run").click();
 
   await expect(getConsole(page).getByText("42", { exact: true })).toBeVisible();
 });

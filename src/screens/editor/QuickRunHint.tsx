@@ -20,7 +20,7 @@ function classifySnippet(projectId: string): "empty" | "bareStatements" | "progr
 
 /** Offers the next step for an empty Quick Run file or one of bare statements. */
 export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): ReactElement | null {
-  const { projectId, editorRef } = workspace;
+  const { projectId, editorRef, activeFile } = workspace;
   // Updated on save, that is when typing pauses, so that the hint does not flicker.
   const [snippetKind, setSnippetKind] = useState(() => classifySnippet(projectId));
   useEffect(
@@ -37,6 +37,8 @@ export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): Reac
     const text = await getStringAsync();
     if (text === "") return showToast("Copy some code first, then tap Paste.", { isError: true });
     editorRef.current?.insertText(text);
+    // The cursor follows the paste, which would scroll a long last line's start out of view.
+    if (activeFile) editorRef.current?.revealPosition(activeFile.id, 1, 1);
     await editorRef.current?.flush();
     setSnippetKind(classifySnippet(projectId));
   }
@@ -47,7 +49,7 @@ export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): Reac
       <Text variant="caption" color="textSecondary" style={styles.message}>
         {snippetKind === "empty"
           ? "Type or paste a class, or just a few statements."
-          : "Statements run inside a main method."}
+          : "Run puts these statements inside a main method."}
       </Text>
       {snippetKind === "empty" ? (
         <Button

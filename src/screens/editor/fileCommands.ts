@@ -31,6 +31,11 @@ function joinPath(directory: string, name: string): string {
   return directory === "" ? name : `${directory}/${name}`;
 }
 
+/** Appends ".java" to a `name` without an extension. */
+function appendDefaultExtension(name: string): string {
+  return /(^|\/)[^./]+$/.test(name) ? `${name}.java` : name;
+}
+
 export function promptToAddFile(
   { projectId, onOpenFile }: FileCommandContext,
   directory = "",
@@ -42,18 +47,19 @@ export function promptToAddFile(
         `A project holds up to ${MAX_PROJECT_FILE_COUNT} files.`,
       );
     }
+    const getPath = (name: string): string => joinPath(directory, appendDefaultExtension(name));
     const name = await promptForText({
       title: directory === "" ? "Add file" : `Add file to ${directory}`,
       label: "File name",
-      placeholder: "Student.java",
-      hint: "Ends in .java or .txt.",
+      placeholder: "Student",
+      hint: "A class name, or a name that ends in .txt for a text file.",
       confirmLabel: "Add",
       isCode: true,
       validate: (value) =>
-        validateEntryPath(joinPath(directory, value), "file", getTreeEntries(projectId)) ??
-        validateNewFileName(value),
+        validateEntryPath(getPath(value), "file", getTreeEntries(projectId)) ??
+        validateNewFileName(getPath(value)),
     });
-    if (name !== null) onOpenFile(addFile(projectId, joinPath(directory, name)).id);
+    if (name !== null) onOpenFile(addFile(projectId, getPath(name)).id);
   });
 }
 

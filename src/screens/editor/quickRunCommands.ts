@@ -12,7 +12,7 @@ import {
   listProjectNames,
   listProjects,
 } from "../../state/projects/projectStore";
-import { confirmAction, promptForText } from "../../ui/overlays/dialogs";
+import { promptForText } from "../../ui/overlays/dialogs";
 import { showToast } from "../../ui/overlays/toasts";
 import type { WorkspaceState } from "./useWorkspace";
 
@@ -34,16 +34,11 @@ export async function transformSnippet(
   ]);
 }
 
-/** Offers to wrap Quick Run's bare statements before a run. Returns false if the user declines. */
-export async function confirmWrapInMain(workspace: WorkspaceState): Promise<boolean> {
-  if (workspace.kind !== "quickRun" || !needsMainWrapper(getSnippet(workspace))) return true;
-  const isConfirmed = await confirmAction({
-    title: "This needs a main method",
-    message: "Java starts a program in main. Put these statements inside one and run them?",
-    confirmLabel: "Wrap and run",
-  });
-  if (isConfirmed) await transformSnippet(workspace, wrapInMain);
-  return isConfirmed;
+/** Moves Quick Run's bare statements into a main method. Does nothing for any other code. */
+export async function wrapBareStatements(workspace: WorkspaceState): Promise<void> {
+  if (workspace.kind === "quickRun" && needsMainWrapper(getSnippet(workspace))) {
+    await transformSnippet(workspace, wrapInMain);
+  }
 }
 
 function suggestProjectName(workspace: WorkspaceState): string {
@@ -53,7 +48,7 @@ function suggestProjectName(workspace: WorkspaceState): string {
   return className === "Main" ? "My Snippet" : className;
 }
 
-/** Copies Quick Run or a sample into a listed project and opens that in its place. */
+/** Copies Quick Run or a sample into a listed project, whose editor replaces this one. */
 export async function saveAsProject(workspace: WorkspaceState): Promise<void> {
   if (!ensureProjectAllowed(listProjects().length)) return;
   await workspace.editorRef.current?.flush();

@@ -6,7 +6,7 @@ import { getLoadedFiles } from "../../state/projects/projectStore";
 import { getRunConfig } from "../../state/projects/runConfigs";
 import { startRun } from "../../state/runs/runActions";
 import { runAction } from "../../ui/overlays/toasts";
-import { confirmWrapInMain } from "./quickRunCommands";
+import { wrapBareStatements } from "./quickRunCommands";
 import type { WorkspaceState } from "./useWorkspace";
 
 /** "offerInput" opens before a run that would read empty input; "addInput" after one that did. */
@@ -41,7 +41,7 @@ export function useRunControls(workspace: WorkspaceState): RunControls {
     runAction("Could not start the run.", async () => {
       editorRef.current?.blur();
       await editorRef.current?.flush();
-      if (!(await confirmWrapInMain(workspace))) return;
+      await wrapBareStatements(workspace);
       if (shouldOfferInput && isMissingInput(projectId)) return setSettingsMode("offerInput");
       matchQuickRunFileName(projectId);
       if ((await startRun(projectId)) !== "limitReached") setIsConsoleOpen(true);
