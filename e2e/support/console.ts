@@ -23,18 +23,3 @@ export async function runSource(page: Page, source: string, javaVersion = "21") 
   await setCode(page, source);
   await runProject(page);
 }
-
-/** A result shows before it is written, and a reload in between would discard the write. */
-export async function waitUntilResultIsStored(page: Page) {
-  const listStoredPaths = () =>
-    page.evaluate(async () => {
-      const readResult = (request) =>
-        new Promise((resolve, reject) => {
-          request.addEventListener("success", () => resolve(request.result));
-          request.addEventListener("error", () => reject(request.error));
-        });
-      const database = await readResult(indexedDB.open("demitasse"));
-      return readResult(database.transaction("files").objectStore("files").getAllKeys());
-    });
-  await expect.poll(listStoredPaths).toContainEqual(expect.stringMatching(/^run-summaries\//));
-}
