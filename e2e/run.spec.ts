@@ -6,7 +6,6 @@ import {
   INFINITE_LOOP,
   runSource,
   waitForChip,
-  waitUntilResultIsStored,
 } from "./support/console";
 import {
   createMainSource,
@@ -20,6 +19,7 @@ import {
   setCode,
   setRunSettings,
 } from "./support/projects";
+import { waitForStoredRecord } from "./support/storage";
 
 const PRINT_GREETING = 'System.out.println("Hi");';
 const MISSING_SEMICOLON_SOURCE = createMainSource('System.out.println("Hi")');
@@ -170,6 +170,18 @@ test("a one-tap fix can be undone", async ({ page }) => {
   await expect(getCodeArea(page)).not.toContainText(PRINT_GREETING);
 });
 
+test("the Undo offer of a fix closes with its editor", async ({ page }) => {
+  await runSource(page, MISSING_SEMICOLON_SOURCE);
+  await getConsoleButton(page, "Add semicolon").click();
+  await expect(page.getByText("Fix applied")).toBeVisible();
+
+  await getButton(page, "Back").click();
+
+  await expect(getProjectCard(page, "Grade Book")).toBeVisible();
+  // Not a retrying assertion, which the toast's own timeout would satisfy.
+  expect(await page.getByText("Fix applied").count()).toBe(0);
+});
+
 test("fixes of one run apply one after another", async ({ page }) => {
   await runSource(page, createMainSource("Random dice;", 'system.out.println("Hi");'));
 
@@ -229,7 +241,7 @@ test("Run is blocked without a main method", async ({ page }) => {
 
 test("the project list shows the last result after a restart", async ({ page }) => {
   await runSource(page, MISSING_SEMICOLON_SOURCE);
-  await waitUntilResultIsStored(page);
+  await waitForStoredRecord(page, "run-summaries");
 
   await page.goto("/");
 

@@ -18,6 +18,7 @@ import { findLoadedFiles, findProject } from "../../state/projects/projectStore"
 import { settings$ } from "../../state/settings";
 import { useUncoveredBottomInset } from "../../ui/layout";
 import { useIsAnySheetOpen } from "../../ui/overlays/sheetStack";
+import { dismissActionToast } from "../../ui/overlays/toasts";
 import { CodeEditor, type CodeEditorHandle, type EditorSelection } from "../CodeEditor/CodeEditor";
 import { SymbolToolbar } from "../CodeEditor/SymbolToolbar";
 import { useActiveEditor } from "./useActiveEditor";
@@ -65,6 +66,7 @@ export function ProjectEditor({
     useCallback(
       () => () => {
         editorRef.current?.blur();
+        dismissActionToast();
         void savePendingChanges();
       },
       [editorRef],

@@ -7,7 +7,7 @@ import { listProjects } from "../../state/projects/projectStore";
 import { openQuickRun, openSample } from "../../state/projects/scratchProjects";
 import { navigateBack } from "../../ui/navigateBack";
 import { type MenuAction, showMenu } from "../../ui/overlays/dialogs";
-import { runAction, showToast, toast$ } from "../../ui/overlays/toasts";
+import { runAction, showToast } from "../../ui/overlays/toasts";
 
 const INSERTION_OFFER_DURATION_MS = 60_000;
 
@@ -52,18 +52,15 @@ export function insertCode(code: string): void {
 }
 
 async function openAndInsert(projectId: string, code: string): Promise<void> {
-  const isProjectOpen = (): boolean => activeEditor$.get()?.projectId === projectId;
-  const insert = (): void => void insertionRequests.emit(code);
+  const requestInsertion = (): void => void insertionRequests.emit(code);
 
   router.push(`/editor/${projectId}`);
-  await when(isProjectOpen);
-  if (getActiveFile()?.file.content.trim() === "") return insert();
+  await when(() => activeEditor$.get()?.projectId === projectId);
+  if (getActiveFile()?.file.content.trim() === "") return requestInsertion();
 
   // A newly opened file has its cursor above the imports, where the code would not belong.
   showToast("Tap where the code goes", {
-    action: { label: "Insert", onPress: insert },
+    action: { label: "Insert", onPress: requestInsertion },
     durationMs: INSERTION_OFFER_DURATION_MS,
   });
-  await when(() => !isProjectOpen());
-  if (toast$.peek()?.action?.onPress === insert) toast$.set(null);
 }

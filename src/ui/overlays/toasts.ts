@@ -17,6 +17,11 @@ export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** Call when the target of the toast's action, such as an editor, leaves the screen. */
+export function dismissActionToast(): void {
+  if (toast$.peek()?.action) toast$.set(null);
+}
+
 /** Runs a user's action. If it rejects, shows `failureMessage` and logs the cause. */
 export function runAction(failureMessage: string, action: () => Promise<unknown>): void {
   action().catch((error: unknown) => {
