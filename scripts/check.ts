@@ -3,6 +3,7 @@ import { execFileSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 
+import { getErrorMessage } from "./support/errors";
 import { PYTHON_PATH, REPOSITORY_ROOT, runCommand, SERVER_DIRECTORY } from "./support/processes";
 
 function hashProjectFiles(): Map<string, string> {
@@ -56,7 +57,7 @@ for (const [name, runCheck] of Object.entries(CHECKS)) {
   try {
     runCheck();
   } catch (error) {
-    failures.push(`${name}: ${error instanceof Error ? error.message : String(error)}`);
+    failures.push(`${name}: ${getErrorMessage(error)}`);
   }
 }
 console.log(failures.length === 0 ? "\nAll checks passed." : `\nFailed:\n${failures.join("\n")}`);

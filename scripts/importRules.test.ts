@@ -3,7 +3,7 @@ import { copyFileSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from "nod
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-const REPOSITORY_ROOT = path.resolve(__dirname, "..");
+import { REPOSITORY_ROOT } from "./support/processes";
 
 /** Lints a file at `filePath` that imports `specifier`, with the repository's configuration. */
 function isImportRejected(filePath, specifier) {

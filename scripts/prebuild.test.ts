@@ -3,7 +3,8 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs"
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-const REPOSITORY_ROOT = path.resolve(__dirname, "..");
+import { REPOSITORY_ROOT } from "./support/processes";
+
 const PREBUILD_INPUTS = ["app.config.ts", "package.json", "assets", "modules", "src"];
 const PREBUILD_TIMEOUT_MS = 180_000;
 

@@ -3,7 +3,8 @@ import { availableParallelism } from "node:os";
 import createLimiter from "p-limit";
 
 import { buildContent } from "./generate/content/buildContent";
-import { findJdks, runOnLocalJdk } from "./verify/localJdk";
+import { findJdks } from "./support/jdks";
+import { runOnLocalJdk } from "./verify/localJdk";
 import { listVerifications } from "./verify/verifications";
 
 async function verifyContent(pathFilters: string[]): Promise<void> {

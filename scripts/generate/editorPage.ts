@@ -4,15 +4,16 @@ import path from "node:path";
 
 import { buildSync } from "esbuild";
 
-const ROOT_DIRECTORY = path.join(__dirname, "../..");
+import { REPOSITORY_ROOT } from "../support/processes";
+
 const OUTPUT_PATH = path.join(
-  ROOT_DIRECTORY,
+  REPOSITORY_ROOT,
   "src/components/CodeEditor/generated/editorPage.json",
 );
 
 function bundleScript(): string {
   const { outputFiles } = buildSync({
-    absWorkingDir: ROOT_DIRECTORY,
+    absWorkingDir: REPOSITORY_ROOT,
     entryPoints: ["editor/main.ts"],
     bundle: true,
     minify: true,
@@ -27,7 +28,7 @@ function bundleScript(): string {
 }
 
 function renderPage(script: string): string {
-  const font = readFileSync(path.join(ROOT_DIRECTORY, "assets/fonts/JetBrainsMono-Regular.ttf"));
+  const font = readFileSync(path.join(REPOSITORY_ROOT, "assets/fonts/JetBrainsMono-Regular.ttf"));
   const contentSecurityPolicy = [
     "default-src 'none'",
     `script-src 'sha256-${createHash("sha256").update(script).digest("base64")}'`,

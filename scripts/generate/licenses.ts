@@ -1,9 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
+import { REPOSITORY_ROOT } from "../support/processes";
 import { findShippedPackages, type InstalledPackage } from "./licenses/shippedPackages";
-
-const rootDirectory = path.resolve(__dirname, "../..");
 
 const FONT_LICENSE_FILES = {
   Inter: "assets/fonts/Inter-LICENSE.txt",
@@ -36,14 +35,14 @@ function readPackageLicense({ directory, manifest }: InstalledPackage): License 
 const fontLicenses = Object.entries(FONT_LICENSE_FILES).map(([name, filePath]) => ({
   name,
   license: "OFL-1.1",
-  text: readLicenseText(path.join(rootDirectory, filePath)),
+  text: readLicenseText(path.join(REPOSITORY_ROOT, filePath)),
 }));
 
-const packageLicenses = findShippedPackages(rootDirectory)
+const packageLicenses = findShippedPackages(REPOSITORY_ROOT)
   .map(readPackageLicense)
   .sort((first, second) => (first.name < second.name ? -1 : 1));
 
 writeFileSync(
-  path.join(rootDirectory, "assets/licenses.json"),
+  path.join(REPOSITORY_ROOT, "assets/licenses.json"),
   `${JSON.stringify([...fontLicenses, ...packageLicenses], null, 2)}\n`,
 );

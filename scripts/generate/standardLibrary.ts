@@ -1,8 +1,9 @@
-import { execFileSync, spawnSync } from "node:child_process";
+import { execFileSync } from "node:child_process";
 import { existsSync, mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import { JAVA_VERSIONS } from "../../src/domain/javaVersion";
+import { findJdks } from "../support/jdks";
 
 // The order ranks classes of the same name and completions that match equally well.
 const PACKAGE_NAMES = `
@@ -18,19 +19,19 @@ const PACKAGE_NAMES = `
 const NEWEST_VERSION = JAVA_VERSIONS.at(-1);
 const OUTPUT_DIRECTORY = path.join(__dirname, "../../src/domain/java/generated");
 
-function findNewestJdk(): string {
-  const homes = [...(process.env.JAVA_HOMES?.split(path.delimiter) ?? []), process.env.JAVA_HOME];
-  for (const home of homes) {
-    if (!home || !existsSync(path.join(home, "lib/src.zip"))) continue;
-    const { stderr } = spawnSync(path.join(home, "bin/java"), ["-version"], { encoding: "utf8" });
-    if (stderr.includes(`version "${NEWEST_VERSION}`)) return home;
-  }
-  throw new Error(`JAVA_HOMES and JAVA_HOME name no JDK ${NEWEST_VERSION} that has lib/src.zip`);
+function findNewestJdkHome(): string {
+  const jdk = findJdks().find(
+    ({ home, majorVersion }) =>
+      majorVersion === Number(NEWEST_VERSION) && existsSync(path.join(home, "lib/src.zip")),
+  );
+  if (!jdk)
+    throw new Error(`JAVA_HOMES or JAVA_HOME must name a JDK ${NEWEST_VERSION} with lib/src.zip`);
+  return jdk.home;
 }
 
 function listApiRows(): string[][] {
   const output = execFileSync(
-    path.join(findNewestJdk(), "bin/java"),
+    path.join(findNewestJdkHome(), "bin/java"),
     [
       "--add-exports=jdk.compiler/com.sun.tools.javac.code=ALL-UNNAMED",
       path.join(__dirname, "standardLibrary/ListApi.java"),

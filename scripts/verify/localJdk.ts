@@ -1,32 +1,14 @@
-import { execFile, spawnSync } from "node:child_process";
+import { execFile } from "node:child_process";
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
 import type { Program } from "../../src/domain/content/types";
+import type { Jdk } from "../support/jdks";
 import type { ProgramResult } from "./verifications";
 
 const TIMEOUT_MS = 60_000;
 const JVM_OPTIONS = ["-XX:+UseSerialGC", "-XX:TieredStopAtLevel=1", "-Xmx256m"];
-
-interface Jdk {
-  home: string;
-  majorVersion: number;
-}
-
-/** Returns the JDKs of `JAVA_HOMES`, or else of `JAVA_HOME`, oldest first. */
-export function findJdks(): Jdk[] {
-  const homes = process.env.JAVA_HOMES ?? process.env.JAVA_HOME;
-  if (!homes) throw new Error("Set JAVA_HOMES or JAVA_HOME to the directory of a JDK.");
-  return homes
-    .split(path.delimiter)
-    .map((home) => {
-      const { stderr, error } = spawnSync(path.join(home, "bin/java"), ["-version"]);
-      if (error) throw error;
-      return { home, majorVersion: Number(/version "(?:1\.)?(\d+)/.exec(String(stderr))?.[1]) };
-    })
-    .sort((first, second) => first.majorVersion - second.majorVersion);
-}
 
 /** Compiles with the newest JDK and runs on the oldest that supports `program.javaVersion`, as the runner does. */
 export async function runOnLocalJdk(program: Program, jdks: Jdk[]): Promise<ProgramResult> {

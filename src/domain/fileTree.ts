@@ -17,6 +17,16 @@ export function getParentPath(path: string): string {
   return path.slice(0, Math.max(0, path.lastIndexOf("/")));
 }
 
+/** Returns the base name without its extension: "shop/Item.java" gives "Item". */
+export function getFileStem(path: string): string {
+  return getBaseName(path).replace(/\.[^.]*$/, "");
+}
+
+/** `parentPath` is empty for the project root. */
+export function joinPaths(parentPath: string, relativePath: string): string {
+  return parentPath === "" ? relativePath : `${parentPath}/${relativePath}`;
+}
+
 /** Reports whether `path` is `ancestorPath` or lies inside it. */
 export function isPathWithin(path: string, ancestorPath: string): boolean {
   return path === ancestorPath || path.startsWith(`${ancestorPath}/`);

@@ -39,12 +39,19 @@ describe("getRemainingRunCount", () => {
   });
 });
 
-it("shows the remaining run count from 10 down", () => {
-  expect([11, 10, 0].map(isRemainingRunCountVisible)).toEqual([false, true, true]);
+it.each([
+  [11, false],
+  [10, true],
+  [0, true],
+])("isRemainingRunCountVisible(%i) is %s", (remainingRunCount, expected) => {
+  expect(isRemainingRunCountVisible(remainingRunCount)).toBe(expected);
 });
 
-it("allows a free user a 3rd project but not a 4th", () => {
-  expect([canAddProject(2, false), canAddProject(3, false)]).toEqual([true, false]);
+it.each([
+  [2, true],
+  [3, false],
+])("canAddProject(%i) is %s for a free user", (projectCount, expected) => {
+  expect(canAddProject(projectCount, false)).toBe(expected);
 });
 
 it("allows a member any number of projects", () => {

@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath } from "./fileTree";
+import { getFileStem, getParentPath } from "./fileTree";
 import { IDENTIFIER_PATTERN } from "./java/parser";
 import { getPackageName } from "./java/sourceFile";
 import type { FileContent } from "./project";
@@ -18,14 +18,13 @@ function inferPackageName(directory: string, files: readonly FileContent[]): str
 
 /** Returns the message for the user, or null when a new file at `path` can hold its class. */
 export function validateNewFileName(path: string): string | null {
-  if (!path.endsWith(".java") || IDENTIFIER.test(getBaseName(path).slice(0, -".java".length)))
-    return null;
+  if (!path.endsWith(".java") || IDENTIFIER.test(getFileStem(path))) return null;
   return "Name it like a class: letters and digits, without spaces, such as BankAccount.java.";
 }
 
 export function createNewFileContent(path: string, files: readonly FileContent[]): string {
   if (!path.endsWith(".java")) return "";
   const packageName = inferPackageName(getParentPath(path), files);
-  const className = getBaseName(path).slice(0, -".java".length);
+  const className = getFileStem(path);
   return `${packageName && `package ${packageName};\n\n`}public class ${className} {\n\n}\n`;
 }

@@ -71,9 +71,18 @@ it("does not resolve a shared URL", async () => {
 it("passes the share sheet a file with the exported bytes", async () => {
   await deviceFileTransfer.shareFile({ name: "Lab.zip", bytes: new TextEncoder().encode("zip") });
 
-  const [uri, options] = shareAsync.mock.calls[0];
+  const [uri] = shareAsync.mock.calls[0];
   expect(await new File(uri).text()).toBe("zip");
-  expect(options.mimeType).toBe("application/zip");
+});
+
+it.each([
+  ["Lab.zip", "application/zip"],
+  ["Main.java", "text/x-java"],
+  ["notes.txt", "text/plain"],
+])("shares %s as %s", async (name, expectedMimeType) => {
+  await deviceFileTransfer.shareFile({ name, bytes: Uint8Array.of(97) });
+
+  expect(shareAsync.mock.calls[0][1].mimeType).toBe(expectedMimeType);
 });
 
 it("escapes brackets in the URI of an exported file", async () => {

@@ -3,6 +3,7 @@ import path from "node:path";
 
 import { CATEGORY_IDS, type Content, type Lesson } from "../../../src/domain/content/types";
 import type { FileContent } from "../../../src/domain/project";
+import { getErrorMessage } from "../../support/errors";
 import { parseDiagram } from "./diagrams";
 import { parseExercise } from "./exercises";
 import { parseLesson } from "./lessons";
@@ -31,7 +32,7 @@ export function buildContent(pathFilters: string[] = []): { content: Content; er
         try {
           return parseFile(sourcePath, readSource(sourcePath));
         } catch (error) {
-          errors.push(`content/${sourcePath}: ${error instanceof Error ? error.message : error}`);
+          errors.push(`content/${sourcePath}: ${getErrorMessage(error)}`);
           return [];
         }
       });

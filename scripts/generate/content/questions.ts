@@ -9,6 +9,7 @@ import {
   type Sample,
 } from "../../../src/domain/content/types";
 import { javaVersionSchema } from "../../../src/domain/javaVersion";
+import { getErrorMessage } from "../../support/errors";
 import { extractSamples } from "./samples";
 import {
   idSchema,
@@ -40,7 +41,7 @@ export function parseQuestions(text: string): Question[] {
         parseQuestion(attributes.topic, heading, lines.join("\n")),
       );
     } catch (error) {
-      messages.push(String(error));
+      messages.push(getErrorMessage(error));
       return [];
     }
   });

@@ -2,6 +2,8 @@ import MarkdownIt from "markdown-it";
 import { parse as parseYamlText } from "yaml";
 import { z } from "zod";
 
+import { getErrorMessage } from "../../support/errors";
+
 const MAX_CODE_LINE_LENGTH = 44;
 
 export const idSchema = z
@@ -93,7 +95,6 @@ export function runWithLocation<Result>(location: string, action: () => Result):
   try {
     return action();
   } catch (cause) {
-    const message = cause instanceof Error ? cause.message : String(cause);
-    throw new Error(`${location}: ${message}`, { cause });
+    throw new Error(`${location}: ${getErrorMessage(cause)}`, { cause });
   }
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { getBaseName } from "../fileTree";
 import { type JavaVersion, javaVersionSchema } from "../javaVersion";
+import { getLineNumber } from "../lineNumber";
 import type { FileContent } from "../project";
 import { truncateUtf8 } from "../utf8";
 
@@ -46,8 +47,4 @@ export function createSelectionAttachment(
     file.content.slice(from, to),
     javaVersion,
   );
-}
-
-function getLineNumber(content: string, offset: number): number {
-  return content.slice(0, offset).split("\n").length;
 }

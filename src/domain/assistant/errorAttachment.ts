@@ -2,7 +2,7 @@ import type { Diagnostic } from "../diagnostic";
 import { getBaseName } from "../fileTree";
 import type { JavaVersion } from "../javaVersion";
 import type { FileContent } from "../project";
-import { locateStackFrame, parseStackFrame } from "../run/stackTrace";
+import { locateStackFrame, parseStackFrame, type SourceLocation } from "../run/stackTrace";
 import { truncateUtf8 } from "../utf8";
 import { type Attachment, createAttachment } from "./attachment";
 
@@ -13,8 +13,7 @@ const MAX_ERROR_TEXT_BYTES = 4096;
 
 export type RunError = { files: FileContent[]; diagnostics: Diagnostic[]; stderr: string };
 
-type Location = { path: string; line: number };
-type ErrorReport = { text: string; locations: Location[] };
+type ErrorReport = { text: string; locations: Pick<SourceLocation, "path" | "line">[] };
 
 /** Returns the compiler's errors, or else the stack trace, followed by the numbered code around them. */
 export function createErrorAttachment(error: RunError, javaVersion: JavaVersion): Attachment {

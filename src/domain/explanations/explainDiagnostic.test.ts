@@ -58,14 +58,14 @@ it("offers no semicolon on a line that has another error", () => {
   expect(explainForSource(diagnostic, "int total = 1", { diagnostics }).fix).toBeUndefined();
 });
 
-it("offers no rename onto an existing file", () => {
+it.each(["Cart.java", "cart.java"])("offers no rename when %s exists", (existingPath) => {
   const diagnostic = createDiagnosticFixture({
     diagnosticCode: "compiler.err.class.public.should.be.in.file",
     message: "class Cart is public, should be declared in a file named Cart.java",
   });
   const files = [
     { path: "Main.java", content: "public class Cart { }" },
-    { path: "Cart.java", content: "" },
+    { path: existingPath, content: "" },
   ];
 
   expect(explainForSource(diagnostic, "", { files }).fix).toBeUndefined();

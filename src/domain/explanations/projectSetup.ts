@@ -1,3 +1,5 @@
+import { validateEntryPath } from "../entryPath";
+import { getFileStem, getParentPath, joinPaths, listTreeEntries } from "../fileTree";
 import { isJavaVersionAtLeast } from "../javaVersion";
 import { listDeclaredNames } from "./declaredNames";
 import type { DiagnosticContext, Explanation } from "./explanation";
@@ -49,14 +51,13 @@ export function explainFileNameMismatch({
   };
 
   const path = diagnostic.file;
-  const directoryPrefix = path.slice(0, path.lastIndexOf("/") + 1);
-  const newPath = `${directoryPrefix}${typeName}.java`;
+  const newPath = joinPaths(getParentPath(path), `${typeName}.java`);
   const content = files.find((file) => file.path === path)?.content ?? "";
   const declaredNames = listDeclaredNames(content, "class");
   const canRename =
     declaredNames.includes(typeName) &&
-    !declaredNames.includes(path.slice(directoryPrefix.length, -".java".length)) &&
-    !files.some((file) => file.path === newPath);
+    !declaredNames.includes(getFileStem(path)) &&
+    validateEntryPath(newPath, "file", listTreeEntries(files, []), path) === null;
   if (!canRename) return explanation;
   const label = `Rename file to ${typeName}.java`;
   return { ...explanation, fix: { kind: "renameFile", label, path, newPath } };

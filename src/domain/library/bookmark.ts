@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { getLineNumber } from "../lineNumber";
+
 export const bookmarkSchema = z.object({
   id: z.string(),
   kind: z.enum(["code", "lesson", "question"]),
@@ -32,11 +34,7 @@ export function findBookmarkLine(
     content.lastIndexOf(snippet, bookmarkedOffset),
   ]
     .filter((offset) => offset >= 0)
-    .map((offset) => countLines(content.slice(0, offset)))
+    .map((offset) => getLineNumber(content, offset))
     .sort((first, second) => Math.abs(first - line) - Math.abs(second - line));
-  return nearestLine ?? Math.min(line, countLines(content));
-}
-
-function countLines(text: string): number {
-  return text.split("\n").length;
+  return nearestLine ?? Math.min(line, getLineNumber(content, content.length));
 }

@@ -11,6 +11,9 @@ const PROJECT = {
   directories: ["empty"],
 };
 
+// The property test writes and reads 40 zips.
+jest.setTimeout(60_000);
+
 async function exportAndImport(files) {
   return planImport([createIncomingFile("x.zip", await createProjectZip(PROJECT, files))]);
 }

@@ -21,10 +21,6 @@ export function createProjectZip(
 
 /** Keeps letters, digits and plain punctuation, which every file system and share target accepts. */
 export function getZipFileName(projectName: string): string {
-  return `${
-    projectName
-      .replace(/[^\p{L}\p{M}\p{N} ()_+,-]+/gu, " ")
-      .replace(/ +/g, " ")
-      .trim() || "Project"
-  }.zip`;
+  const stem = projectName.replace(/[^\p{L}\p{M}\p{N}()_+,-]+/gu, " ").trim();
+  return `${stem || "Project"}.zip`;
 }

@@ -6,6 +6,9 @@ import { createIncomingFile, createZipBytes, MAIN_SOURCE } from "./testing/zipFi
 const APP_SOURCE = "package com.shop;\npublic class App { public static void main(String[] a) {} }";
 const TEST_SOURCE = "import org.junit.jupiter.api.Test;\nclass AppTest {}";
 
+// The size-limit tests deflate and inflate tens of megabytes.
+jest.setTimeout(60_000);
+
 async function planZip(contentsByPath, zipName = "lab.zip") {
   return planImport([createIncomingFile(zipName, await createZipBytes(contentsByPath))]);
 }

@@ -1,6 +1,7 @@
 import { validateEntryPath } from "../entryPath";
 import {
   getBaseName,
+  getFileStem,
   getParentPath,
   isPathWithin,
   listAncestorPaths,
@@ -143,9 +144,8 @@ async function planStandaloneFiles(incomingFiles: IncomingFile[]): Promise<Impor
     "Your selection",
     createStandalonePathMapper,
   );
-  const name =
-    (plan.mainFile || plan.files[0]?.path)?.replace(/\.\w+$/, "") ?? DEFAULT_PROJECT_NAME;
-  return { ...plan, name };
+  const namingPath = plan.mainFile || plan.files[0]?.path;
+  return { ...plan, name: namingPath ? getFileStem(namingPath) : DEFAULT_PROJECT_NAME };
 }
 
 /** Plans the project for one zip or several standalone files. Stores nothing. */

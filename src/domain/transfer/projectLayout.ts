@@ -1,4 +1,4 @@
-import { getParentPath, isPathWithin } from "../fileTree";
+import { getParentPath, isPathWithin, joinPaths } from "../fileTree";
 import { getPackageName, getRequiredFileName, getRequiredPath } from "../java/sourceFile";
 import { validateNewFileName } from "../newFileContent";
 import type { FileContent } from "../project";
@@ -45,7 +45,7 @@ function createLayoutMapper(files: FileContent[]): PathMapper {
     files.filter(({ path }) => path.endsWith(".java")).map(getSourceRoot),
   );
   const workingDirectory = sourceRoot.replace(SOURCE_DIRECTORY_SUFFIX, "");
-  const resourceDirectory = [workingDirectory, "src/main/resources"].filter(Boolean).join("/");
+  const resourceDirectory = joinPaths(workingDirectory, "src/main/resources");
   const wrapperDirectory = findCommonDirectory(files.map(({ path }) => getParentPath(path)));
   return ({ path }) =>
     path.endsWith(".java")

@@ -1,4 +1,4 @@
-import { getBaseName, getParentPath, listAncestorPaths } from "../fileTree";
+import { getBaseName, getParentPath, joinPaths, listAncestorPaths } from "../fileTree";
 import { maskCommentsAndLiterals } from "../java/mask";
 import type { ExcludedFile } from "./importTypes";
 
@@ -7,6 +7,7 @@ const TOOL_DIRECTORY_NAMES = new Set(["nbproject", "node_modules", "gradle"]);
 const TEST_LIBRARY_IMPORT =
   /\bimport\s+(?:static\s+)?(?:org\.junit|junit\.framework|org\.testng)\b/;
 
+const TOOL_DIRECTORY_REASON = "Settings and history of other tools.";
 export const TEST_SOURCE_REASON = "Tests that need JUnit, which is not available here.";
 
 function isInsideSourceDirectory(path: string): boolean {
@@ -15,12 +16,12 @@ function isInsideSourceDirectory(path: string): boolean {
 
 function getDirectorySkipReason(directory: string, allDirectories: Set<string>): string | null {
   const name = getBaseName(directory);
-  if (name.startsWith(".")) return "Settings and history of other tools.";
+  if (name.startsWith(".")) return TOOL_DIRECTORY_REASON;
   // Anywhere else, a directory of such a name can be a package.
-  const sourceSibling = [getParentPath(directory), "src"].filter(Boolean).join("/");
+  const sourceSibling = joinPaths(getParentPath(directory), "src");
   if (isInsideSourceDirectory(directory) || !allDirectories.has(sourceSibling)) return null;
   if (BUILD_DIRECTORY_NAMES.has(name)) return "Build output.";
-  return TOOL_DIRECTORY_NAMES.has(name) ? "Settings and history of other tools." : null;
+  return TOOL_DIRECTORY_NAMES.has(name) ? TOOL_DIRECTORY_REASON : null;
 }
 
 /** Returns why no project can hold the file at `path`, or null. */

@@ -78,8 +78,13 @@ describe("when the newest generation is corrupt", () => {
     restartApp();
   });
 
-  it("loads the previous generation and reports it", async () => {
+  it("loads the previous generation", async () => {
     expect(await store.loadRecord("a")).toBe("one");
+  });
+
+  it("reports the record as restored", async () => {
+    await store.loadRecord("a");
+
     expect(problems).toEqual(["restored"]);
   });
 
