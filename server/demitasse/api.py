@@ -1,11 +1,13 @@
 """Production entry of the API: python -m demitasse.api"""
 
 import asyncio
+import sys
 
 from demitasse.app import create_app
 from demitasse.assistant.services import create_assistant_services
 from demitasse.entitlements.stores import create_store_verifiers
-from demitasse.redis_persistence import refuse_persistent_redis
+from demitasse.errors import ConfigurationError
+from demitasse.redis_persistence import require_non_persistent_redis
 from demitasse.serving import parse_listen_address, serve_app
 from demitasse.settings import Settings
 
@@ -13,7 +15,10 @@ from demitasse.settings import Settings
 def main() -> None:
     host, port = parse_listen_address()
     settings = Settings()
-    asyncio.run(refuse_persistent_redis(settings.redis_url))
+    try:
+        asyncio.run(require_non_persistent_redis(settings.redis_url))
+    except ConfigurationError as error:
+        sys.exit(str(error))
     app = create_app(
         settings,
         assistant_services=create_assistant_services(),

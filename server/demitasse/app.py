@@ -10,7 +10,7 @@ from demitasse.body_limit import BodyLimitMiddleware
 from demitasse.database import create_database_engine
 from demitasse.entitlements.endpoints import router as entitlements_router
 from demitasse.entitlements.verifier import PurchaseVerifiers
-from demitasse.errors import add_error_handlers
+from demitasse.error_handlers import add_error_handlers
 from demitasse.health.endpoints import router as health_router
 from demitasse.logs import AccessLogMiddleware
 from demitasse.rate_limiter import RateLimiter
@@ -53,7 +53,7 @@ def create_app(
     assistant_services: AssistantServices,
     purchase_verifiers: PurchaseVerifiers,
 ) -> FastAPI:
-    """Takes each outside service as an argument, so that an entry point can hand in a stand-in."""
+    """Takes each external service as an argument, so that an entry point can inject a stand-in."""
     app = create_routed_app()
     app.state.settings = settings
     app.state.engine = create_database_engine(settings.database_url)
@@ -68,6 +68,6 @@ def create_app(
 @asynccontextmanager
 async def _close_resources(app: FastAPI) -> AsyncIterator[None]:
     yield
-    await app.state.assistant_services.model.close()
+    await app.state.assistant_services.model.close_connections()
     await app.state.redis.aclose()
     await app.state.engine.dispose()

@@ -34,7 +34,7 @@ class JsonFormatter(logging.Formatter):
 
 
 def _describe_exception(error: BaseException) -> dict[str, object]:
-    """Gives the type and frames but not the text, in which libraries quote their input."""
+    """Returns the type and frames but not the text, in which libraries quote their input."""
     frames = traceback.extract_tb(error.__traceback__)
     causes = error.exceptions if isinstance(error, BaseExceptionGroup) else [error.__cause__]
     return {
@@ -66,7 +66,7 @@ class AccessLogMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         start_time = time.monotonic()
 
-        async def send_and_log(message: Message) -> None:
+        async def send_logged_message(message: Message) -> None:
             await send(message)
             if message["type"] == "http.response.start":
                 fields = {
@@ -77,4 +77,4 @@ class AccessLogMiddleware:
                 }
                 logger.info("request", extra=fields)
 
-        await self._app(scope, receive, send_and_log)
+        await self._app(scope, receive, send_logged_message)

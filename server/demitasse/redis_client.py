@@ -17,8 +17,8 @@ if sys.platform == "linux":
 
 def create_redis_client(redis_url: str) -> ArqRedis:
     """Returns a client that connects on first use. Jobs are JSON; arq's default is pickle."""
-    # No socket_timeout: redis-py applies it with asyncio.wait_for, which on Python 3.11 can swallow
-    # a task's cancellation. TCP detects a dead peer instead.
+    # No socket_timeout: redis-py applies it with asyncio.wait_for, which on Python 3.11 can
+    # suppress a task's cancellation. TCP keepalive detects an unreachable peer instead.
     pool = ConnectionPool.from_url(
         redis_url,
         socket_connect_timeout=2,

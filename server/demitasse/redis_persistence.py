@@ -4,7 +4,7 @@ from demitasse.errors import ConfigurationError
 from demitasse.redis_client import create_redis_client
 
 
-async def refuse_persistent_redis(redis_url: str) -> None:
+async def require_non_persistent_redis(redis_url: str) -> None:
     """A snapshot would put users' code on disk, and restoring it would repeat finished runs."""
     async with create_redis_client(redis_url) as redis:
         try:

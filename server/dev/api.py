@@ -12,7 +12,7 @@ from dev.fake_purchase_verifier import FAKE_PURCHASE_VERIFIERS
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
-    """Returns the app with a stand-in for each outside service."""
+    """Returns the app with a stand-in for each external service."""
     app = create_app(
         settings,
         assistant_services=create_dev_assistant_services(),

@@ -6,7 +6,7 @@ _CONNECTION_DEFAULTS = {
     "REDIS_URL": "redis://127.0.0.1:6379",
 }
 
-# A quick start and an idle CPU matter more in development than the last milliseconds of a run.
+# These trade run latency for a shorter start-up and less idle CPU use.
 _WORKER_DEFAULTS = {
     "COMPILER_COUNT": "1",
     "COMPILER_WARMUP_COUNT": "5",

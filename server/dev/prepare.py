@@ -18,7 +18,7 @@ from dev.environment import apply_local_defaults
 from dev.worker import create_launcher, parse_lan_option
 
 
-async def find_database_problem(database_url: str) -> str | None:
+async def check_database(database_url: str) -> str | None:
     try:
         await prepare_database(database_url)
     except OSError:
@@ -32,7 +32,7 @@ async def find_database_problem(database_url: str) -> str | None:
     return None
 
 
-async def find_redis_problem(redis_url: str) -> str | None:
+async def check_redis(redis_url: str) -> str | None:
     try:
         async with create_redis_client(redis_url) as redis:
             await redis.ping()
@@ -41,28 +41,29 @@ async def find_redis_problem(redis_url: str) -> str | None:
     return None
 
 
-def find_configuration_problem(check: Callable[[], object]) -> str | None:
+def check_configuration(run_check: Callable[[], object]) -> str | None:
     try:
-        check()
+        run_check()
     except ConfigurationError as error:
         return str(error)
     return None
 
 
-async def find_problems(settings: Settings) -> list[str]:
+async def check_prerequisites(settings: Settings) -> list[str]:
+    """Returns an error message for each failed check."""
     results = [
-        await find_database_problem(settings.database_url),
-        await find_redis_problem(settings.redis_url),
-        find_configuration_problem(lambda: find_jdks(WorkerSettings())),
-        find_configuration_problem(lambda: create_launcher(sys.platform, parse_lan_option())),
+        await check_database(settings.database_url),
+        await check_redis(settings.redis_url),
+        check_configuration(lambda: find_jdks(WorkerSettings())),
+        check_configuration(lambda: create_launcher(sys.platform, parse_lan_option())),
     ]
-    return [problem for problem in results if problem]
+    return [message for message in results if message]
 
 
 def main() -> None:
     apply_local_defaults()
-    if problems := asyncio.run(find_problems(Settings())):
-        sys.exit("\n".join(problems))
+    if error_messages := asyncio.run(check_prerequisites(Settings())):
+        sys.exit("\n".join(error_messages))
 
 
 if __name__ == "__main__":

@@ -3,11 +3,16 @@
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
-from demitasse.run_worker.process import CLASSES_DIRECTORY, PROJECT_DIRECTORY, Launch, Process
+from demitasse.run_worker.process import (
+    CLASSES_DIRECTORY,
+    PROJECT_DIRECTORY,
+    LaunchRequest,
+    Process,
+)
 
 
 class UnsandboxedProcess(Process):
-    def __init__(self, launch: Launch) -> None:
+    def __init__(self, launch: LaunchRequest) -> None:
         self._directory = TemporaryDirectory(prefix="demitasse-run-")
         root = Path(self._directory.name)
         for name in (CLASSES_DIRECTORY, PROJECT_DIRECTORY):
@@ -17,11 +22,11 @@ class UnsandboxedProcess(Process):
             (root / path).write_bytes(content)
         super().__init__([str(launch.jdk.java), *launch.arguments], root / PROJECT_DIRECTORY)
 
-    async def close(self) -> None:
-        await super().close()
+    async def release_resources(self) -> None:
+        await super().release_resources()
         self._directory.cleanup()
 
 
 class UnsandboxedLauncher:
-    def start_process(self, launch: Launch) -> Process:
+    def start_process(self, launch: LaunchRequest) -> Process:
         return UnsandboxedProcess(launch)

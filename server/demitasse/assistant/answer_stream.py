@@ -6,14 +6,14 @@ from contextlib import AsyncExitStack
 from sqlalchemy.ext.asyncio import AsyncSession, async_sessionmaker
 from sse_starlette import ServerSentEvent
 
-from demitasse.assistant.errors import AssistantBusyError, ModelFailedError
-from demitasse.assistant.model import (
+from demitasse.assistant.chat_model import (
     AnswerChunk,
     ChatModel,
     ModelBusyError,
     ModelError,
     PromptMessage,
 )
+from demitasse.assistant.errors import AssistantBusyError, ModelFailedError
 from demitasse.assistant.quota import Reservation, refund_budget, refund_question
 from demitasse.assistant.schemas import (
     MAX_ANSWER_LENGTH,
@@ -47,24 +47,24 @@ class AnswerStream:
         self._refund_task: asyncio.Task[None] | None = None
 
     async def open_stream(self, prompt: Sequence[PromptMessage]) -> AsyncIterator[ServerSentEvent]:
-        """Waits for the provider to accept the call, so that a refusal becomes an HTTP status."""
+        """Waits for the provider to accept the call, so that a rejection becomes an HTTP status."""
         try:
             chunks = await self._exit_stack.enter_async_context(self._model.open_answer(prompt))
         except ModelError as error:
-            logger.warning("model call refused: %s", error)
-            await self._refund(includes_budget=True)
+            logger.warning("model call rejected: %s", error)
+            await self._refund_reservation(includes_budget=True)
             if isinstance(error, ModelBusyError):
                 raise AssistantBusyError("the model's provider is busy") from error
             raise ModelFailedError(MODEL_FAILED_MESSAGE) from error
         return self._generate_events(chunks)
 
-    async def close(self) -> None:
+    async def close_stream(self) -> None:
         """Cancels the model call if it still runs."""
         try:
             await self._exit_stack.aclose()
         finally:
             if not self._has_text:
-                await self._refund(includes_budget=False)
+                await self._refund_reservation(includes_budget=False)
 
     async def _generate_events(
         self, chunks: AsyncIterator[AnswerChunk]
@@ -87,7 +87,7 @@ class AnswerStream:
         except ModelError as error:
             logger.warning("model call failed: %s", error)
             # Refunded before the event, so that an immediate retry finds the question available.
-            await self._refund(includes_budget=False)
+            await self._refund_reservation(includes_budget=False)
             yield _create_event(
                 "error", AnswerErrorPayload(code="model_failed", message=MODEL_FAILED_MESSAGE)
             )
@@ -96,7 +96,7 @@ class AnswerStream:
                 "done", AnswerDonePayload(model_name=self._model.name, is_truncated=is_truncated)
             )
 
-    async def _refund(self, *, includes_budget: bool) -> None:
+    async def _refund_reservation(self, *, includes_budget: bool) -> None:
         # A shielded task commits exactly once, even if a disconnect cancels this coroutine.
         if self._refund_task is None:
             self._refund_task = asyncio.create_task(self._commit_refund(includes_budget))

@@ -1,6 +1,5 @@
-import asyncio
 from collections.abc import AsyncIterator
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack
 from datetime import UTC, datetime
 from typing import Annotated, cast
 
@@ -8,7 +7,7 @@ from fastapi import APIRouter, Depends, Request
 from sse_starlette import EventSourceResponse
 
 from demitasse.assistant.answer_stream import AnswerStream
-from demitasse.assistant.errors import ClientDisconnectedError
+from demitasse.assistant.disconnect import cancel_on_disconnect
 from demitasse.assistant.prompt import build_prompt
 from demitasse.assistant.quota import Caller, reserve_question
 from demitasse.assistant.schemas import AnswerEvent, AnswerReport, QuestionRequest
@@ -49,7 +48,7 @@ async def ask_assistant(
     services: ServicesDependency,
     exit_stack: Annotated[AsyncExitStack, Depends(open_exit_stack)],
 ) -> EventSourceResponse:
-    """Streams a Markdown answer. 402 and 429 mean that the install's daily quota is spent."""
+    """Streams a Markdown answer. 402 and 429 mean that the install's daily quota is exhausted."""
     limits = services.limits
     prompt = build_prompt(question, limits.assistant_history_budget_bytes)
     caller = Caller(
@@ -64,8 +63,8 @@ async def ask_assistant(
     await session.commit()
 
     answer = AnswerStream(services.model, reservation, request.app.state.session_factory)
-    exit_stack.push_async_callback(answer.close)
-    async with _cancel_on_disconnect(request):
+    exit_stack.push_async_callback(answer.close_stream)
+    async with cancel_on_disconnect(request):
         events = await answer.open_stream(prompt)
     return EventSourceResponse(
         events, ping=PING_INTERVAL_SECONDS, shutdown_grace_period=SHUTDOWN_TIMEOUT_SECONDS - 1
@@ -89,25 +88,3 @@ async def report_answer(
         await rate_limiter.count_request(RateLimit(name, max_count, window_seconds=3600), subject)
     report.model_name = report.model_name or services.model.name
     await services.report_sender.send_report(report)
-
-
-@asynccontextmanager
-async def _cancel_on_disconnect(request: Request) -> AsyncIterator[None]:
-    """Starlette does not cancel an endpoint on a disconnect. The body must have been read."""
-
-    async def expire_on_disconnect(deadline: asyncio.Timeout) -> None:
-        while (await request.receive())["type"] != "http.disconnect":
-            pass
-        deadline.reschedule(0)
-
-    try:
-        async with asyncio.timeout(None) as deadline:
-            listener = asyncio.create_task(expire_on_disconnect(deadline))
-            try:
-                yield
-            finally:
-                listener.cancel()
-    except TimeoutError as error:
-        raise ClientDisconnectedError(
-            "the client disconnected before the model responded"
-        ) from error

@@ -1,4 +1,4 @@
-"""The app opens Membership on 402 and 429, so only a spent daily quota uses those statuses."""
+"""The app opens Membership on 402 and 429, so only an exhausted quota uses those statuses."""
 
 from demitasse.errors import DemitasseError, ServiceUnavailableError
 

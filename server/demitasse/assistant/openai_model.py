@@ -1,4 +1,4 @@
-"""A client for any server that speaks the OpenAI-compatible chat protocol."""
+"""A client for any server that implements the OpenAI-compatible chat protocol."""
 
 import asyncio
 from collections.abc import AsyncIterator, Iterator, Sequence
@@ -8,7 +8,7 @@ from typing import cast
 import openai
 from openai.types.chat import ChatCompletionChunk, ChatCompletionMessageParam
 
-from demitasse.assistant.model import AnswerChunk, ModelBusyError, ModelError, PromptMessage
+from demitasse.assistant.chat_model import AnswerChunk, ModelBusyError, ModelError, PromptMessage
 from demitasse.assistant.settings import ModelSettings
 
 
@@ -18,7 +18,7 @@ class OpenAICompatibleModel:
         self._max_output_tokens = settings.assistant_max_output_tokens
         self._stall_timeout_seconds = settings.assistant_stall_timeout_seconds
         # A provider's keep-alive comments reset the client's read timeout, so this class times
-        # chunks itself. Retrying is left to the user, who would otherwise wait without feedback.
+        # chunks itself. An automatic retry would make the user wait without feedback.
         self._client = openai.AsyncOpenAI(
             base_url=str(settings.assistant_base_url),
             api_key=settings.assistant_api_key.get_secret_value(),
@@ -44,7 +44,7 @@ class OpenAICompatibleModel:
         async with stream:
             yield self._read_chunks(stream)
 
-    async def close(self) -> None:
+    async def close_connections(self) -> None:
         await self._client.close()
 
     async def _read_chunks(

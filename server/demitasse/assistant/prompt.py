@@ -2,7 +2,7 @@
 
 import re
 
-from demitasse.assistant.model import PromptMessage
+from demitasse.assistant.chat_model import PromptMessage
 from demitasse.assistant.schemas import ChatMessage, QuestionRequest
 
 SYSTEM_PROMPT = """\
@@ -63,8 +63,8 @@ def _append_attachment(text: str, context_code: str | None) -> str:
     if not context_code:
         return text
     # A fence longer than any backtick run in the code cannot be closed from inside.
-    longest_run = max((len(run) for run in re.findall("`+", context_code)), default=0)
-    fence = "`" * max(3, longest_run + 1)
+    max_backtick_count = max((len(run) for run in re.findall("`+", context_code)), default=0)
+    fence = "`" * max(3, max_backtick_count + 1)
     return f"{text}\n\n{ATTACHMENT_HEADING}\n{fence}\n{context_code}\n{fence}"
 
 

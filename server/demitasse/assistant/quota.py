@@ -114,21 +114,23 @@ async def _create_usage(session: AsyncSession, caller: Caller, now: datetime) ->
 
 def _increment_usage(usage: QuestionUsage, caller: Caller, now: datetime) -> None:
     quota_date = get_quota_date(now, caller.utc_offset_minutes, usage.initial_utc_offset_minutes)
-    # The date never moves back, so switching between two zones refills nothing.
+    # local_date never decreases, so alternating between two zones does not reset the count.
     if quota_date > usage.local_date:
         usage.local_date = quota_date
         usage.question_count = 0
 
     used_count = usage.question_count - _count_lost_answers(usage, caller)
     if caller.is_member and used_count >= MEMBER_DAILY_QUESTION_LIMIT:
-        raise MemberQuotaExceededError(f"members get {MEMBER_DAILY_QUESTION_LIMIT} questions a day")
+        raise MemberQuotaExceededError(
+            f"the daily limit is {MEMBER_DAILY_QUESTION_LIMIT} questions"
+        )
     if not caller.is_member and used_count >= FREE_DAILY_QUESTION_LIMIT:
-        raise FreeQuotaExceededError(f"free users get {FREE_DAILY_QUESTION_LIMIT} questions a day")
+        raise FreeQuotaExceededError(f"the daily limit is {FREE_DAILY_QUESTION_LIMIT} questions")
     usage.question_count += 1
 
 
 def _count_lost_answers(usage: QuestionUsage, caller: Caller) -> int:
-    """Only the app can tell a lost connection from Stop, or from an answer that arrived."""
+    """Only the app can distinguish a lost connection from Stop or a delivered answer."""
     if caller.device_question_count is None:
         return 0
     count_difference = usage.question_count - caller.device_question_count
@@ -151,7 +153,7 @@ async def _increment_budget_usage(
         limits.assistant_member_daily_budget if is_member else limits.assistant_free_daily_budget
     )
     if result.scalar_one() > budget:
-        raise AssistantBusyError("the server's daily budget of model calls is spent")
+        raise AssistantBusyError("the server's daily budget of model calls is exhausted")
 
 
 async def _consume_rate_limit(rate_limiter: RateLimiter, limit: RateLimit, subject: str) -> None:

@@ -1,6 +1,6 @@
 from dataclasses import dataclass, field
 
-from demitasse.assistant.model import ChatModel
+from demitasse.assistant.chat_model import ChatModel
 from demitasse.assistant.openai_model import OpenAICompatibleModel
 from demitasse.assistant.reports import ReportSender, SmtpReportSender
 from demitasse.assistant.settings import LimitSettings, MailSettings, ModelSettings

@@ -9,7 +9,7 @@ class LimitSettings(BaseSettings):
 
     assistant_free_daily_budget: int = 10_000
     assistant_member_daily_budget: int = 50_000
-    # A lecture hall of students behind one address.
+    # 300 students behind one address.
     assistant_new_installs_per_day_per_address: int = 300
     assistant_free_calls_per_day_per_address: int = 2000
     assistant_calls_per_hour_per_install: int = 120

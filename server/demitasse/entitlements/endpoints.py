@@ -13,7 +13,7 @@ from demitasse.rate_limiter import RateLimit
 
 logger = logging.getLogger(__name__)
 
-# Each verification spends the store's API quota.
+# Each verification consumes the store's API quota.
 INSTALL_RATE_LIMIT = RateLimit("verifications_per_install", max_count=30, window_seconds=60)
 ADDRESS_RATE_LIMIT = RateLimit("verifications_per_address", max_count=120, window_seconds=60)
 

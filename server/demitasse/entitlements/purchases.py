@@ -20,7 +20,7 @@ RETRY_INTERVAL = timedelta(minutes=5)
 
 
 def get_refresh_time(state: PurchaseState, now: datetime) -> datetime:
-    """Returns when the store is next asked: daily, at expiry, or soon while a payment is due."""
+    """Returns the earlier of expires_at and REFRESH_INTERVAL; RETRY_INTERVAL while unpaid."""
     if state.status in ("pending", "onHold"):
         return now + RETRY_INTERVAL
     if state.status in ("expired", "revoked") or state.expires_at is None:

@@ -11,7 +11,7 @@ from demitasse.entitlements.errors import InvalidReceiptError, StoreUnavailableE
 
 STORE_TIMEOUT_SECONDS = 5
 
-# Both stores answer a malformed, unknown or long-expired purchase with one of these.
+# Both stores return one of these for a malformed, unknown or long-expired purchase.
 UNKNOWN_PURCHASE_STATUS_CODES = (400, 404, 410)
 
 

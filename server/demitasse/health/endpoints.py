@@ -10,12 +10,12 @@ router = APIRouter(tags=["health"])
 
 @router.get("/health", status_code=204)
 async def check_health() -> None:
-    """Answers while the process is alive."""
+    """Returns 204 while the process is alive."""
 
 
 @router.get("/ready", status_code=204)
 async def check_readiness(session: SessionDependency, store: RunStoreDependency) -> None:
-    """Answers 503 unless PostgreSQL and Redis respond and a run worker is alive."""
+    """Returns 503 unless PostgreSQL and Redis respond and a run worker is alive."""
     await session.execute(select(1))
     if not await store.has_worker():
         raise ServiceUnavailableError("no run worker is available")

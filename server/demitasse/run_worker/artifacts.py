@@ -28,15 +28,17 @@ class Artifacts:
 
 def prepare_artifacts(jdks: JdkSet, cache_directory: Path) -> Artifacts:
     _prepare_cache_directory(cache_directory)
-    newest = jdks.newest
-    agent_jar = _build_once(cache_directory, "agent.jar", newest, _build_agent_jar)
-    compiler_jar = _build_once(cache_directory, "compiler.jar", newest, _build_compiler_jar)
+    newest_jdk = jdks.newest
+    agent_jar = _build_cached_artifact(cache_directory, "agent.jar", newest_jdk, _build_agent_jar)
+    compiler_jar = _build_cached_artifact(
+        cache_directory, "compiler.jar", newest_jdk, _build_compiler_jar
+    )
 
     def build_archive(jdk: Jdk, output_path: Path) -> None:
         _build_archive(jdk, agent_jar, output_path)
 
     archives = {
-        jdk: _build_once(cache_directory, "classes.jsa", jdk, build_archive)
+        jdk: _build_cached_artifact(cache_directory, "classes.jsa", jdk, build_archive)
         for jdk in jdks.by_version.values()
     }
     return Artifacts(agent_jar, compiler_jar, archives)
@@ -44,22 +46,22 @@ def prepare_artifacts(jdks: JdkSet, cache_directory: Path) -> Artifacts:
 
 def _prepare_cache_directory(directory: Path) -> None:
     directory.mkdir(mode=0o755, parents=True, exist_ok=True)
-    status = directory.lstat()
-    if status.st_uid != os.getuid() or status.st_mode & 0o022:
+    directory_stat = directory.lstat()
+    if directory_stat.st_uid != os.getuid() or directory_stat.st_mode & 0o022:
         raise ConfigurationError(f"CACHE_DIRECTORY: {directory} is writable by another user.")
     directory.chmod(0o755)
 
 
-def _build_once(
-    cache_directory: Path, name: str, jdk: Jdk, build: Callable[[Jdk, Path], None]
+def _build_cached_artifact(
+    cache_directory: Path, name: str, jdk: Jdk, build_artifact: Callable[[Jdk, Path], None]
 ) -> Path:
     path = cache_directory / f"{jdk.version}-{_compute_input_digest(jdk)}-{name}"
     if not path.exists():
         logger.info("building artifact", extra={"artifact": name, "jdk": jdk.version})
-        # The rename is atomic, so workers that start together see no partial file.
+        # The rename is atomic, so concurrently starting workers see no partial file.
         with tempfile.TemporaryDirectory(dir=cache_directory) as build_directory:
             output_path = Path(build_directory) / name
-            build(jdk, output_path)
+            build_artifact(jdk, output_path)
             output_path.chmod(0o444)
             output_path.rename(path)
     return path
@@ -67,8 +69,8 @@ def _build_once(
 
 def _compute_input_digest(jdk: Jdk) -> str:
     digest = hashlib.sha256(f"{jdk.home} {jdk.java.stat().st_mtime_ns}".encode())
-    recipe_files = [Path(__file__), Path(jvm_options.__file__)]
-    for path in [*recipe_files, *sorted(JAVA_SOURCE_DIRECTORY.rglob("*.java"))]:
+    builder_paths = [Path(__file__), Path(jvm_options.__file__)]
+    for path in [*builder_paths, *sorted(JAVA_SOURCE_DIRECTORY.rglob("*.java"))]:
         digest.update(path.read_bytes())
     return digest.hexdigest()[:16]
 

@@ -9,11 +9,13 @@ from typing import Literal, cast
 from demitasse.run_worker.jdks import Jdk
 from demitasse.run_worker.jvm_options import get_compiler_options
 from demitasse.run_worker.messages import encode_message, flatten_files, read_message
-from demitasse.run_worker.pipes import write_all
-from demitasse.run_worker.process import Launch, Launcher
+from demitasse.run_worker.pipes import write_all_bytes
+from demitasse.run_worker.process import Launcher, LaunchRequest
 from demitasse.runs.schemas import Diagnostic, JavaVersion
 
-Outcome = Literal["compiled", "syntax_error", "semantic_error", "too_large", "crashed", "timed_out"]
+CompileOutcome = Literal[
+    "compiled", "syntax_error", "semantic_error", "too_large", "crashed", "timed_out"
+]
 
 _DIAGNOSTIC_FIELDS = ("file", "line", "column", "severity", "diagnostic_code", "message")
 
@@ -27,7 +29,7 @@ class CompileRequest:
 
 @dataclass(frozen=True)
 class CompileResult:
-    outcome: Outcome
+    outcome: CompileOutcome
     main_class: str = ""
     diagnostics: list[Diagnostic] = field(default_factory=list)
     class_files: dict[str, bytes] = field(default_factory=dict)
@@ -39,12 +41,16 @@ class Compiler:
             *get_compiler_options(jdk),
             *("-cp", str(compiler_jar), "demitasse.compiler.CompileServer"),
         ]
-        self.process = launcher.start_process(Launch(jdk, "compiler", arguments, [compiler_jar]))
+        self.process = launcher.start_process(
+            LaunchRequest(jdk, "compiler", arguments, [compiler_jar])
+        )
         self.compile_count = 0
 
     async def compile_sources(self, request: CompileRequest) -> CompileResult:
         header = [request.java_version.encode(), request.main_file.encode()]
-        await write_all(self.process.stdin, encode_message(header + flatten_files(request.sources)))
+        await write_all_bytes(
+            self.process.stdin, encode_message(header + flatten_files(request.sources))
+        )
         response = await read_message(self.process.stdout)
         self.compile_count += 1
         return _parse_response(response)
@@ -61,4 +67,4 @@ def _parse_response(response: list[bytes]) -> CompileResult:
         for _ in range(int(diagnostic_count))
     ]
     class_files = {path.decode(): next(fields) for path in fields}
-    return CompileResult(cast(Outcome, outcome), main_class, diagnostics, class_files)
+    return CompileResult(cast(CompileOutcome, outcome), main_class, diagnostics, class_files)

@@ -1,14 +1,14 @@
-"""Diagnostics of the runner's own, and the version hint."""
+"""Creates the runner's own diagnostics and sets suggested_java_version."""
 
 from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import replace
 
-from demitasse.run_worker.compiler import CompileRequest, CompileResult, Outcome
+from demitasse.run_worker.compiler import CompileOutcome, CompileRequest, CompileResult
 from demitasse.runs.schemas import Diagnostic, JavaVersion
 
 CompileFunction = Callable[[CompileRequest], Awaitable[CompileResult]]
 
-# Java 25 takes a method that a misplaced brace left outside its class for a compact source file.
+# Java 25 parses a method that a misplaced brace left outside its class as a compact source file.
 _NO_IMPLICIT_MAIN_CODE = "compiler.err.implicit.class.does.not.have.main.method"
 
 
@@ -24,7 +24,7 @@ def _create_error(code: str, message: str) -> Diagnostic:
     )
 
 
-ERRORS_BY_OUTCOME: dict[Outcome, Diagnostic] = {
+ERRORS_BY_OUTCOME: dict[CompileOutcome, Diagnostic] = {
     "timed_out": _create_error(
         "compile.timeout", "Compiling took too long. Simplify the most deeply nested code."
     ),
@@ -43,10 +43,14 @@ def create_no_main_class_error(main_file: str) -> Diagnostic:
     return _create_error("no.main.class", message)
 
 
-def create_unavailable_version_error(version: JavaVersion, newest: JavaVersion) -> Diagnostic:
-    message = f"This server has no JDK for Java {version}. It runs versions up to Java {newest}."
+def create_unavailable_version_error(
+    version: JavaVersion, newest_version: JavaVersion
+) -> Diagnostic:
+    message = (
+        f"This server has no JDK for Java {version}. It runs versions up to Java {newest_version}."
+    )
     error = _create_error("version.unavailable", message)
-    return error.model_copy(update={"suggested_java_version": newest})
+    return error.model_copy(update={"suggested_java_version": newest_version})
 
 
 async def add_version_hints(
@@ -55,9 +59,9 @@ async def add_version_hints(
     available_versions: Sequence[JavaVersion],
     compile_sources: CompileFunction,
 ) -> list[Diagnostic]:
-    """Gives each error the lowest newer version at which it disappears.
+    """Sets suggested_java_version to the lowest newer version that resolves each error.
 
-    `var` and newer library methods fail like typos, so only another compilation can tell.
+    `var` and newer library methods fail like typos, so detecting them needs another compilation.
     """
     diagnostics = [diagnostic.model_copy() for diagnostic in result.diagnostics]
     errors = [diagnostic for diagnostic in diagnostics if diagnostic.severity == "error"]

@@ -1,4 +1,4 @@
-"""The arq job: claims a run, keeps its lease, and ends it with `done`."""
+"""The arq job: claims a run, renews its lease, and ends it with `done`."""
 
 import asyncio
 import logging
@@ -15,7 +15,7 @@ from demitasse.runs.store import Event, RunStore
 logger = logging.getLogger(__name__)
 
 # Also the longest time that a cancelled program keeps running.
-LEASE_RENEWAL_SECONDS = 0.2
+LEASE_RENEWAL_INTERVAL_SECONDS = 0.2
 
 
 class RunEndedError(Exception):
@@ -30,7 +30,7 @@ async def execute_run(store: RunStore, runner: Runner, run_id: str) -> None:
     start_time = time.monotonic()
     result = RunResult("failed")
     try:
-        result = await _execute_with_lease(store, runner, run_id, request)
+        result = await _execute_request_with_lease(store, runner, run_id, request)
     except* RunEndedError:
         result = RunResult("cancelled")
     except* Exception:
@@ -47,22 +47,22 @@ async def execute_run(store: RunStore, runner: Runner, run_id: str) -> None:
     logger.info("run ended", extra={"run_id": run_id, "duration_ms": done.duration_ms, **fields})
 
 
-async def _execute_with_lease(
+async def _execute_request_with_lease(
     store: RunStore, runner: Runner, run_id: str, request: RunRequest
 ) -> RunResult:
-    async def publish(events: Sequence[Event]) -> None:
+    async def publish_events(events: Sequence[Event]) -> None:
         if not await store.append_events(run_id, events):
             raise RunEndedError
 
     async def renew_lease() -> None:
         while True:
-            await asyncio.sleep(LEASE_RENEWAL_SECONDS)
-            await publish([])
+            await asyncio.sleep(LEASE_RENEWAL_INTERVAL_SECONDS)
+            await publish_events([])
 
     # A failed renewal cancels the body of the group, which kills the program.
     async with asyncio.TaskGroup() as tasks:
         renewal_task = tasks.create_task(renew_lease())
-        result = await runner.execute_request(request, publish)
+        result = await runner.execute_request(request, publish_events)
         renewal_task.cancel()
     return result
 

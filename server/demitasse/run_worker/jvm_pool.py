@@ -10,15 +10,15 @@ from demitasse.run_worker.artifacts import Artifacts
 from demitasse.run_worker.jdks import Jdk
 from demitasse.run_worker.jvm_options import get_program_options
 from demitasse.run_worker.messages import encode_message, flatten_files, read_message
-from demitasse.run_worker.process import CLASSES_DIRECTORY, Launch, Launcher, Process
+from demitasse.run_worker.process import CLASSES_DIRECTORY, Launcher, LaunchRequest, Process
 
 logger = logging.getLogger(__name__)
 
 POOLED_MAIN_CLASS = "Main"
 # A pre-started JVM costs more CPU than a plain one, so the pool refills only between launches.
-IDLE_SECONDS = 0.1
+REFILL_DELAY_SECONDS = 0.1
 PRESTART_TIMEOUT_SECONDS = 30
-RETRY_SECONDS = 5
+RETRY_DELAY_SECONDS = 5
 
 
 @dataclass(frozen=True)
@@ -55,20 +55,20 @@ class JvmPool:
             if process.is_alive:
                 files_message = encode_message(flatten_files(program.files))
                 return StartedProgram(process, files_message + program.stdin)
-            await process.close()
+            await process.release_resources()
 
         arguments = [*self._get_options(program.jdk), program.main_class, *program.arguments]
         archive = self._artifacts.archives[program.jdk]
-        launch = Launch(program.jdk, "program", arguments, [archive], program.files)
+        launch = LaunchRequest(program.jdk, "program", arguments, [archive], program.files)
         return StartedProgram(self._launcher.start_process(launch), program.stdin)
 
-    async def keep_filled(self) -> None:
+    async def maintain_pool(self) -> None:
         while True:
             try:
                 await self.fill_pool()
             except (EOFError, OSError, ValueError):
                 logger.exception("pre-starting a JVM failed")
-                await asyncio.sleep(RETRY_SECONDS)
+                await asyncio.sleep(RETRY_DELAY_SECONDS)
             else:
                 self._needs_refill.clear()
                 await self._needs_refill.wait()
@@ -78,27 +78,29 @@ class JvmPool:
             jdk, processes = min(self._processes.items(), key=lambda item: len(item[1]))
             if len(processes) >= self._size_per_jdk:
                 return
-            remaining_seconds = self._last_launch_time + IDLE_SECONDS - time.monotonic()
+            remaining_seconds = self._last_launch_time + REFILL_DELAY_SECONDS - time.monotonic()
             if remaining_seconds > 0:
                 await asyncio.sleep(remaining_seconds)
             else:
                 processes.append(await self._prestart_process(jdk))
 
-    async def close(self) -> None:
+    async def stop_jvms(self) -> None:
         for processes in self._processes.values():
             while processes:
-                await processes.pop().close()
+                await processes.pop().release_resources()
 
     async def _prestart_process(self, jdk: Jdk) -> Process:
         agent_jar = self._artifacts.agent_jar
         arguments = [*self._get_options(jdk), f"-javaagent:{agent_jar}", POOLED_MAIN_CLASS]
-        launch = Launch(jdk, "program", arguments, [self._artifacts.archives[jdk], agent_jar])
+        launch = LaunchRequest(
+            jdk, "program", arguments, [self._artifacts.archives[jdk], agent_jar]
+        )
         process = self._launcher.start_process(launch)
         try:
             async with asyncio.timeout(PRESTART_TIMEOUT_SECONDS):
                 await read_message(process.stdout)
         except BaseException:
-            await process.close()
+            await process.release_resources()
             raise
         return process
 

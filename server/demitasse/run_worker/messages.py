@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Mapping
 
-from demitasse.run_worker.pipes import read_exactly
+from demitasse.run_worker.pipes import read_exact_bytes
 
 LENGTH_BYTES = 4
 MAX_MESSAGE_BYTES = 32 * 1024 * 1024
@@ -17,10 +17,10 @@ def flatten_files(files: Mapping[str, bytes]) -> list[bytes]:
 
 
 async def read_message(descriptor: int) -> list[bytes]:
-    size_bytes = int.from_bytes(await read_exactly(descriptor, LENGTH_BYTES))
+    size_bytes = int.from_bytes(await read_exact_bytes(descriptor, LENGTH_BYTES))
     if size_bytes > MAX_MESSAGE_BYTES:
         raise ValueError(f"message is {size_bytes} bytes; the limit is {MAX_MESSAGE_BYTES}")
-    body = await read_exactly(descriptor, size_bytes)
+    body = await read_exact_bytes(descriptor, size_bytes)
     fields = []
     offset = 0
     while offset < len(body):

@@ -7,7 +7,7 @@ MAX_OUTPUT_BYTES = 1024 * 1024
 
 
 class OutputDecoder:
-    """Turns a program's bytes into events. Both streams count against one limit."""
+    """Decodes a program's output into events. Both streams count against one limit."""
 
     def __init__(self, max_bytes: int = MAX_OUTPUT_BYTES) -> None:
         self.is_truncated = False

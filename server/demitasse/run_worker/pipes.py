@@ -1,4 +1,4 @@
-"""Non-blocking pipe I/O. asyncio's streams cannot tell whether a pipe is empty right now."""
+"""Non-blocking pipe I/O. asyncio's streams cannot report that a pipe is empty."""
 
 import asyncio
 import os
@@ -8,18 +8,18 @@ from collections.abc import Sequence
 MAX_PIPE_BYTES = 1024 * 1024
 
 
-def read_available(descriptor: int, max_bytes: int = MAX_PIPE_BYTES) -> bytes | None:
-    """Returns None if the pipe is empty, and b"" at its end."""
+def read_available_bytes(descriptor: int, max_bytes: int = MAX_PIPE_BYTES) -> bytes | None:
+    """Returns None if the pipe is empty, and b"" at EOF."""
     try:
         return os.read(descriptor, max_bytes)
     except BlockingIOError:
         return None
 
 
-async def read_exactly(descriptor: int, size_bytes: int) -> bytes:
+async def read_exact_bytes(descriptor: int, size_bytes: int) -> bytes:
     data = bytearray()
     while len(data) < size_bytes:
-        chunk = read_available(descriptor, size_bytes - len(data))
+        chunk = read_available_bytes(descriptor, size_bytes - len(data))
         if chunk is None:
             await wait_until_readable([descriptor])
         elif chunk:
@@ -29,7 +29,7 @@ async def read_exactly(descriptor: int, size_bytes: int) -> bytes:
     return bytes(data)
 
 
-async def write_all(descriptor: int, data: bytes) -> None:
+async def write_all_bytes(descriptor: int, data: bytes) -> None:
     remaining = memoryview(data)
     while remaining:
         try:

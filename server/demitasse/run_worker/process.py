@@ -23,7 +23,7 @@ ExceededLimit = Literal["time", "file_count"]
 
 
 @dataclass(frozen=True)
-class Launch:
+class LaunchRequest:
     jdk: Jdk
     role: Literal["program", "compiler"]
     arguments: Sequence[str]
@@ -34,7 +34,7 @@ class Launch:
 
 
 class Process:
-    """Leads its own process group. The caller must `close` it."""
+    """Leads its own process group. The caller must call `release_resources`."""
 
     def __init__(
         self, command: Sequence[str], directory: Path, descriptors: Sequence[int] = ()
@@ -74,10 +74,10 @@ class Process:
         """Valid after `wait_for_exit`."""
         return self._popen.returncode
 
-    def kill(self) -> None:
+    def kill_group(self) -> None:
         if self.is_alive:
-            # The group includes a sandbox that is still starting, which its parent's death misses.
-            # It is gone if the process has just exited by itself.
+            # --die-with-parent does not yet apply to a sandbox that is still starting, so the
+            # signal goes to the group. The group no longer exists if the process has just exited.
             with suppress(ProcessLookupError):
                 os.killpg(self._popen.pid, signal.SIGKILL)
 
@@ -85,15 +85,15 @@ class Process:
         if self.is_alive:
             await asyncio.to_thread(self._popen.wait)
 
-    async def close(self) -> None:
-        self.kill()
+    async def release_resources(self) -> None:
+        self.kill_group()
         for file in (self._stdin_file, self._stdout_file, self._stderr_file):
             file.close()
         await self.wait_for_exit()
 
 
 class Launcher(Protocol):
-    def start_process(self, launch: Launch) -> Process: ...
+    def start_process(self, launch: LaunchRequest) -> Process: ...
 
 
 def _open_pipe() -> tuple[FileIO, FileIO]:

@@ -9,7 +9,12 @@ from pathlib import Path
 
 from demitasse.errors import ConfigurationError
 from demitasse.run_worker.jdks import Jdk
-from demitasse.run_worker.process import CLASSES_DIRECTORY, PROJECT_DIRECTORY, Launch, Process
+from demitasse.run_worker.process import (
+    CLASSES_DIRECTORY,
+    PROJECT_DIRECTORY,
+    LaunchRequest,
+    Process,
+)
 from demitasse.run_worker.sandboxed_process import MAX_CPU_SECONDS, SandboxedProcess
 from demitasse.run_worker.seccomp import compile_filter
 
@@ -23,7 +28,7 @@ _NOBODY_ID = 65534
 # prlimit runs inside the sandbox, where the thread limit counts this sandbox alone.
 _COMMON_LIMITS = [f"--nproc={MAX_THREAD_COUNT}", f"--nofile={MAX_OPEN_FILE_COUNT}", "--core=0"]
 _LIMITS_BY_ROLE = {
-    # The CPU limit is a backstop for SandboxedProcess.enforce_limits.
+    # The CPU limit is a fallback for SandboxedProcess.enforce_limits.
     "program": [*_COMMON_LIMITS, f"--as={1280 * MEBIBYTE}", f"--cpu={MAX_CPU_SECONDS + 5}"],
     "compiler": [*_COMMON_LIMITS, f"--as={2048 * MEBIBYTE}"],
 }
@@ -60,7 +65,7 @@ class SandboxLauncher:
         self._prlimit = _find_executable("prlimit", "util-linux")
         self._seccomp_filter = compile_filter()
 
-    def start_process(self, launch: Launch) -> Process:
+    def start_process(self, launch: LaunchRequest) -> Process:
         files = _ETC_FILES | {f"/tmp/{path}": content for path, content in launch.files.items()}
         with ExitStack() as stack:
             descriptors: list[int] = []
@@ -93,7 +98,7 @@ def _find_executable(name: str, package: str) -> str:
 
 
 def _create_memory_file(content: bytes) -> FileIO:
-    """Returns an anonymous file, so that no code touches the host's disk."""
+    """Returns an anonymous file, so that no user code is written to the host's disk."""
     file = FileIO(os.memfd_create("sandbox"), "r+")
     file.write(content)
     file.seek(0)

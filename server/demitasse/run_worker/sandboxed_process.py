@@ -8,7 +8,7 @@ from demitasse.run_worker.process import ExceededLimit, Process
 
 MAX_CPU_SECONDS = 20
 MAX_FILE_COUNT = 10_000
-# Past this CPU time a program yields to the short ones.
+# Past this CPU time a program's niceness is raised by NICENESS_INCREMENT.
 FULL_PRIORITY_CPU_SECONDS = 1
 NICENESS_INCREMENT = 10
 MAX_FAILED_CHECK_COUNT = 30
@@ -52,9 +52,9 @@ class SandboxedProcess(Process):
             raise SandboxError(f"bubblewrap exited with {super().get_exit_code()}")
         return exit_code
 
-    async def close(self) -> None:
+    async def release_resources(self) -> None:
         self._status_file.close()
-        await super().close()
+        await super().release_resources()
 
     def _read_status(self) -> dict[str, int]:
         """Merges the complete JSON lines that bubblewrap has written so far."""

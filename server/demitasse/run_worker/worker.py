@@ -1,28 +1,19 @@
 import asyncio
-import json
 import logging
 import resource
 import signal
-from typing import Any
 
-from arq import ArqRedis, Worker, func
-from redis.exceptions import RedisError
-
-from demitasse.redis_client import create_redis_client, serialize_job
+from demitasse.redis_client import create_redis_client
 from demitasse.run_worker.artifacts import prepare_artifacts
+from demitasse.run_worker.consumer import supervise_consumer
 from demitasse.run_worker.jdks import JdkSet
-from demitasse.run_worker.job import execute_run
 from demitasse.run_worker.process import Launcher
 from demitasse.run_worker.runner import Runner
 from demitasse.run_worker.self_check import verify_launch
 from demitasse.run_worker.settings import WorkerSettings
-from demitasse.runs.store import JOB_NAME, RunStore
 
 logger = logging.getLogger(__name__)
 
-JOB_TIMEOUT_SECONDS = 60
-ANNOUNCE_INTERVAL_SECONDS = 1
-RECONNECT_SECONDS = 0.5
 # bubblewrap takes each file of a program as an open descriptor.
 OPEN_FILE_LIMIT = 4096
 
@@ -36,16 +27,16 @@ async def run_worker(settings: WorkerSettings, launcher: Launcher, jdks: JdkSet)
 
     runner = Runner(settings, launcher, jdks, artifacts)
     try:
-        await runner.warm_up()
+        await runner.warm_up_pools()
         stop_event = asyncio.Event()
         for signal_number in (signal.SIGINT, signal.SIGTERM):
             asyncio.get_running_loop().add_signal_handler(signal_number, stop_event.set)
         async with create_redis_client(settings.redis_url) as redis, asyncio.TaskGroup() as tasks:
-            refill_task = tasks.create_task(runner.jvm_pool.keep_filled())
-            await _supervise_consumer(settings, redis, runner, stop_event)
+            refill_task = tasks.create_task(runner.jvm_pool.maintain_pool())
+            await supervise_consumer(settings, redis, runner, stop_event)
             refill_task.cancel()
     finally:
-        await runner.close()
+        await runner.stop_processes()
     logger.info("worker stopped")
 
 
@@ -53,64 +44,3 @@ def _raise_open_file_limit() -> None:
     soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_NOFILE)
     if soft_limit < OPEN_FILE_LIMIT:
         resource.setrlimit(resource.RLIMIT_NOFILE, (min(OPEN_FILE_LIMIT, hard_limit), hard_limit))
-
-
-async def _supervise_consumer(
-    settings: WorkerSettings, redis: ArqRedis, runner: Runner, stop_event: asyncio.Event
-) -> None:
-    """arq's loop ends when Redis does. Starting a new one here keeps the compilers warm."""
-    store = RunStore(redis, settings.redis_key_prefix)
-    while not stop_event.is_set():
-        consumer = _create_consumer(settings, redis, store, runner)
-        try:
-            await _consume_queue(consumer, store, stop_event)
-        except* RedisError:
-            logger.exception("Redis is unreachable")
-            await asyncio.sleep(RECONNECT_SECONDS)
-        finally:
-            # Each job has logged its own failure.
-            await asyncio.gather(*consumer.tasks.values(), return_exceptions=True)
-
-
-async def _consume_queue(consumer: Worker, store: RunStore, stop_event: asyncio.Event) -> None:
-    async def announce_worker() -> None:
-        while True:
-            await asyncio.sleep(ANNOUNCE_INTERVAL_SECONDS)
-            await store.announce_worker()
-
-    await store.announce_worker()
-    logger.info("worker ready")
-    async with asyncio.TaskGroup() as tasks:
-        announce_task = tasks.create_task(announce_worker())
-        consume_task = tasks.create_task(consumer.async_run())
-        await stop_event.wait()
-        announce_task.cancel()
-        # Cancelling at once could interrupt arq between taking a job and starting it.
-        consumer.allow_pick_jobs = False
-        logger.info("worker draining")
-        while consumer.job_counter > 0:  # noqa: ASYNC110  (arq has no event for this)
-            await asyncio.sleep(0.05)
-        consume_task.cancel()
-
-
-def _create_consumer(
-    settings: WorkerSettings, redis: ArqRedis, store: RunStore, runner: Runner
-) -> Worker:
-    async def execute_job(ctx: dict[Any, Any], *_args: Any, **_kwargs: Any) -> None:
-        await execute_run(store, runner, ctx["job_id"])
-
-    return Worker(
-        [func(execute_job, name=JOB_NAME)],
-        redis_pool=redis,
-        queue_name=store.queue_name,
-        max_jobs=settings.max_concurrent_run_count,
-        poll_delay=settings.queue_poll_seconds,
-        job_timeout=JOB_TIMEOUT_SECONDS,
-        job_serializer=serialize_job,
-        job_deserializer=json.loads,
-        max_tries=1,
-        retry_jobs=False,
-        keep_result=0,
-        health_check_interval=60,
-        handle_signals=False,
-    )

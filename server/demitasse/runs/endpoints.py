@@ -31,8 +31,8 @@ async def create_run(
     rate_limiter: RateLimiterDependency,
     store: RunStoreDependency,
 ) -> RunCreated:
-    """Queues a run. Answers 429 past a rate limit or when the queue is full."""
-    # The install goes first, so that one device's refused requests do not count against its peers.
+    """Queues a run. Returns 429 past a rate limit or when the queue is full."""
+    # The install is checked first, so that its rejected requests do not count against its address.
     install_limit = RateLimit("runs_per_install", settings.runs_per_minute_per_install, 60)
     await rate_limiter.count_request(install_limit, install_id)
     address_limit = RateLimit("runs_per_address", settings.runs_per_minute_per_address, 60)
@@ -59,7 +59,7 @@ async def stream_run_events(
     last_event_id: LastEventId = "0-0",
 ) -> EventSourceResponse:
     """Streams the run's events from the start, or after Last-Event-ID, up to `done`."""
-    await _get_own_run(store, run_id, install_id)
+    await _get_owned_run_state(store, run_id, install_id)
     # Each open stream holds a Redis connection.
     max_stream_count = settings.runs_per_minute_per_address * STREAMS_PER_RUN
     await rate_limiter.count_request(
@@ -76,11 +76,11 @@ async def stream_run_events(
 @router.post("/{runId}/cancel", status_code=204)
 async def cancel_run(run_id: RunId, install_id: InstallId, store: RunStoreDependency) -> None:
     """Stops the run in any phase. Has no effect on a run that has ended."""
-    state = await _get_own_run(store, run_id, install_id)
+    state = await _get_owned_run_state(store, run_id, install_id)
     await store.abort_run(run_id, state, "cancelled")
 
 
-async def _get_own_run(store: RunStore, run_id: str, install_id: str) -> RunState:
+async def _get_owned_run_state(store: RunStore, run_id: str, install_id: str) -> RunState:
     # An id with ":" would address another of the run's keys.
     state = await store.get_state(run_id) if run_id.isalnum() else None
     if state is None or state.install_id != install_id:

@@ -38,7 +38,7 @@ return {{'created', address_count}}
 """
 
 # arq leaves a job in its queue until the job ends, and examines it again at every poll.
-# Removing it here keeps polls cheap, and no other worker picks it up if this one dies.
+# Removing it here keeps polls cheap, and no other worker starts it if this one exits.
 CLAIM_RUN = f"""{_KEYS}
 local run_id, start_time_ms, phase, lease_seconds = unpack(ARGV)
 redis.call('ZREM', queue, run_id)

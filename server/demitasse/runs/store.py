@@ -90,7 +90,7 @@ class RunStore:
             ],
         )
         if outcome != b"created":
-            raise _create_refusal_error(outcome, limits)
+            raise _create_rejection_error(outcome, limits)
 
         # arq starts the job with the earliest due time. Backdating by the address's unused share
         # puts its run before the backlog of a busier address, and delays no run on an idle worker.
@@ -107,7 +107,7 @@ class RunStore:
         return run_id
 
     async def claim_run(self, run_id: str) -> RunRequest | None:
-        """Takes the request out of Redis. Returns None if it was claimed, cancelled or expired."""
+        """Removes and returns the request, or None if it was claimed, cancelled or expired."""
         compiling_phase = PhasePayload(phase="compiling").model_dump_json()
         request_json = await self._claim_script(
             self._get_keys(run_id), [run_id, _get_time_ms(), compiling_phase, LEASE_SECONDS]
@@ -171,7 +171,7 @@ class RunStore:
         ]
 
 
-def _create_refusal_error(outcome: bytes, limits: QueueLimits) -> DemitasseError:
+def _create_rejection_error(outcome: bytes, limits: QueueLimits) -> DemitasseError:
     headers = {"Retry-After": "5"}
     errors_by_outcome = {
         b"no_worker": ServiceUnavailableError("no run worker is available"),

@@ -34,24 +34,24 @@ class QuotaExceededError(DemitasseError):
 
 
 async def read_changes(
-    session: AsyncSession, key_hash: str, epoch: UUID | None, since: int
+    session: AsyncSession, key_hash: str, epoch: UUID | None, since_revision: int
 ) -> SyncChanges:
-    """Returns one page of records after `since`, or from the start if `epoch` is out of date."""
+    """Returns one page of records after `since_revision`, or from 0 if `epoch` is stale."""
     group = await _lock_group(session, key_hash)
     if group is None:
         return SyncChanges(epoch=None, revision=0, has_more=False, projects=[], files=[])
 
-    if epoch == group.epoch and since > group.revision:
+    if epoch == group.epoch and since_revision > group.revision:
         # The client has seen a revision that this database has not, so it was restored.
         group.epoch = uuid4()
     if epoch not in (None, group.epoch):
-        since = 0
+        since_revision = 0
 
-    last_revision = await _find_last_revision_of_page(session, group, since)
+    last_revision = await _find_last_revision_of_page(session, group, since_revision)
     records = await session.scalars(
         select(SyncRecord)
         .where(SyncRecord.key_hash == key_hash)
-        .where(SyncRecord.revision > since, SyncRecord.revision <= last_revision)
+        .where(SyncRecord.revision > since_revision, SyncRecord.revision <= last_revision)
         .order_by(SyncRecord.revision)
     )
     projects: list[SyncRecordChange] = []
@@ -71,9 +71,12 @@ async def write_project(
     session: AsyncSession, key_hash: str, write: SyncWrite, quota_bytes: int
 ) -> SyncReceipt:
     group = await _lock_group_for_write(session, key_hash, write.epoch)
-    in_project = (SyncRecord.key_hash == key_hash, SyncRecord.project_id == write.project.id)
+    project_conditions = (
+        SyncRecord.key_hash == key_hash,
+        SyncRecord.project_id == write.project.id,
+    )
     stored_revision = await session.scalar(
-        select(SyncRecord.revision).where(*in_project, SyncRecord.id == write.project.id)
+        select(SyncRecord.revision).where(*project_conditions, SyncRecord.id == write.project.id)
     )
     if write.base_revision != (stored_revision or 0):
         raise StaleWriteError(
@@ -85,7 +88,9 @@ async def write_project(
     # The manifest takes the last revision, so a reader receives it after its files.
     records = [*write.files, write.project]
     replaced_ids = [*write.deleted_file_ids, *(record.id for record in records)]
-    await session.execute(delete(SyncRecord).where(*in_project, SyncRecord.id.in_(replaced_ids)))
+    await session.execute(
+        delete(SyncRecord).where(*project_conditions, SyncRecord.id.in_(replaced_ids))
+    )
     for record in records:
         group.revision += 1
         session.add(
@@ -135,11 +140,13 @@ async def _lock_group_for_write(
     return group
 
 
-async def _find_last_revision_of_page(session: AsyncSession, group: SyncGroup, since: int) -> int:
+async def _find_last_revision_of_page(
+    session: AsyncSession, group: SyncGroup, since_revision: int
+) -> int:
     """A page ends with the record that reaches either limit, so it is never empty."""
     rows = await session.execute(
         select(SyncRecord.revision, _ciphertext_size)
-        .where(SyncRecord.key_hash == group.key_hash, SyncRecord.revision > since)
+        .where(SyncRecord.key_hash == group.key_hash, SyncRecord.revision > since_revision)
         .order_by(SyncRecord.revision)
         .limit(MAX_PAGE_RECORD_COUNT)
     )

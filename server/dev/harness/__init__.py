@@ -1,1 +1,1 @@
-"""Drives a real API and real workers, for the tests and the benchmarks."""
+"""Starts and calls a real API and real workers, for the tests and the benchmarks."""

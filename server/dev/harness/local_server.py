@@ -49,7 +49,7 @@ class ServerProcess:
 
         await wait_until(has_text, START_TIMEOUT_SECONDS)
 
-    async def stop(self) -> int:
+    async def stop_process(self) -> int:
         self.popen.terminate()
         return await asyncio.to_thread(self.popen.wait)
 
@@ -101,7 +101,7 @@ async def open_local_server(**environment: str) -> AsyncIterator[LocalServer]:
         try:
             yield server
         finally:
-            await asyncio.gather(*(process.stop() for process in server.processes))
+            await asyncio.gather(*(process.stop_process() for process in server.processes))
 
 
 def find_free_port() -> int:

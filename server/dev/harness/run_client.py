@@ -1,78 +1,12 @@
 import json
 import secrets
-from collections.abc import AsyncGenerator, Mapping
+from collections.abc import AsyncGenerator
 from contextlib import aclosing
-from dataclasses import dataclass
-from typing import Any
 
 import httpx
 
-from demitasse.runs.schemas import JavaVersion, RunFile, RunRequest
-
-
-def create_request(
-    files: str | Mapping[str, str],
-    java_version: JavaVersion = "21",
-    args: str = "",
-    stdin: str = "",
-) -> RunRequest:
-    """`files` is the source of Main.java, or contents by path with the main file first."""
-    contents = {"Main.java": files} if isinstance(files, str) else files
-    return RunRequest(
-        java_version=java_version,
-        files=[RunFile(path=path, content=content) for path, content in contents.items()],
-        main_file=next(iter(contents)),
-        args=args,
-        stdin=stdin,
-    )
-
-
-def wrap_in_main(statements: str, members: str = "") -> str:
-    """Returns a Main.java in which `statements` start on line 3."""
-    packages = ("io", "net", "nio.file", "util", "util.concurrent", "util.stream")
-    imports = " ".join(f"import java.{package}.*;" for package in packages)
-    return (
-        f"{imports} public class Main {{\n"
-        "public static void main(String[] args) throws Throwable {\n"
-        f"{statements}\n}}\n{members}\n}}\n"
-    )
-
-
-@dataclass(frozen=True)
-class ReceivedEvent:
-    id: str
-    name: str
-    data: dict[str, Any]
-
-
-@dataclass(frozen=True)
-class Transcript:
-    events: list[ReceivedEvent]
-
-    def get_payloads(self, name: str) -> list[dict[str, Any]]:
-        return [event.data for event in self.events if event.name == name]
-
-    @property
-    def stdout(self) -> str:
-        return "".join(payload["text"] for payload in self.get_payloads("stdout"))
-
-    @property
-    def stderr(self) -> str:
-        return "".join(payload["text"] for payload in self.get_payloads("stderr"))
-
-    @property
-    def diagnostics(self) -> list[dict[str, Any]]:
-        return self.get_payloads("diagnostic")
-
-    @property
-    def done(self) -> dict[str, Any]:
-        """Raises ValueError unless there is exactly one `done`."""
-        (done,) = self.get_payloads("done")
-        return done
-
-    @property
-    def status(self) -> str:
-        return str(self.done["status"])
+from demitasse.runs.schemas import RunRequest
+from dev.harness.transcript import ReceivedEvent, Transcript
 
 
 class RunClient(httpx.AsyncClient):

@@ -2,7 +2,7 @@ import asyncio
 import inspect
 from collections.abc import Callable
 
-POLL_SECONDS = 0.02
+POLL_INTERVAL_SECONDS = 0.02
 
 
 async def wait_until(condition: Callable[[], object], timeout_seconds: float = 30) -> None:
@@ -12,4 +12,4 @@ async def wait_until(condition: Callable[[], object], timeout_seconds: float = 3
             result = condition()
             if await result if inspect.isawaitable(result) else result:
                 return
-            await asyncio.sleep(POLL_SECONDS)
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)

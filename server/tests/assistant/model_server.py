@@ -59,21 +59,21 @@ class ModelServer:
             writer.close()
 
     async def send_stream(self, reader, writer):
-        write_head(writer, 200, "text/event-stream")
+        write_response_head(writer, 200, "text/event-stream")
         for step in self.steps:
             if step is STALL:
                 await self.wait_for_disconnect(reader)
             if step is STALL or step is DISCONNECT:
                 return
-            write_body(writer, step)
-        write_body(writer, "")
+            write_body_chunk(writer, step)
+        write_body_chunk(writer, "")
 
     def send_error(self, writer):
         # Some providers quote the request in an error.
         message = f"Cannot process {self.requests[-1].body['messages'][-1]['content']}"
-        write_head(writer, self.status, "application/json")
-        write_body(writer, json.dumps({"error": {"message": message}}))
-        write_body(writer, "")
+        write_response_head(writer, self.status, "application/json")
+        write_body_chunk(writer, json.dumps({"error": {"message": message}}))
+        write_body_chunk(writer, "")
 
     async def wait_for_disconnect(self, reader):
         self.stalled.set()
@@ -90,14 +90,14 @@ async def read_request(reader):
     return ReceivedRequest(request_line.split()[1], headers, json.loads(body))
 
 
-def write_head(writer, status, content_type):
+def write_response_head(writer, status, content_type):
     writer.write(
         f"HTTP/1.1 {status} Status\r\ncontent-type: {content_type}\r\n"
         "transfer-encoding: chunked\r\nconnection: close\r\n\r\n".encode()
     )
 
 
-def write_body(writer, text):
+def write_body_chunk(writer, text):
     data = text.encode()
     writer.write(b"%x\r\n%s\r\n" % (len(data), data))
 

@@ -42,17 +42,19 @@ async def get_question_count(session):
     return await session.scalar(select(func.sum(QuestionUsage.question_count)))
 
 
-async def ask_and_disconnect(app, install_token, should_disconnect, has_received_text=None):
+async def send_question_and_disconnect(
+    app, install_token, should_disconnect, has_received_text=None
+):
     """Calls the ASGI app directly, since httpx's in-process transport cannot disconnect."""
     requests = [{"type": "http.request", "body": json.dumps(QUESTION).encode()}]
 
-    async def receive():
+    async def receive_message():
         if requests:
             return requests.pop()
         await should_disconnect.wait()
         return {"type": "http.disconnect"}
 
-    async def send(message):
+    async def send_message(message):
         if has_received_text and b"delta" in message.get("body", b""):
             has_received_text.set()
 
@@ -62,7 +64,7 @@ async def ask_and_disconnect(app, install_token, should_disconnect, has_received
     ]
     scope = {"type": "http", "method": "POST", "path": "/assistant", "query_string": b""}
     async with asyncio.timeout(20), app.router.lifespan_context(app):
-        await app({**scope, "headers": headers}, receive, send)
+        await app({**scope, "headers": headers}, receive_message, send_message)
 
 
 async def test_streams_deltas_then_done(client):
@@ -157,7 +159,7 @@ async def test_disconnect_before_text_cancels_the_call_uncounted(
 ):
     model_server.status, model_server.steps = status, steps
 
-    await ask_and_disconnect(app, install_token, model_server.stalled)
+    await send_question_and_disconnect(app, install_token, model_server.stalled)
 
     await asyncio.wait_for(model_server.client_disconnected.wait(), 20)
     assert await get_question_count(session) == 0
@@ -169,7 +171,7 @@ async def test_disconnect_after_text_cancels_the_call_and_counts(
     model_server.steps = [format_chunk("Use "), STALL]
     has_received_text = asyncio.Event()
 
-    await ask_and_disconnect(app, install_token, has_received_text, has_received_text)
+    await send_question_and_disconnect(app, install_token, has_received_text, has_received_text)
 
     await asyncio.wait_for(model_server.client_disconnected.wait(), 20)
     assert await get_question_count(session) == 1

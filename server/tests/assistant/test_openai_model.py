@@ -2,7 +2,7 @@ import traceback
 
 import pytest
 
-from demitasse.assistant.model import AnswerChunk, ModelBusyError, ModelError, PromptMessage
+from demitasse.assistant.chat_model import AnswerChunk, ModelBusyError, ModelError, PromptMessage
 from tests.assistant.model_server import (
     DISCONNECT,
     END_OF_STREAM,
@@ -21,7 +21,7 @@ async def read_answer(model_server, stall_timeout_seconds=30):
         async with model.open_answer([PromptMessage("user", QUESTION)]) as chunks:
             return [chunk async for chunk in chunks]
     finally:
-        await model.close()
+        await model.close_connections()
 
 
 async def test_yields_each_content_delta(model_server):

@@ -1,10 +1,11 @@
 import pytest
 from pydantic import ValidationError
 
-from demitasse.assistant.model import PromptMessage
+from demitasse.assistant.chat_model import PromptMessage
 from demitasse.assistant.openai_model import OpenAICompatibleModel
 from demitasse.assistant.services import create_assistant_services
-from dev.assistant import LessonExcerptModel, create_dev_assistant_services
+from dev.assistant import create_dev_assistant_services
+from dev.lesson_excerpt_model import LessonExcerptModel
 
 REQUIRED_VARIABLES = {
     "ASSISTANT_BASE_URL": "http://127.0.0.1:9/v1",

@@ -7,7 +7,7 @@ from hypothesis import strategies as st
 from demitasse.run_worker.messages import MAX_MESSAGE_BYTES, encode_message, read_message
 
 
-async def read_message_from(data):
+async def read_piped_message(data):
     read_descriptor, write_descriptor = os.pipe()
     os.write(write_descriptor, data)
     os.close(write_descriptor)
@@ -19,14 +19,14 @@ async def read_message_from(data):
 
 @given(st.lists(st.binary(max_size=50), max_size=10))
 async def test_message_round_trips(fields):
-    assert await read_message_from(encode_message(fields)) == fields
+    assert await read_piped_message(encode_message(fields)) == fields
 
 
 async def test_incomplete_message_is_an_error():
     with pytest.raises(EOFError):
-        await read_message_from(encode_message([b"field"])[:-1])
+        await read_piped_message(encode_message([b"field"])[:-1])
 
 
 async def test_oversized_message_is_refused_before_it_is_read():
     with pytest.raises(ValueError, match="the limit is"):
-        await read_message_from((MAX_MESSAGE_BYTES + 1).to_bytes(4))
+        await read_piped_message((MAX_MESSAGE_BYTES + 1).to_bytes(4))

@@ -4,7 +4,7 @@ from hypothesis import strategies as st
 from demitasse.run_worker.output import OutputDecoder
 
 
-def decode_in_chunks(decoder, data, chunk_size):
+def decode_chunked_data(decoder, data, chunk_size):
     chunks = [data[start : start + chunk_size] for start in range(0, len(data), chunk_size)]
     events = [event for chunk in [*chunks, b""] for event in decoder.decode_chunk("stdout", chunk)]
     return "".join(payload.text for _, payload in events)
@@ -12,7 +12,7 @@ def decode_in_chunks(decoder, data, chunk_size):
 
 @given(st.binary(), st.integers(1, 5))
 def test_chunk_boundaries_do_not_change_the_text(data, chunk_size):
-    assert decode_in_chunks(OutputDecoder(), data, chunk_size) == data.decode(errors="replace")
+    assert decode_chunked_data(OutputDecoder(), data, chunk_size) == data.decode(errors="replace")
 
 
 @given(st.text(), st.integers(1, 5), st.integers(0, 20))
@@ -20,7 +20,7 @@ def test_limit_keeps_the_whole_characters_that_fit(text, chunk_size, max_bytes):
     data = text.encode()
     decoder = OutputDecoder(max_bytes)
 
-    decoded_text = decode_in_chunks(decoder, data, chunk_size)
+    decoded_text = decode_chunked_data(decoder, data, chunk_size)
 
     assert decoded_text == data[:max_bytes].decode(errors="ignore")
     assert decoder.is_truncated == (len(data) > max_bytes)

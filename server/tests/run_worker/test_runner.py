@@ -12,7 +12,8 @@ from demitasse.run_worker.jdks import JdkSet
 from demitasse.run_worker.runner import Runner
 from demitasse.run_worker.sandbox import SandboxLauncher
 from demitasse.run_worker.settings import WorkerSettings
-from dev.harness.run_client import ReceivedEvent, Transcript, create_request, wrap_in_main
+from dev.harness.run_requests import create_request, wrap_in_main
+from dev.harness.transcript import ReceivedEvent, Transcript
 from dev.unsandboxed_launcher import UnsandboxedLauncher
 from tests.fixtures.runner import get_jdks, requires_sandbox
 
@@ -30,8 +31,8 @@ async def create_runner():
             jdks = JdkSet(get_jdks().newest, {"11": get_jdks().newest})
             artifacts = await asyncio.to_thread(prepare_artifacts, jdks, settings.cache_directory)
             runner = Runner(settings, launcher, jdks, artifacts)
-            stack.push_async_callback(runner.close)
-            await runner.warm_up()
+            stack.push_async_callback(runner.stop_processes)
+            await runner.warm_up_pools()
             return runner
 
         yield create_runner
@@ -40,11 +41,11 @@ async def create_runner():
 async def execute_main(runner, statements, java_version="11", **fields):
     events = []
 
-    async def publish(new_events):
+    async def publish_events(new_events):
         events.extend(ReceivedEvent("", name, data.model_dump()) for name, data in new_events)
 
     request = create_request(wrap_in_main(statements), java_version, **fields)
-    result = await runner.execute_request(request, publish)
+    result = await runner.execute_request(request, publish_events)
     return result, Transcript(events)
 
 

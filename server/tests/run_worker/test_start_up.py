@@ -2,7 +2,7 @@ import pytest
 
 from demitasse.errors import ConfigurationError
 from demitasse.redis_client import create_redis_client
-from demitasse.redis_persistence import refuse_persistent_redis
+from demitasse.redis_persistence import require_non_persistent_redis
 from demitasse.run_worker.artifacts import prepare_artifacts
 from demitasse.run_worker.settings import WorkerSettings
 from demitasse.worker import start_worker
@@ -16,7 +16,7 @@ async def test_production_refuses_a_redis_that_persists(private_redis, name, val
         await redis.config_set(name, value)
 
     with pytest.raises(ConfigurationError, match="Redis persists to disk"):
-        await refuse_persistent_redis(private_redis.url)
+        await require_non_persistent_redis(private_redis.url)
 
 
 @requires_sandbox

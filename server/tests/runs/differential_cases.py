@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from dev.harness.run_client import wrap_in_main
+from dev.harness.run_requests import wrap_in_main
 
 
 @dataclass(frozen=True)

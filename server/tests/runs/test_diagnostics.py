@@ -1,6 +1,6 @@
 import pytest
 
-from dev.harness.run_client import create_request, wrap_in_main
+from dev.harness.run_requests import create_request, wrap_in_main
 from tests.fixtures.runner import require_version
 
 

@@ -5,7 +5,8 @@ import pytest
 from demitasse.runs.schemas import JAVA_VERSIONS
 from dev.harness.local_server import open_local_server
 from dev.harness.plain_java import compile_project, run_project
-from dev.harness.run_client import RunClient, create_request
+from dev.harness.run_client import RunClient
+from dev.harness.run_requests import create_request
 from tests.fixtures.runner import get_jdks, require_version
 from tests.runs.differential_cases import CASES
 
@@ -28,7 +29,7 @@ async def unpooled_client(database_url):
             yield client
 
 
-def run_with_plain_java(request, main_class, directory):
+def run_plain_java(request, main_class, directory):
     jdks = get_jdks()
     compile_project(request, jdks.newest, directory, QUICK_START_OPTIONS)
     result = run_project(request, main_class, jdks.by_version[request.java_version], directory)
@@ -48,7 +49,7 @@ async def test_output_and_exit_code_equal_those_of_plain_java(
     request = create_request(case.files, java_version, case.args, case.stdin)
 
     expected, default_transcript, unpooled_transcript = await asyncio.gather(
-        asyncio.to_thread(run_with_plain_java, request, case.main_class, tmp_path),
+        asyncio.to_thread(run_plain_java, request, case.main_class, tmp_path),
         run_client.execute_run(request),
         unpooled_client.execute_run(request),
     )

@@ -9,7 +9,8 @@ import pytest
 
 from dev.harness.local_server import open_local_server
 from dev.harness.process_tree import find_descendants, read_process
-from dev.harness.run_client import RunClient, Transcript
+from dev.harness.run_client import RunClient
+from dev.harness.transcript import Transcript
 from dev.harness.waiting import wait_until
 from tests.fixtures.runner import (
     COMPILER_HANG,
@@ -23,7 +24,7 @@ from tests.fixtures.runner import (
 pytestmark = requires_sandbox
 
 COMPILER_CLASS = "demitasse.compiler.CompileServer"
-SHORT_SLEEP = 'System.out.print("started "); Thread.sleep(1500); System.out.print("finished");'
+SHORT_PROGRAM = 'System.out.print("started "); Thread.sleep(1500); System.out.print("finished");'
 
 
 @pytest.fixture
@@ -161,12 +162,12 @@ async def test_redis_restart_ends_the_stream_cleanly_and_stops_the_program(
     _, _, worker, client = await start_server(REDIS_URL=private_redis.url)
     stream = await open_stream(client, await start_run(client, SLEEP, args="marker"))
 
-    await private_redis.kill()
+    await private_redis.kill_server()
 
     assert (await stream).get_payloads("done") == []
     assert await get_readiness(client) == 503
     await wait_until(lambda: not find_jvms(worker, "marker"), timeout_seconds=5)
-    await private_redis.start()
+    await private_redis.start_server()
     await wait_until(lambda: is_ready(client))
     await assert_next_run_works(client)
 
@@ -174,22 +175,22 @@ async def test_redis_restart_ends_the_stream_cleanly_and_stops_the_program(
 async def test_postgres_restart_does_not_disturb_runs(start_server, private_postgres):
     _, _, _, client = await start_server(DATABASE_URL=private_postgres.url)
     assert await get_readiness(client) == 204
-    run_id = await start_run(client, SHORT_SLEEP)
+    run_id = await start_run(client, SHORT_PROGRAM)
 
-    private_postgres.stop()
+    private_postgres.stop_server()
 
     assert await get_readiness(client) == 503
     assert (await client.read_transcript(run_id)).status == "succeeded"
-    private_postgres.start()
+    private_postgres.start_server()
     assert await get_readiness(client) == 204
     await assert_next_run_works(client)
 
 
 async def test_shutdown_of_api_and_worker_drains_the_run_in_progress(start_server):
     _, api, worker, client = await start_server()
-    stream = await open_stream(client, await start_run(client, SHORT_SLEEP))
+    stream = await open_stream(client, await start_run(client, SHORT_PROGRAM))
 
-    _, worker_exit_code = await asyncio.gather(api.stop(), worker.stop())
+    _, worker_exit_code = await asyncio.gather(api.stop_process(), worker.stop_process())
 
     transcript = await stream
     assert (transcript.status, transcript.stdout) == ("succeeded", "started finished")
@@ -200,9 +201,9 @@ async def test_two_workers_share_one_queue_and_execute_each_run_once(start_serve
     server, _, _, client = await start_server(MAX_CONCURRENT_RUN_COUNT="1")
     await server.start_worker()
 
-    run_ids = [await client.submit_run(create_main_request(SHORT_SLEEP)) for _ in range(4)]
+    run_ids = [await client.submit_run(create_main_request(SHORT_PROGRAM)) for _ in range(4)]
     await asyncio.gather(*map(client.read_transcript, run_ids))
-    await asyncio.gather(*(worker.stop() for worker in server.workers))
+    await asyncio.gather(*(worker.stop_process() for worker in server.workers))
 
     first_ids, second_ids = (worker.read_ended_run_ids() for worker in server.workers)
     assert first_ids

@@ -15,7 +15,7 @@ from tests.fixtures.api import create_auth_headers
 from tests.fixtures.run_queue import MAIN_FILE, RUN_BODY
 
 
-def add_files(*paths, content=""):
+def create_files_field(*paths, content=""):
     return {"files": [MAIN_FILE, *({"path": path, "content": content} for path in paths)]}
 
 
@@ -25,25 +25,28 @@ def add_files(*paths, content=""):
         ({"javaVersion": "9"}, "javaVersion"),
         ({"javaVersion": 21}, "javaVersion"),
         ({"files": []}, "files"),
-        (add_files("../Escape.java"), "files.1.path"),
-        (add_files("a/../../Escape.java"), "files.1.path"),
-        (add_files("/etc/Absolute.java"), "files.1.path"),
-        (add_files("a\\B.java"), "files.1.path"),
-        (add_files("A\0.java"), "files.1.path"),
-        (add_files("Main.class"), "files.1.path"),
-        (add_files("é" * 130 + ".java"), "files.1.path"),
-        (add_files("Main.java"), "files"),
-        (add_files("Main.java/Inner.java"), "files"),
-        (add_files(*(f"{index}.txt" for index in range(schemas.MAX_FILE_COUNT))), "files"),
-        (add_files("a.txt", content="x" * (schemas.MAX_FILE_BYTES + 1)), "files.1.content"),
+        (create_files_field("../Escape.java"), "files.1.path"),
+        (create_files_field("a/../../Escape.java"), "files.1.path"),
+        (create_files_field("/etc/Absolute.java"), "files.1.path"),
+        (create_files_field("a\\B.java"), "files.1.path"),
+        (create_files_field("A\0.java"), "files.1.path"),
+        (create_files_field("Main.class"), "files.1.path"),
+        (create_files_field("é" * 130 + ".java"), "files.1.path"),
+        (create_files_field("Main.java"), "files"),
+        (create_files_field("Main.java/Inner.java"), "files"),
+        (create_files_field(*(f"{index}.txt" for index in range(schemas.MAX_FILE_COUNT))), "files"),
         (
-            add_files(
+            create_files_field("a.txt", content="x" * (schemas.MAX_FILE_BYTES + 1)),
+            "files.1.content",
+        ),
+        (
+            create_files_field(
                 *(f"{index}.txt" for index in range(8)), content="x" * schemas.MAX_FILE_BYTES
             ),
             "files",
         ),
         ({"mainFile": "Missing.java"}, "mainFile"),
-        ({**add_files("a.txt"), "mainFile": "a.txt"}, "mainFile"),
+        ({**create_files_field("a.txt"), "mainFile": "a.txt"}, "mainFile"),
         ({"args": '"unbalanced'}, "args"),
         ({"args": "a\0"}, "args"),
         ({"args": "a" * (schemas.MAX_ARGS_BYTES + 1)}, "args"),

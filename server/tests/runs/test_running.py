@@ -2,7 +2,7 @@ import pytest
 
 from demitasse.run_worker.output import MAX_OUTPUT_BYTES
 from demitasse.runs.schemas import JAVA_VERSIONS, MAX_FILE_COUNT, MAX_STDIN_BYTES
-from dev.harness.run_client import create_request, wrap_in_main
+from dev.harness.run_requests import create_request, wrap_in_main
 from tests.fixtures.runner import INFINITE_LOOP, require_version
 
 

@@ -16,7 +16,7 @@ from tests.fixtures.runner import SLEEP, create_main_request, find_jvms, require
 pytestmark = requires_sandbox
 
 
-def count_until_failure(statement):
+def create_loop_until_failure(statement):
     """Prints how often `statement` succeeded, and the type of its failure."""
     return f"""
         List<Object> retained = new ArrayList<>();
@@ -137,7 +137,7 @@ async def test_process_status_shows_the_restriction(run_main, expected_line):
 
 
 async def test_heap_is_bounded(run_main):
-    transcript = await run_main(count_until_failure("retained.add(new byte[16 << 20]);"))
+    transcript = await run_main(create_loop_until_failure("retained.add(new byte[16 << 20]);"))
 
     count, error_name = parse_failure(transcript)
     assert 8 <= count <= 16
@@ -148,7 +148,9 @@ async def test_native_memory_is_bounded(run_main):
     transcript = await run_main(
         """java.lang.reflect.Field field = sun.misc.Unsafe.class.getDeclaredField("theUnsafe");
         field.setAccessible(true);"""
-        + count_until_failure("((sun.misc.Unsafe) field.get(null)).allocateMemory(64 << 20);"),
+        + create_loop_until_failure(
+            "((sun.misc.Unsafe) field.get(null)).allocateMemory(64 << 20);"
+        ),
         java_version="11",
     )
 
@@ -169,7 +171,9 @@ async def test_thread_with_a_256_megabyte_stack_starts(run_main, java_version):
 
 async def test_threads_are_bounded(run_main):
     transcript = await run_main(
-        count_until_failure("new Thread(java.util.concurrent.locks.LockSupport::park).start();")
+        create_loop_until_failure(
+            "new Thread(java.util.concurrent.locks.LockSupport::park).start();"
+        )
     )
 
     count, error_name = parse_failure(transcript)
@@ -179,7 +183,7 @@ async def test_threads_are_bounded(run_main):
 
 async def test_open_files_are_bounded(run_main):
     transcript = await run_main(
-        count_until_failure('retained.add(new FileInputStream("Main.java"));')
+        create_loop_until_failure('retained.add(new FileInputStream("Main.java"));')
     )
 
     count, error_name = parse_failure(transcript)
@@ -189,7 +193,7 @@ async def test_open_files_are_bounded(run_main):
 
 async def test_disk_is_bounded(run_main):
     transcript = await run_main(
-        count_until_failure('Files.write(Paths.get("file" + count), new byte[1 << 20]);')
+        create_loop_until_failure('Files.write(Paths.get("file" + count), new byte[1 << 20]);')
     )
 
     assert parse_failure(transcript)[0] == MAX_DISK_BYTES // 2**20 - 1

@@ -65,13 +65,15 @@ async def test_cancel_after_done_changes_nothing(run_client):
 
 
 async def test_cancel_at_any_moment_ends_in_exactly_one_done(run_client):
-    async def cancel_after(phase):
+    async def cancel_run_in_phase(phase):
         run_id = await run_client.submit_run(create_main_request(SLEEP, args="unpooled"))
         await run_client.wait_for_event(run_id, "phase", phase=phase)
         await asyncio.gather(run_client.cancel_run(run_id), run_client.cancel_run(run_id))
         return await run_client.read_transcript(run_id)
 
-    transcripts = await asyncio.gather(*map(cancel_after, ["queued", "compiling", "running"] * 4))
+    transcripts = await asyncio.gather(
+        *map(cancel_run_in_phase, ["queued", "compiling", "running"] * 4)
+    )
 
     assert {transcript.status for transcript in transcripts} == {"cancelled"}
 

@@ -30,7 +30,7 @@ def verify_signed_payload(
     """Returns the payload of `token` if its ES256 signature chains to `root_certificate`."""
     try:
         header = JwsHeader.model_validate(jws.get_unverified_header(token))
-        # The third certificate is the sender's copy of the root, which proves nothing.
+        # The third certificate is the sender's copy of the root, which is untrusted.
         leaf, intermediate = (
             x509.load_der_x509_certificate(b64decode(encoded)) for encoded in header.x5c[:2]
         )

@@ -58,7 +58,7 @@ class GoogleVerifier:
 
     async def _fetch_lifetime_purchase(self, store_reference: str) -> PurchaseState:
         purchase = await self._fetch_payload(store_reference, ProductPurchase)
-        self._require_accepted(is_test_purchase=purchase.test_purchase_context is not None)
+        self._require_accepted_purchase(is_test_purchase=purchase.test_purchase_context is not None)
         return PurchaseState(
             store_reference=store_reference,
             plan=get_plan(purchase.product_line_item[0].product_id),
@@ -67,7 +67,7 @@ class GoogleVerifier:
 
     async def _fetch_subscription(self, store_reference: str) -> PurchaseState:
         purchase = await self._fetch_payload(store_reference, SubscriptionPurchase)
-        self._require_accepted(is_test_purchase=purchase.test_purchase is not None)
+        self._require_accepted_purchase(is_test_purchase=purchase.test_purchase is not None)
         line_item = purchase.line_items[0]
         return PurchaseState(
             store_reference=store_reference,
@@ -84,7 +84,7 @@ class GoogleVerifier:
             f"{base_url}/purchases/{store_reference}", access_token, payload_type
         )
 
-    def _require_accepted(self, *, is_test_purchase: bool) -> None:
+    def _require_accepted_purchase(self, *, is_test_purchase: bool) -> None:
         if is_test_purchase and not self.accepts_test_purchases:
             raise InvalidReceiptError("test purchases are not accepted")
 

@@ -12,7 +12,7 @@ export interface paths {
         put?: never;
         /**
          * Ask Assistant
-         * @description Streams a Markdown answer. 402 and 429 mean that the install's daily quota is spent.
+         * @description Streams a Markdown answer. 402 and 429 mean that the install's daily quota is exhausted.
          */
         post: operations["ask_assistant"];
         delete?: never;
@@ -70,7 +70,7 @@ export interface paths {
         };
         /**
          * Check Health
-         * @description Answers while the process is alive.
+         * @description Returns 204 while the process is alive.
          */
         get: operations["check_health"];
         put?: never;
@@ -90,7 +90,7 @@ export interface paths {
         };
         /**
          * Check Readiness
-         * @description Answers 503 unless PostgreSQL and Redis respond and a run worker is alive.
+         * @description Returns 503 unless PostgreSQL and Redis respond and a run worker is alive.
          */
         get: operations["check_readiness"];
         put?: never;
@@ -112,7 +112,7 @@ export interface paths {
         put?: never;
         /**
          * Create Run
-         * @description Queues a run. Answers 429 past a rate limit or when the queue is full.
+         * @description Queues a run. Returns 429 past a rate limit or when the queue is full.
          */
         post: operations["create_run"];
         delete?: never;

@@ -12,7 +12,7 @@ import java.util.Collections;
 import java.util.Queue;
 
 /**
- * Holds a pre-started JVM until a program's files arrive on standard input. When premain returns,
+ * Blocks a pre-started JVM until a program's files arrive on standard input. When premain returns,
  * the java launcher loads Main as usual, so no frame of this class appears in a stack trace.
  */
 public final class Agent {
@@ -30,7 +30,7 @@ public final class Agent {
 
         while (!fields.isEmpty()) {
             // Paths are relative to the parent of the working directory.
-            writeFile(new File("..", Messages.takeText(fields)), fields.remove());
+            writeFile(new File("..", Messages.removeText(fields)), fields.remove());
         }
     }
 

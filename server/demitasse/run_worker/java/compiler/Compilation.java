@@ -49,11 +49,11 @@ final class Compilation implements TaskListener {
     }
 
     /**
-     * Returns the outcome, the main class, the diagnostic count, six fields for each diagnostic,
-     * then a path and a content for each class file.
+     * Compiles, and returns the outcome, the main class, the diagnostic count, six fields for each
+     * diagnostic, then a path and a content for each class file.
      */
-    List<byte[]> run() {
-        String outcome = compile();
+    List<byte[]> createResponse() {
+        String outcome = compileSources();
         List<byte[]> response = new ArrayList<>();
         response.add(Messages.encodeText(outcome));
         response.add(Messages.encodeText(mainClassFinder.getMainClass()));
@@ -75,13 +75,13 @@ final class Compilation implements TaskListener {
         }
     }
 
-    private String compile() {
+    private String compileSources() {
         Main.Result result;
         try {
-            // Unlike call(), doCall() tells an error in the source from an overflow of javac's
+            // Unlike call(), doCall() distinguishes a source error from an overflow of javac's
             // stack or heap, for which javac reports no diagnostic.
             result = task.doCall();
-        } catch (RuntimeException | VirtualMachineError crash) {
+        } catch (RuntimeException | VirtualMachineError error) {
             return "crashed";
         }
         if (result == Main.Result.OK) {

@@ -17,7 +17,7 @@ import javax.tools.JavaCompiler;
 import javax.tools.ToolProvider;
 
 /**
- * Answers compile requests on standard input, one at a time, until the worker kills it.
+ * Handles compile requests on standard input, one at a time, until the worker kills it.
  * A request is the release, the main file's path, then a path and a content for each source.
  */
 public final class CompileServer {
@@ -33,18 +33,18 @@ public final class CompileServer {
 
         while (true) {
             Queue<byte[]> request = Messages.readMessage(input);
-            int release = Integer.parseInt(Messages.takeText(request));
-            String mainFile = Messages.takeText(request);
+            int release = Integer.parseInt(Messages.removeText(request));
+            String mainFile = Messages.removeText(request);
             List<SourceFile> sources = new ArrayList<>();
             while (!request.isEmpty()) {
-                sources.add(new SourceFile(Messages.takeText(request), Messages.takeText(request)));
+                sources.add(new SourceFile(Messages.removeText(request), Messages.removeText(request)));
             }
             if (!platforms.containsKey(release)) {
                 platforms.put(release, new PlatformFileManager(release));
             }
             Compilation compilation =
                     new Compilation(compiler, platforms.get(release), release, mainFile, sources);
-            Messages.writeMessage(output, compilation.run());
+            Messages.writeMessage(output, compilation.createResponse());
         }
     }
 }

@@ -70,18 +70,18 @@ final class MainClassFinder implements TaskListener {
             return false;
         }
         if (release < FIRST_INSTANCE_MAIN_RELEASE) {
-            return isPublicStatic(method) && takesStringArray(method);
+            return isPublicStatic(method) && hasStringArrayParameter(method);
         }
         return !method.getModifiers().contains(Modifier.PRIVATE)
                 && !method.getModifiers().contains(Modifier.ABSTRACT)
-                && (method.getParameters().isEmpty() || takesStringArray(method));
+                && (method.getParameters().isEmpty() || hasStringArrayParameter(method));
     }
 
     private static boolean isPublicStatic(ExecutableElement method) {
         return method.getModifiers().containsAll(List.of(Modifier.PUBLIC, Modifier.STATIC));
     }
 
-    private boolean takesStringArray(ExecutableElement method) {
+    private boolean hasStringArrayParameter(ExecutableElement method) {
         if (method.getParameters().size() != 1) {
             return false;
         }

@@ -18,7 +18,7 @@ import javax.tools.StandardLocation;
 
 /**
  * The standard library of one release, exactly as --release gives it. That option opens and
- * indexes ct.sym for every compilation; this keeps the index and the files that javac has read.
+ * indexes ct.sym for every compilation; this caches the index and the files that javac has read.
  */
 final class PlatformFileManager extends ForwardingJavaFileManager<JavaFileManager> {
     private final Map<List<Object>, List<JavaFileObject>> listings = new HashMap<>();
@@ -41,7 +41,7 @@ final class PlatformFileManager extends ForwardingJavaFileManager<JavaFileManage
             for (JavaFileObject file : super.list(location, packageName, kinds, recurse)) {
                 files.add(new CachedFile(file, super.inferBinaryName(location, file)));
             }
-            // A package that the library lacks is named by a user, and would grow the cache.
+            // An unknown packageName comes from user code; caching it would be unbounded.
             if (!files.isEmpty()) {
                 listings.put(key, files);
             }

@@ -40,7 +40,7 @@ public final class Messages {
         output.flush();
     }
 
-    public static String takeText(Queue<byte[]> fields) {
+    public static String removeText(Queue<byte[]> fields) {
         return new String(fields.remove(), StandardCharsets.UTF_8);
     }
 

@@ -24,7 +24,7 @@ class ModelError(Exception):
 
 
 class ModelBusyError(ModelError):
-    """The provider refused the call because of its own rate limit or quota."""
+    """The provider rejected the call because of its own rate limit or quota."""
 
 
 class ChatModel(Protocol):
@@ -40,4 +40,4 @@ class ChatModel(Protocol):
         """
         ...
 
-    async def close(self) -> None: ...
+    async def close_connections(self) -> None: ...
