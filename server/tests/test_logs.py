@@ -9,7 +9,8 @@ async def test_access_log_holds_the_route_template_and_not_the_path(client, capl
 
     await client.post("/runs/secret-identifier/cancel?secret=1")
 
-    line = JsonFormatter().format(caplog.records[-1])
+    [record] = [record for record in caplog.records if record.message == "request"]
+    line = JsonFormatter().format(record)
     assert json.loads(line)["route"] == "/runs/{runId}/cancel"
     assert "secret" not in line
 

@@ -13,7 +13,7 @@ async def exhausted_limiter(redis, settings):
     return limiter
 
 
-async def test_refuses_a_request_past_the_limit_with_a_retry_time(exhausted_limiter):
+async def test_rejects_a_request_past_the_limit_with_a_retry_time(exhausted_limiter):
     with pytest.raises(RateLimitedError) as error:
         await exhausted_limiter.count_request(LIMIT, "first")
 

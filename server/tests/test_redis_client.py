@@ -1,7 +1,7 @@
 import asyncio
 
 
-async def test_command_never_swallows_a_cancellation(redis):
+async def test_command_never_suppresses_a_cancellation(redis):
     async def send_commands():
         for _ in range(100):
             await redis.ping()

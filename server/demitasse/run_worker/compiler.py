@@ -17,6 +17,8 @@ CompileOutcome = Literal[
     "compiled", "syntax_error", "semantic_error", "too_large", "crashed", "timed_out"
 ]
 
+COMPILER_MAIN_CLASS = "demitasse.compiler.CompileServer"
+
 _DIAGNOSTIC_FIELDS = ("file", "line", "column", "severity", "diagnostic_code", "message")
 
 
@@ -39,7 +41,7 @@ class Compiler:
     def __init__(self, launcher: Launcher, jdk: Jdk, compiler_jar: Path) -> None:
         arguments = [
             *get_compiler_options(jdk),
-            *("-cp", str(compiler_jar), "demitasse.compiler.CompileServer"),
+            *("-cp", str(compiler_jar), COMPILER_MAIN_CLASS),
         ]
         self.process = launcher.start_process(
             LaunchRequest(jdk, "compiler", arguments, [compiler_jar])

@@ -2,7 +2,6 @@ import asyncio
 import json
 import os
 import secrets
-import socket
 import subprocess
 import sys
 from collections.abc import AsyncIterator, Mapping, Sequence
@@ -11,6 +10,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from dev.databases import SERVER_DIRECTORY
+from dev.harness.ports import reserve_port
 from dev.harness.waiting import wait_until
 
 # A first start builds the class-data archives.
@@ -59,7 +59,7 @@ class LocalServer:
 
     def __init__(self, environment: Mapping[str, str], log_directory: Path) -> None:
         self.key_prefix = f"demitasse_local_{secrets.token_hex(6)}"
-        self.port = find_free_port()
+        self.port = reserve_port()
         self.url = f"http://127.0.0.1:{self.port}"
         self.processes: list[ServerProcess] = []
         self.workers: list[ServerProcess] = []
@@ -102,8 +102,3 @@ async def open_local_server(**environment: str) -> AsyncIterator[LocalServer]:
             yield server
         finally:
             await asyncio.gather(*(process.stop_process() for process in server.processes))
-
-
-def find_free_port() -> int:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return int(listener.getsockname()[1])

@@ -20,9 +20,9 @@ def read_process(pid: int) -> ProcessInfo | None:
         lines = Path(f"/proc/{pid}/status").read_text(errors="replace").splitlines()
         status = {key: value.strip() for key, _, value in (line.partition(":") for line in lines)}
         arguments = Path(f"/proc/{pid}/cmdline").read_text(errors="replace").split("\0")[:-1]
-        # A zombie has no memory.
-        if "VmRSS" in status:
-            resident_kibibytes = int(status["VmRSS"].split()[0])
+        if not status["State"].startswith(("Z", "X")):
+            # An exiting process releases its memory before it becomes a zombie.
+            resident_kibibytes = int(status.get("VmRSS", "0").split()[0])
             return ProcessInfo(
                 pid, int(status["PPid"]), status["Name"], arguments, resident_kibibytes
             )

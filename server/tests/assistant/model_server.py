@@ -1,4 +1,4 @@
-"""A local HTTP server that speaks the OpenAI-compatible chat protocol and injects faults."""
+"""A local HTTP server that implements the OpenAI-compatible chat protocol and injects faults."""
 
 import asyncio
 import json

@@ -57,7 +57,7 @@ async def test_skips_a_frame_without_content(model_server, frame):
     assert await read_answer(model_server) == [AnswerChunk("Yes")]
 
 
-async def test_marks_an_answer_cut_off_by_the_output_limit(model_server):
+async def test_marks_an_answer_truncated_at_the_output_limit(model_server):
     model_server.steps = format_answer("A record", finish_reason="length")
 
     assert (await read_answer(model_server))[-1].is_truncated
@@ -71,11 +71,19 @@ async def test_reports_status_429_as_busy(model_server):
 
 
 @pytest.mark.parametrize("status", [401, 404, 500, 503])
-async def test_reports_an_error_status_without_retrying(model_server, status):
+async def test_reports_an_error_status(model_server, status):
     model_server.status = status
 
     with pytest.raises(ModelError, match=f"status {status}"):
         await read_answer(model_server)
+
+
+async def test_does_not_retry_a_failed_call(model_server):
+    model_server.status = 500
+
+    with pytest.raises(ModelError):
+        await read_answer(model_server)
+
     assert len(model_server.requests) == 1
 
 
@@ -112,7 +120,7 @@ async def test_times_out_between_chunks(model_server):
         pytest.param(["data: {not json\n\n"], id="malformed event"),
     ],
 )
-async def test_fails_when_the_stream_breaks(model_server, last_steps):
+async def test_fails_when_the_stream_is_incomplete(model_server, last_steps):
     model_server.steps = [format_chunk("A record"), *last_steps]
 
     with pytest.raises(ModelError):

@@ -72,7 +72,7 @@ async def test_higher_device_count_does_not_reduce_the_quota(reserve_questions):
     assert await reserve_questions(5, device_count=100)
 
 
-async def test_quota_refills_at_local_midnight(reserve_questions):
+async def test_quota_resets_at_local_midnight(reserve_questions):
     await reserve_questions(5, offset_hours=12)
 
     reservation = await reserve_questions(5, offset_hours=12, now=NOW + timedelta(hours=1))
@@ -80,7 +80,7 @@ async def test_quota_refills_at_local_midnight(reserve_questions):
     assert reservation.local_date.isoformat() == "2026-06-02"
 
 
-async def test_quota_does_not_refill_at_utc_midnight(reserve_questions):
+async def test_quota_does_not_reset_at_utc_midnight(reserve_questions):
     await reserve_questions(5, offset_hours=-8)
 
     with pytest.raises(FreeQuotaExceededError):
@@ -88,7 +88,7 @@ async def test_quota_does_not_refill_at_utc_midnight(reserve_questions):
 
 
 @pytest.mark.parametrize("third_offset_hours", [-12, 14])
-async def test_time_zone_changes_refill_once(reserve_questions, third_offset_hours):
+async def test_time_zone_changes_reset_the_quota_once(reserve_questions, third_offset_hours):
     await reserve_questions(5, offset_hours=-12)
     await reserve_questions(5, offset_hours=0)
 
@@ -113,7 +113,7 @@ async def test_refund_after_midnight_does_not_change_the_new_count(reserve_quest
     assert (await session.get_one(QuestionUsage, "a")).question_count == 1
 
 
-async def test_spent_budget_refuses_other_free_users(reserve_questions, limits):
+async def test_exhausted_budget_rejects_other_free_users(reserve_questions, limits):
     limits.assistant_free_daily_budget = 2
     await reserve_questions(2)
 
@@ -121,7 +121,7 @@ async def test_spent_budget_refuses_other_free_users(reserve_questions, limits):
         await reserve_questions(install_id="b")
 
 
-async def test_spent_free_budget_does_not_refuse_members(reserve_questions, limits):
+async def test_exhausted_free_budget_does_not_reject_members(reserve_questions, limits):
     limits.assistant_free_daily_budget = 1
     limits.assistant_member_daily_budget = 1
     await reserve_questions()
@@ -129,7 +129,7 @@ async def test_spent_free_budget_does_not_refuse_members(reserve_questions, limi
     assert await reserve_questions(install_id="b", is_member=True)
 
 
-async def test_spent_budget_does_not_count_the_question(reserve_questions, limits, session):
+async def test_exhausted_budget_does_not_count_the_question(reserve_questions, limits, session):
     limits.assistant_free_daily_budget = 1
     await reserve_questions()
 

@@ -116,20 +116,22 @@ async def test_plan_change_keeps_the_store_reference(verifier, store_server):
     [{"bundleId": "com.example.other"}, {"productId": "other.product"}, {"environment": "Sandbox"}],
     ids=lambda overrides: next(iter(overrides)),
 )
-async def test_rejects_a_foreign_transaction(verifier, store_server, overrides):
+async def test_rejects_a_transaction_with_an_unaccepted_field(verifier, store_server, overrides):
     set_lifetime_purchase(store_server)
 
     with pytest.raises(InvalidReceiptError, match=next(iter(overrides))):
         await verifier.verify_receipt(sign_transaction(**overrides))
 
 
-async def test_rejects_a_transaction_that_the_store_does_not_know(verifier):
+async def test_rejects_a_transaction_unknown_to_the_store(verifier):
     with pytest.raises(InvalidReceiptError, match="no such purchase"):
         await verifier.verify_receipt(sign_transaction())
 
 
 @pytest.mark.parametrize("status_code", [200, 401, 429, 500])
-async def test_reports_a_faulty_response_as_unavailable(verifier, store_server, status_code):
+async def test_reports_a_failed_or_invalid_response_as_unavailable(
+    verifier, store_server, status_code
+):
     store_server.responses[TRANSACTION_PATH] = (status_code, {})
 
     with pytest.raises(StoreUnavailableError):

@@ -151,7 +151,7 @@ async def test_reports_an_unknown_state_as_unavailable(verifier, store_server):
         await verifier.verify_receipt(MONTHLY_RECEIPT)
 
 
-async def test_reports_refused_credentials_as_unavailable(verifier, store_server):
+async def test_reports_rejected_credentials_as_unavailable(verifier, store_server):
     store_server.responses["/token"] = (400, {"error": "invalid_grant"})
 
     with pytest.raises(StoreUnavailableError):

@@ -53,7 +53,7 @@ async def test_grace_period_is_a_membership(checker):
     assert await checker.is_member("install", NOW)
 
 
-async def test_fresh_record_needs_no_store_call(checker, verifier):
+async def test_record_before_refresh_at_needs_no_store_call(checker, verifier):
     await record_purchase(checker, LIFETIME)
 
     assert await checker.is_member("install", TOMORROW - timedelta(seconds=1))
@@ -88,7 +88,7 @@ async def test_refund_verified_by_one_install_applies_to_the_others(checker):
     assert not await checker.is_member("install", NOW)
 
 
-async def test_purchase_that_the_store_no_longer_knows_is_revoked(checker, verifier):
+async def test_purchase_unknown_to_the_store_is_revoked(checker, verifier):
     await record_purchase(checker, LIFETIME)
     verifier.fetch_purchase.side_effect = InvalidReceiptError("store has no such purchase")
 

@@ -22,7 +22,9 @@ async def test_malformed_token_is_unauthorized(client, authorization):
         ("2001:db8:0:1::1", "2001:db8:0:2::1", False),
     ],
 )
-async def test_address_id_groups_one_subscriber(first_host, second_host, expected_equal):
+async def test_address_id_identifies_an_ipv4_address_or_ipv6_network(
+    first_host, second_host, expected_equal
+):
     first_id = await get_address_id(Request({"type": "http", "client": (first_host, 1)}))
     second_id = await get_address_id(Request({"type": "http", "client": (second_host, 1)}))
 

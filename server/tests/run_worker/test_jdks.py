@@ -30,11 +30,11 @@ def test_versions_without_their_own_jdk_are_reported(tmp_path):
     assert find_fake_jdks(tmp_path, "25+36", "11.0.2+9").missing_versions == ["8", "17", "21"]
 
 
-def test_jdk_8_alone_is_refused(tmp_path):
+def test_jdk_8_alone_is_rejected(tmp_path):
     with pytest.raises(ConfigurationError, match="No JDK 11 or later"):
         find_fake_jdks(tmp_path, "1.8.0_402-b06")
 
 
-def test_entry_that_is_no_jdk_is_named(tmp_path):
+def test_entry_without_javac_is_named(tmp_path):
     with pytest.raises(ConfigurationError, match=f"JAVA_HOMES: {tmp_path} has no bin/javac"):
         find_jdks(WorkerSettings(java_homes=str(tmp_path)))

@@ -27,6 +27,6 @@ async def test_incomplete_message_is_an_error():
         await read_piped_message(encode_message([b"field"])[:-1])
 
 
-async def test_oversized_message_is_refused_before_it_is_read():
+async def test_oversized_message_is_rejected_before_it_is_read():
     with pytest.raises(ValueError, match="the limit is"):
         await read_piped_message((MAX_MESSAGE_BYTES + 1).to_bytes(4))

@@ -15,7 +15,7 @@ from demitasse.run_worker.settings import WorkerSettings
 from dev.harness.run_requests import create_request, wrap_in_main
 from dev.harness.transcript import ReceivedEvent, Transcript
 from dev.unsandboxed_launcher import UnsandboxedLauncher
-from tests.fixtures.runner import get_jdks, requires_sandbox
+from tests.fixtures.prerequisites import get_jdks, requires_sandbox
 
 PRINT_AGENT_USE = """System.out.print(java.lang.management.ManagementFactory.getRuntimeMXBean()
     .getInputArguments().toString().contains("-javaagent"));"""
@@ -27,7 +27,13 @@ async def create_runner():
     async with AsyncExitStack() as stack:
 
         async def create_runner(launcher):
-            settings = WorkerSettings(compiler_count=1, compiler_warmup_count=1, run_pool_size=1)
+            settings = WorkerSettings(
+                compiler_count=1,
+                compiler_warmup_count=1,
+                run_pool_size=1,
+                compile_timeout_seconds=60,
+                run_timeout_seconds=60,
+            )
             jdks = JdkSet(get_jdks().newest, {"11": get_jdks().newest})
             artifacts = await asyncio.to_thread(prepare_artifacts, jdks, settings.cache_directory)
             runner = Runner(settings, launcher, jdks, artifacts)
@@ -65,7 +71,7 @@ async def test_program_past_the_cpu_limit_times_out_before_the_wall_clock_limit(
     runner = await create_runner(SandboxLauncher())
     monkeypatch.setattr(sandboxed_process, "MAX_CPU_SECONDS", 0)
 
-    result, _ = await execute_main(runner, "Thread.sleep(5000);")
+    result, _ = await execute_main(runner, "Thread.sleep(30_000);")
 
     assert result.status == "timedOut"
 
@@ -80,7 +86,7 @@ async def test_program_that_cannot_be_inspected_is_stopped(create_runner, monkey
     monkeypatch.setattr(sandboxed_process, "MAX_FAILED_CHECK_COUNT", 1)
 
     with pytest.RaisesGroup(sandboxed_process.SandboxError):
-        await execute_main(runner, "Thread.sleep(5000);")
+        await execute_main(runner, "Thread.sleep(30_000);")
 
 
 @pytest.mark.parametrize("args", ["", "unpooled"])

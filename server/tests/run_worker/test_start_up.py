@@ -7,11 +7,11 @@ from demitasse.run_worker.artifacts import prepare_artifacts
 from demitasse.run_worker.settings import WorkerSettings
 from demitasse.worker import start_worker
 from dev.worker import create_launcher
-from tests.fixtures.runner import get_jdks, requires_sandbox
+from tests.fixtures.prerequisites import get_jdks, requires_sandbox
 
 
 @pytest.mark.parametrize(("name", "value"), [("save", "3600 1"), ("appendonly", "yes")])
-async def test_production_refuses_a_redis_that_persists(private_redis, name, value):
+async def test_production_rejects_a_redis_that_persists(private_redis, name, value):
     async with create_redis_client(private_redis.url) as redis:
         await redis.config_set(name, value)
 
@@ -34,12 +34,12 @@ async def test_production_requires_the_sandbox(monkeypatch, tmp_path):
         await start_worker(WorkerSettings())
 
 
-def test_development_refuses_to_serve_a_network_without_the_sandbox():
+def test_development_rejects_the_lan_option_without_the_sandbox():
     with pytest.raises(ConfigurationError, match="--lan needs the sandbox"):
         create_launcher("darwin", serves_lan=True)
 
 
-def test_cache_directory_that_others_can_write_is_refused(tmp_path):
+def test_cache_directory_that_others_can_write_is_rejected(tmp_path):
     tmp_path.chmod(0o777)
 
     with pytest.raises(ConfigurationError, match="writable by another user"):

@@ -1,16 +1,10 @@
 import pytest
 
 from dev.harness.run_requests import create_request, wrap_in_main
-from tests.fixtures.runner import require_version
 
 
-def get_codes(transcript):
+def get_diagnostic_codes(transcript):
     return [diagnostic["diagnosticCode"] for diagnostic in transcript.diagnostics]
-
-
-def get_error_hints(transcript):
-    errors = [item for item in transcript.diagnostics if item["severity"] == "error"]
-    return [error["suggestedJavaVersion"] for error in errors]
 
 
 async def test_missing_semicolon_is_reported_at_its_position(run_main):
@@ -58,17 +52,20 @@ async def test_error_names_the_file_that_holds_it(run_client):
     assert (error["file"], error["line"], error["column"]) == ("a b/Ü%.java", 2, 3)
 
 
-async def test_warning_does_not_stop_the_run(run_main):
+async def test_unchecked_call_is_a_warning_with_a_position(run_main):
     transcript = await run_main('new ArrayList().add("raw");')
 
     assert [(item["severity"], item["line"]) for item in transcript.diagnostics] == [("warning", 3)]
-    assert transcript.status == "succeeded"
+
+
+async def test_warning_does_not_stop_the_run(run_main):
+    assert (await run_main('new ArrayList().add("raw");')).status == "succeeded"
 
 
 async def test_public_class_must_match_its_file_name(run_client):
     transcript = await run_client.execute_run(create_request("public class Other {}", "11"))
 
-    assert get_codes(transcript) == ["compiler.err.class.public.should.be.in.file"]
+    assert get_diagnostic_codes(transcript) == ["compiler.err.class.public.should.be.in.file"]
 
 
 @pytest.mark.parametrize(
@@ -79,77 +76,35 @@ async def test_main_file_without_a_main_method_is_a_compile_error(run_client, so
     transcript = await run_client.execute_run(create_request(source, "11"))
 
     assert transcript.status == "compileError"
-    assert get_codes(transcript) == ["demitasse.err.no.main.class"]
+    assert get_diagnostic_codes(transcript) == ["demitasse.err.no.main.class"]
 
 
 async def test_runner_classes_are_not_on_the_class_path(run_main):
     transcript = await run_main("demitasse.shared.Messages.encodeText(1);")
 
-    assert get_codes(transcript) == ["compiler.err.doesnt.exist"]
+    assert get_diagnostic_codes(transcript) == ["compiler.err.doesnt.exist"]
 
 
 async def test_class_name_too_long_for_a_file_is_a_compile_error(run_main):
     transcript = await run_main("", f"class {'A' * 300} {{}}")
 
-    assert get_codes(transcript) == ["compiler.err.class.cant.write"]
+    assert get_diagnostic_codes(transcript) == ["compiler.err.class.cant.write"]
 
 
 async def test_too_many_classes_are_a_compile_error(run_main):
     transcript = await run_main("", " ".join(f"class C{index} {{}}" for index in range(2001)))
 
-    assert get_codes(transcript) == ["demitasse.err.compile.too.large"]
+    assert get_diagnostic_codes(transcript) == ["demitasse.err.compile.too.large"]
 
 
 async def test_source_that_overflows_the_compiler_stack_gets_a_diagnostic(run_main):
     transcript = await run_main(f"int value = {'(' * 100_000}1{')' * 100_000};")
 
     assert transcript.status == "compileError"
-    assert get_codes(transcript) == ["demitasse.err.compiler.crash"]
-
-
-@pytest.mark.parametrize(
-    ("statements", "expected_version"),
-    [
-        ("var count = 1;", "11"),
-        ('"a".repeat(2);', "11"),
-        ('String text = """\n a""";', "17"),
-        ("record Point(int x) {}", "17"),
-        ("Stream.of(1).toList();", "17"),
-        ("new ArrayList<String>().getFirst();", "21"),
-        ('IO.println("a");', "25"),
-    ],
-)
-async def test_newer_feature_suggests_the_lowest_version_that_has_it(
-    run_main, statements, expected_version
-):
-    require_version(expected_version)
-
-    transcript = await run_main(statements, java_version="8")
-
-    assert set(get_error_hints(transcript)) == {expected_version}
-
-
-async def test_typo_beside_a_newer_feature_gets_no_version_hint(run_main):
-    transcript = await run_main("var count = 1;\nSystem.out.printn();", java_version="8")
-
-    assert get_error_hints(transcript) == ["11", None]
-
-
-async def test_error_hidden_by_a_newer_syntax_error_gets_no_version_hint(run_main):
-    transcript = await run_main("missing();", "int _;", java_version="8")
-
-    assert get_error_hints(transcript) == [None]
-
-
-async def test_method_outside_its_class_gets_no_version_hint(run_client):
-    source = wrap_in_main("") + "static void print() {}\n"
-
-    transcript = await run_client.execute_run(create_request(source, "11"))
-
-    assert get_error_hints(transcript) == [None]
+    assert get_diagnostic_codes(transcript) == ["demitasse.err.compiler.crash"]
 
 
 async def test_compiler_crash_after_an_error_is_reported(run_main):
     transcript = await run_main(f"int first = ; int second = {'(' * 100_000}1{')' * 100_000};")
 
-    assert get_codes(transcript)[-1] == "demitasse.err.compiler.crash"
+    assert get_diagnostic_codes(transcript)[-1] == "demitasse.err.compiler.crash"

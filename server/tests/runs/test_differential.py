@@ -3,11 +3,11 @@ import asyncio
 import pytest
 
 from demitasse.runs.schemas import JAVA_VERSIONS
-from dev.harness.local_server import open_local_server
 from dev.harness.plain_java import compile_project, run_project
 from dev.harness.run_client import RunClient
 from dev.harness.run_requests import create_request
-from tests.fixtures.runner import get_jdks, require_version
+from tests.fixtures.prerequisites import get_jdks, require_version
+from tests.fixtures.runner import open_running_server
 from tests.runs.differential_cases import CASES
 
 # These halve the CPU time of javac and do not affect what it produces.
@@ -23,10 +23,11 @@ PARAMETERS = [
 
 @pytest.fixture(scope="module")
 async def unpooled_client(database_url):
-    async with open_local_server(DATABASE_URL=database_url, RUN_POOL_SIZE="0") as server:
-        await asyncio.gather(server.start_api(), server.start_worker())
-        async with RunClient(server.url) as client:
-            yield client
+    async with (
+        open_running_server(database_url, RUN_POOL_SIZE="0") as server,
+        RunClient(server.url) as client,
+    ):
+        yield client
 
 
 def run_plain_java(request, main_class, directory):

@@ -21,13 +21,13 @@ async def submit_from_new_install(client):
     return await client.post("/runs", json=RUN_BODY, headers=create_auth_headers())
 
 
-async def test_run_is_refused_without_a_worker(client):
+async def test_run_is_rejected_without_a_worker(client):
     response = await client.post("/runs", json=RUN_BODY)
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
 
 
-async def test_full_queue_answers_429(client, settings, run_store):
+async def test_full_queue_returns_429(client, settings, run_store):
     settings.max_queued_run_count = 3
 
     responses = await asyncio.gather(*(client.post("/runs", json=RUN_BODY) for _ in range(5)))
@@ -37,7 +37,7 @@ async def test_full_queue_answers_429(client, settings, run_store):
     assert {response.status_code for response in responses} == {202, 429}
 
 
-async def test_install_with_too_many_unfinished_runs_is_refused(client, settings, queued_run_id):
+async def test_install_with_too_many_unfinished_runs_is_rejected(client, settings, queued_run_id):
     settings.max_unfinished_runs_per_install = 1
 
     response = await client.post("/runs", json=RUN_BODY)
@@ -52,7 +52,7 @@ async def test_finished_run_does_not_count_against_its_install(client, settings,
     assert (await client.post("/runs", json=RUN_BODY)).status_code == 202
 
 
-async def test_address_with_too_many_unfinished_runs_is_refused(client, settings, queued_run_id):
+async def test_address_with_too_many_unfinished_runs_is_rejected(client, settings, queued_run_id):
     settings.max_unfinished_runs_per_address = 1
 
     response = await submit_from_new_install(client)

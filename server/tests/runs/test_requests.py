@@ -11,7 +11,7 @@ from hypothesis import strategies as st
 from pydantic import ValidationError
 
 from demitasse.runs import schemas
-from tests.fixtures.api import create_auth_headers
+from tests.fixtures.api import JSON_HEADERS, create_auth_headers
 from tests.fixtures.run_queue import MAIN_FILE, RUN_BODY
 
 
@@ -54,9 +54,9 @@ def create_files_field(*paths, content=""):
         ({"stdin": "\ud800"}, "stdin"),
     ],
 )
-async def test_invalid_input_is_refused_with_the_name_of_its_field(client, fields, expected_field):
+async def test_invalid_input_is_rejected_with_the_name_of_its_field(client, fields, expected_field):
     response = await client.post(
-        "/runs", content=json.dumps(RUN_BODY | fields), headers={"Content-Type": "application/json"}
+        "/runs", content=json.dumps(RUN_BODY | fields), headers=JSON_HEADERS
     )
 
     assert response.status_code == 422
@@ -72,7 +72,7 @@ def test_accepted_path_stays_inside_the_project(fragments):
 
 
 @pytest.mark.parametrize(("method", "action"), [("GET", "events"), ("POST", "cancel")])
-async def test_another_install_cannot_reach_a_run(client, queued_run_id, method, action):
+async def test_another_install_cannot_access_a_run(client, queued_run_id, method, action):
     response = await client.request(
         method, f"/runs/{queued_run_id}/{action}", headers=create_auth_headers()
     )
@@ -86,7 +86,7 @@ async def test_run_id_cannot_address_another_key(client, queued_run_id):
     assert response.status_code == 404
 
 
-async def test_malformed_last_event_id_is_refused(client, queued_run_id):
+async def test_malformed_last_event_id_is_rejected(client, queued_run_id):
     response = await client.get(f"/runs/{queued_run_id}/events", headers={"Last-Event-ID": "$"})
 
     assert response.json()["message"].startswith("Last-Event-ID: ")

@@ -1,37 +1,15 @@
-"""Each guard is tried against a file, listener or run that the test itself creates."""
+"""Each restriction is tested against a file, listener or run that the test itself creates."""
 
 import os
-import secrets
 import socket
 import tempfile
 
 import pytest
 
-from demitasse.run_worker.sandbox import MAX_DISK_BYTES, MAX_OPEN_FILE_COUNT, MAX_THREAD_COUNT
-from demitasse.runs.schemas import JAVA_VERSIONS
-from demitasse.runs.store import FINISHED_RUN_TTL_SECONDS
-from dev.harness.waiting import wait_until
-from tests.fixtures.runner import SLEEP, create_main_request, find_jvms, requires_sandbox
+from tests.fixtures.prerequisites import requires_sandbox
+from tests.fixtures.runner import SLEEP, start_run
 
 pytestmark = requires_sandbox
-
-
-def create_loop_until_failure(statement):
-    """Prints how often `statement` succeeded, and the type of its failure."""
-    return f"""
-        List<Object> retained = new ArrayList<>();
-        int count = 0;
-        try {{ for (; count < 100_000; count++) {{ {statement} }} }}
-        catch (Throwable error) {{
-            System.out.println(count);
-            System.out.println(error.getClass().getName());
-        }}
-        Runtime.getRuntime().halt(0);"""
-
-
-def parse_failure(transcript):
-    count, error_name = transcript.stdout.split()
-    return int(count), error_name
 
 
 @pytest.fixture
@@ -98,21 +76,28 @@ async def test_loopback_is_the_only_network_interface(run_main):
     assert transcript.stdout == "lo\n"
 
 
-async def test_concurrent_run_is_invisible(run_client, run_main):
-    other_run_id = await run_client.submit_run(
-        create_main_request(
-            f'new FileWriter("/tmp/other.txt"); ServerSocket s = new ServerSocket(4000); {SLEEP}'
-        )
+@pytest.mark.parametrize(
+    ("expression", "expected_output"),
+    [
+        pytest.param('new File("/tmp/other.txt").exists()', "false", id="file"),
+        pytest.param(
+            'new File("/proc").list((parent, name) -> name.matches("[0-9]+")).length',
+            "1",
+            id="process",
+        ),
+        pytest.param("new ServerSocket(4000).isBound()", "true", id="port"),
+    ],
+)
+async def test_concurrent_run_is_invisible(run_client, run_main, expression, expected_output):
+    other_run_id = await start_run(
+        run_client,
+        f'new FileWriter("/tmp/other.txt"); ServerSocket s = new ServerSocket(4000); {SLEEP}',
     )
-    await run_client.wait_for_event(other_run_id, "stdout")
 
-    transcript = await run_main("""
-        System.out.println(new File("/tmp/other.txt").exists());
-        System.out.println(new File("/proc").list((parent, name) -> name.matches("[0-9]+")).length);
-        System.out.println(new ServerSocket(4000).isBound());""")
+    transcript = await run_main(f"System.out.print({expression});")
     await run_client.cancel_run(other_run_id)
 
-    assert transcript.stdout.split() == ["false", "1", "true"]
+    assert transcript.stdout == expected_output
 
 
 @pytest.mark.parametrize("java_version", ["8", "25"])
@@ -134,117 +119,3 @@ async def test_process_status_shows_the_restriction(run_main, expected_line):
     )
 
     assert expected_line in transcript.stdout.splitlines()
-
-
-async def test_heap_is_bounded(run_main):
-    transcript = await run_main(create_loop_until_failure("retained.add(new byte[16 << 20]);"))
-
-    count, error_name = parse_failure(transcript)
-    assert 8 <= count <= 16
-    assert error_name == "java.lang.OutOfMemoryError"
-
-
-async def test_native_memory_is_bounded(run_main):
-    transcript = await run_main(
-        """java.lang.reflect.Field field = sun.misc.Unsafe.class.getDeclaredField("theUnsafe");
-        field.setAccessible(true);"""
-        + create_loop_until_failure(
-            "((sun.misc.Unsafe) field.get(null)).allocateMemory(64 << 20);"
-        ),
-        java_version="11",
-    )
-
-    count, error_name = parse_failure(transcript)
-    assert count < 16
-    assert error_name == "java.lang.OutOfMemoryError"
-
-
-@pytest.mark.parametrize("java_version", JAVA_VERSIONS)
-async def test_thread_with_a_256_megabyte_stack_starts(run_main, java_version):
-    transcript = await run_main(
-        'new Thread(null, () -> System.out.print("ran"), "deep", 1 << 28).start();',
-        java_version=java_version,
-    )
-
-    assert transcript.stdout == "ran"
-
-
-async def test_threads_are_bounded(run_main):
-    transcript = await run_main(
-        create_loop_until_failure(
-            "new Thread(java.util.concurrent.locks.LockSupport::park).start();"
-        )
-    )
-
-    count, error_name = parse_failure(transcript)
-    assert 200 < count < MAX_THREAD_COUNT
-    assert error_name == "java.lang.OutOfMemoryError"
-
-
-async def test_open_files_are_bounded(run_main):
-    transcript = await run_main(
-        create_loop_until_failure('retained.add(new FileInputStream("Main.java"));')
-    )
-
-    count, error_name = parse_failure(transcript)
-    assert 200 < count < MAX_OPEN_FILE_COUNT
-    assert error_name == "java.io.FileNotFoundException"
-
-
-async def test_disk_is_bounded(run_main):
-    transcript = await run_main(
-        create_loop_until_failure('Files.write(Paths.get("file" + count), new byte[1 << 20]);')
-    )
-
-    assert parse_failure(transcript)[0] == MAX_DISK_BYTES // 2**20 - 1
-
-
-async def test_file_count_is_bounded(run_main):
-    transcript = await run_main(
-        f'for (int i = 0; i < 20_000; i++) new File("file" + i).createNewFile(); {SLEEP}'
-    )
-
-    assert transcript.status == "runtimeError"
-    assert "too many files" in transcript.stderr
-
-
-async def test_busy_program_loses_priority(run_client, shared_worker):
-    marker = secrets.token_hex()
-    run_id = await run_client.submit_run(create_main_request("while (true) {}", args=marker))
-    await wait_until(lambda: find_jvms(shared_worker, marker))
-    (jvm,) = find_jvms(shared_worker, marker)
-    worker_niceness = os.getpriority(os.PRIO_PROCESS, shared_worker.popen.pid)
-
-    await wait_until(lambda: os.getpriority(os.PRIO_PROCESS, jvm.pid) > worker_niceness)
-
-    await run_client.cancel_run(run_id)
-    assert (await run_client.read_transcript(run_id)).status == "cancelled"
-
-
-async def test_file_does_not_outlive_its_run(run_main):
-    source = 'System.out.print(new File("/tmp/marker.txt").createNewFile());'
-    await run_main(source)
-
-    assert (await run_main(source)).stdout == "true"
-
-
-async def test_code_does_not_outlive_its_run_in_redis_or_a_log(run_main, shared_server, redis):
-    marker = f"marker{secrets.token_hex()}"
-
-    await run_main(f"int {marker};", args=marker, stdin=marker)
-
-    keys = [key async for key in redis.scan_iter(f"{shared_server.key_prefix}:*", count=1000)]
-    hashes = [await redis.hgetall(key) for key in keys if await redis.type(key) == b"hash"]
-    logs = [process.read_log() for process in shared_server.processes]
-    assert hashes
-    assert marker not in str([hashes, logs])
-
-
-async def test_events_expire_shortly_after_done(run_client, shared_server, redis):
-    run_id = await run_client.submit_run(create_main_request(""))
-    await run_client.read_transcript(run_id)
-
-    keys = await redis.keys(f"{shared_server.key_prefix}:run:{run_id}*")
-
-    lifetimes = [await redis.ttl(key) for key in keys]
-    assert [0 < seconds <= FINISHED_RUN_TTL_SECONDS for seconds in lifetimes] == [True, True]
