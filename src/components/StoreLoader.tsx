@@ -8,7 +8,7 @@ import { EmptyState, LoadingState } from "../ui/EmptyState";
 type StoreLoaderProps = {
   /** Must keep its identity between renders. */
   stores: readonly LoadableStore[];
-  /** Shown until then, on a screen whose header is part of `children`. */
+  /** Shown until `stores` are loaded, on a screen whose header is part of `children`. */
   fallbackHeader?: ReactNode;
   children: ReactNode;
 };
@@ -25,7 +25,7 @@ export function StoreLoader({ stores, fallbackHeader, children }: StoreLoaderPro
     Promise.all(stores.map((store) => store.loadData())).then(
       () => setStatus("loaded"),
       (error: unknown) => {
-        console.warn("Loading stores failed", error);
+        console.warn("a store was not loaded", error);
         setStatus("failed");
       },
     );

@@ -11,6 +11,11 @@ export function Card({ children, isHighlighted, style }: CardProps): ReactElemen
   return <View style={[styles.card, isHighlighted && styles.highlighted, style]}>{children}</View>;
 }
 
+/** A card whose children reach its edges and are clipped to its corners. */
+export function FlushCard({ children }: { children: ReactNode }): ReactElement {
+  return <Card style={styles.flush}>{children}</Card>;
+}
+
 export function PressableCard({
   isHighlighted,
   style,
@@ -28,5 +33,6 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.border,
     backgroundColor: theme.colors.surface,
   },
+  flush: { padding: 0, overflow: "hidden" },
   highlighted: { borderColor: theme.colors.accentBorder, backgroundColor: theme.colors.accentSoft },
 }));

@@ -2,7 +2,7 @@ import { Children, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Card } from "./Card";
+import { FlushCard } from "./Card";
 import { SectionLabel } from "./SectionLabel";
 import { Text } from "./Text";
 
@@ -13,11 +13,11 @@ export function ListSection({ title, footer, children }: ListSectionProps): Reac
   return (
     <View style={styles.section}>
       {title !== undefined && <SectionLabel>{title}</SectionLabel>}
-      <Card style={styles.card}>
+      <FlushCard>
         {Children.map(Children.toArray(children), (row, index) => (
           <View style={index > 0 && styles.separator}>{row}</View>
         ))}
-      </Card>
+      </FlushCard>
       {footer !== undefined && (
         <Text variant="caption" color="textTertiary">
           {footer}
@@ -29,6 +29,5 @@ export function ListSection({ title, footer, children }: ListSectionProps): Reac
 
 const styles = StyleSheet.create((theme) => ({
   section: { gap: 8 },
-  card: { padding: 0, overflow: "hidden" },
   separator: { borderTopWidth: 1, borderTopColor: theme.colors.border },
 }));

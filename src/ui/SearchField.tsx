@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { StyleSheet } from "react-native-unistyles";
 
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { fonts, MIN_TOUCH_TARGET, radius } from "./theme";
+import { useThemedInputProps } from "./useThemedInputProps";
 
 type SearchFieldProps = {
   /** The placeholder and the accessibility label. */
@@ -15,7 +16,7 @@ type SearchFieldProps = {
 };
 
 export function SearchField({ label, ...props }: SearchFieldProps): ReactElement {
-  const { theme } = useUnistyles();
+  const themedInputProps = useThemedInputProps();
   return (
     <View style={styles.field}>
       <Icon name="search" size={18} color="textTertiary" />
@@ -24,12 +25,10 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactElement
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={theme.colors.textTertiary}
-        cursorColor={theme.colors.accent}
+        {...themedInputProps}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
         style={styles.input}
       />
       {props.value !== "" && (

@@ -22,6 +22,8 @@ export const typography = {
     textTransform: "uppercase",
   },
   code: { fontFamily: fonts.mono, fontSize: 13, lineHeight: 20 },
+  // 44 characters fit a card on a 390-point screen.
+  codeSmall: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 20 },
   codeLabel: { fontFamily: fonts.monoSemibold, fontSize: 12, lineHeight: 18 },
 } as const;
 

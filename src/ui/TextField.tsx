@@ -1,11 +1,12 @@
 import { BottomSheetTextInput, useBottomSheetInternal } from "@gorhom/bottom-sheet";
 import { type ReactElement, type Ref, useState } from "react";
-import { Platform, TextInput, type TextInputProps, type TextStyle, View } from "react-native";
+import { TextInput, type TextInputProps, type TextStyle, View } from "react-native";
 import { StyleSheet, useUnistyles } from "react-native-unistyles";
 
 import { Text } from "./Text";
 import { fonts, radius } from "./theme";
 import { useIosAnnouncement } from "./useIosAnnouncement";
+import { useThemedInputProps } from "./useThemedInputProps";
 
 const LITERAL_INPUT_PROPS: TextInputProps = {
   autoCapitalize: "none",
@@ -38,6 +39,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const { theme } = useUnistyles();
+  const themedInputProps = useThemedInputProps();
   const [isFocused, setIsFocused] = useState(false);
   useIosAnnouncement(error);
   const isInsideSheet = useBottomSheetInternal(true) !== null;
@@ -70,11 +72,7 @@ export function TextField({
       </Text>
       <Input
         aria-label={label}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={theme.colors.textTertiary}
-        selectionColor={Platform.OS === "android" ? theme.colors.selection : theme.colors.accent}
-        cursorColor={theme.colors.accent}
-        keyboardAppearance={theme.isDark ? "dark" : "light"}
+        {...themedInputProps}
         {...(isCode && LITERAL_INPUT_PROPS)}
         {...props}
         onFocus={(event) => {

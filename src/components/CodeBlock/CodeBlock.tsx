@@ -1,13 +1,13 @@
-import { memo, type ReactElement, type ReactNode, useMemo } from "react";
-import { ScrollView, Text as NativeText, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { highlightJava, type SyntaxRole } from "../../domain/java/highlight";
-import { Card } from "../../ui/Card";
+import { FlushCard } from "../../ui/Card";
 import { Icon, type IconName } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { MIN_TOUCH_TARGET, spacing } from "../../ui/theme";
 import { Touchable } from "../../ui/Touchable";
+import { HighlightedJava } from "../HighlightedJava";
 
 export type CodeBlockAction = {
   label: string;
@@ -21,7 +21,7 @@ type CodeBlockProps = {
   code: string;
   /** Only "java" is highlighted. */
   language?: string;
-  /** Defaults to `language`. */
+  /** Defaults to `language`. Plain text without a title or actions has no header. */
   title?: string;
   actions?: CodeBlockAction[];
   /** What the code prints. */
@@ -33,49 +33,36 @@ type CodeBlockProps = {
 export function CodeBlock({
   code,
   language = "java",
-  title = language,
+  title,
   actions = [],
   output,
   children,
 }: CodeBlockProps): ReactElement {
-  const tokens = useMemo(
-    () => (language === "java" ? highlightJava(code) : [{ text: code, role: null }]),
-    [code, language],
-  );
+  const hasHeader = title !== undefined || language !== "text" || actions.length > 0;
   return (
-    <Card style={styles.card}>
-      <View style={styles.header}>
-        <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-        <View style={styles.actions}>
-          {actions.map((action) => (
-            <HeaderAction key={action.label} {...action} />
-          ))}
+    <FlushCard>
+      {hasHeader && (
+        <View style={styles.header}>
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+            {title ?? language}
+          </Text>
+          <View style={styles.actions}>
+            {actions.map((action) => (
+              <HeaderAction key={action.label} {...action} />
+            ))}
+          </View>
         </View>
-      </View>
+      )}
       <ScrollView horizontal tabIndex={0}>
-        <Text selectable variant="code" style={[styles.code, styles.body]}>
-          {tokens.map(({ text, role }, index) =>
-            role ? <SyntaxToken key={index} text={text} syntaxRole={role} /> : text,
-          )}
+        <Text selectable variant="codeSmall" style={styles.body}>
+          {language === "java" ? <HighlightedJava code={code} /> : code}
         </Text>
       </ScrollView>
       {children}
       {output ? <CodeBlockFooter label="Output" text={output} /> : null}
-    </Card>
+    </FlushCard>
   );
 }
-
-type SyntaxTokenProps = { text: string; syntaxRole: SyntaxRole };
-
-/** Memoized, so that a streaming block renders only its new tokens. */
-const SyntaxToken = memo(function SyntaxToken({
-  text,
-  syntaxRole,
-}: SyntaxTokenProps): ReactElement {
-  return <NativeText style={styles.token(syntaxRole)}>{text}</NativeText>;
-});
 
 function HeaderAction({ label, icon, isPrimary, onPress }: CodeBlockAction): ReactElement {
   const color = isPrimary ? "accent" : "textSecondary";
@@ -96,14 +83,14 @@ export function CodeBlockFooter({ label, text, isError }: CodeBlockFooterProps):
   const trimmedText = text.trimEnd();
   return (
     <View style={[styles.footer, !trimmedText.includes("\n") && styles.singleLineFooter]}>
-      <Text variant="code" color="textTertiary" style={styles.code}>
+      <Text variant="codeSmall" color="textTertiary">
         {label}
       </Text>
       <Text
         selectable
-        variant="code"
+        variant="codeSmall"
         color={isError ? "danger" : "textPrimary"}
-        style={[styles.code, styles.footerText]}
+        style={styles.footerText}
       >
         {trimmedText}
       </Text>
@@ -112,7 +99,6 @@ export function CodeBlockFooter({ label, text, isError }: CodeBlockFooterProps):
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { padding: 0, overflow: "hidden" },
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -134,10 +120,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: spacing.insideCard / 2,
   },
   actionLabel: { flexShrink: 1 },
-  // At 12 points, 44 characters fit a 390-point screen without scrolling.
-  code: { fontSize: 12, lineHeight: 20 },
   body: { padding: spacing.insideCard },
-  token: (role: SyntaxRole) => ({ color: theme.syntax[role] }),
   footer: {
     paddingHorizontal: spacing.insideCard,
     paddingVertical: 10,

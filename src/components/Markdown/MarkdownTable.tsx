@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { Card } from "../../ui/Card";
+import { FlushCard } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 import { InlineNodes } from "./InlineNodes";
 import { getPlainText, type MarkdownNode } from "./parseMarkdown";
@@ -25,7 +25,7 @@ export function MarkdownTable({ node }: { node: MarkdownNode }): ReactElement {
   const minWidth = columns.reduce((total, column) => total + column.minWidth, 0);
 
   return (
-    <Card style={styles.card}>
+    <FlushCard>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={{ flexGrow: 1, width: minWidth }}>
         <View role="table" style={styles.table}>
           {rows.map((cells, rowIndex) => (
@@ -45,7 +45,7 @@ export function MarkdownTable({ node }: { node: MarkdownNode }): ReactElement {
           ))}
         </View>
       </ScrollView>
-    </Card>
+    </FlushCard>
   );
 }
 
@@ -63,7 +63,6 @@ function measureColumn(cells: MarkdownNode[], fontScale: number): Column {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { padding: 0, overflow: "hidden" },
   table: { flex: 1 },
   headerRow: { flexDirection: "row", backgroundColor: theme.colors.surfaceRaised },
   row: { flexDirection: "row", borderTopWidth: 1, borderTopColor: theme.colors.border },

@@ -1,7 +1,7 @@
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
-import { Platform, TextInput, useWindowDimensions, View } from "react-native";
-import { StyleSheet, useUnistyles } from "react-native-unistyles";
+import { TextInput, useWindowDimensions, View } from "react-native";
+import { StyleSheet } from "react-native-unistyles";
 
 import { MAX_QUESTION_LENGTH } from "../../domain/assistant/thread";
 import { isAnswerStreaming, stopAnswer } from "../../state/assistant/answers";
@@ -12,6 +12,7 @@ import { columnStyle } from "../../ui/layout";
 import { Text, typography } from "../../ui/Text";
 import { MIN_TOUCH_TARGET, radius, spacing } from "../../ui/theme";
 import { Touchable } from "../../ui/Touchable";
+import { useThemedInputProps } from "../../ui/useThemedInputProps";
 import { AttachmentChip, TrimWarning } from "./AttachmentChip";
 import { showAttachmentMenu } from "./attachmentMenu";
 import { submitDraft } from "./questionActions";
@@ -19,12 +20,12 @@ import { submitDraft } from "./questionActions";
 type ComposerProps = { threadId: string; bottomMargin: number };
 
 export function Composer({ threadId, bottomMargin }: ComposerProps): ReactElement {
-  const { theme } = useUnistyles();
+  const themedInputProps = useThemedInputProps();
   const { height: windowHeight } = useWindowDimensions();
   const text = useValue(() => findDraft(threadId)?.text ?? "");
   const attachment = useValue(() => findDraft(threadId)?.attachment);
   const isStreaming = useValue(() => isAnswerStreaming(threadId));
-  // maxLength would cut pasted text without a word.
+  // Not maxLength, which truncates pasted text silently.
   const excessLength = text.trim().length - MAX_QUESTION_LENGTH;
 
   return (
@@ -33,12 +34,7 @@ export function Composer({ threadId, bottomMargin }: ComposerProps): ReactElemen
         <TextInput
           aria-label="Your question"
           placeholder="Ask about Java…"
-          placeholderTextColor={theme.colors.textTertiary}
-          // Android fills a selection with this colour as it is; iOS makes it translucent.
-          selectionColor={Platform.OS === "android" ? theme.colors.selection : theme.colors.accent}
-          cursorColor={theme.colors.accent}
-          keyboardAppearance={theme.isDark ? "dark" : "light"}
-          maxFontSizeMultiplier={2}
+          {...themedInputProps}
           multiline
           value={text}
           onChangeText={(newText) => updateDraft(threadId, { text: newText })}

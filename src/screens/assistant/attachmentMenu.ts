@@ -20,7 +20,7 @@ export function showAttachmentMenu(threadId: string): void {
     ...projects.map((project): MenuAction => ({
       label: project.name,
       icon: project.kind === "quickRun" ? "flash-outline" : "folder-outline",
-      onPress: () => runAction("Could not read the project", () => showFiles(threadId, project)),
+      onPress: () => runAction("Could not read the project", () => showFileMenu(threadId, project)),
     })),
   ];
   if (actions.length > 0) showMenu("Attach code", actions);
@@ -46,7 +46,7 @@ function listActiveFileActions(threadId: string): MenuAction[] {
   ];
 }
 
-async function showFiles(threadId: string, project: Project): Promise<void> {
+async function showFileMenu(threadId: string, project: Project): Promise<void> {
   const files = await loadProjectFiles(project.id);
   showMenu(
     project.name,

@@ -11,7 +11,7 @@ import { runAction, showToast } from "../../ui/overlays/toasts";
 
 const INSERTION_OFFER_DURATION_MS = 60_000;
 
-/** Opens a whole program as a sample, which takes no project slot. */
+/** Opens a whole program as a sample, which does not count against the project limit. */
 export function openProgram(code: string): void {
   runAction("Could not open the program", async () => {
     const path = getRequiredPath(code);
@@ -40,7 +40,7 @@ export function insertCode(code: string): void {
     icon,
     onPress: () =>
       runAction("Could not open the editor", async () => {
-        await openAndInsert((await getProject()).id, code);
+        await openProjectAndInsertCode((await getProject()).id, code);
       }),
   });
   showMenu("Insert into", [
@@ -51,7 +51,7 @@ export function insertCode(code: string): void {
   ]);
 }
 
-async function openAndInsert(projectId: string, code: string): Promise<void> {
+async function openProjectAndInsertCode(projectId: string, code: string): Promise<void> {
   const requestInsertion = (): void => void insertionRequests.emit(code);
 
   router.push(`/editor/${projectId}`);

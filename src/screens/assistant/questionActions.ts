@@ -29,11 +29,11 @@ async function ensureConsent(): Promise<boolean> {
   return isGranted;
 }
 
-function sendWithConsent(send: () => Promise<void>): void {
+function sendWithConsent(sendQuestion: () => Promise<void>): void {
   Keyboard.dismiss();
   runAction("Could not send the question", async () => {
     // A user at the daily limit is not asked for consent to a question that cannot be sent.
-    if (ensureQuestionAllowed() && (await ensureConsent())) await send();
+    if (ensureQuestionAllowed() && (await ensureConsent())) await sendQuestion();
   });
 }
 

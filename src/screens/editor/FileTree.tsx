@@ -30,7 +30,7 @@ export function FileTree({ workspace, onOpenFile }: FileTreeProps): ReactElement
   const directories = useValue(() => findProject(projectId)?.directories) ?? [];
   const context = { projectId, onOpenFile };
 
-  function pressEntry(entry: TreeEntry): void {
+  function handleEntryPress(entry: TreeEntry): void {
     const file = files.find(({ path }) => path === entry.path);
     if (file) onOpenFile(file.id);
     else showEntryMenu(context, entry);
@@ -46,7 +46,7 @@ export function FileTree({ workspace, onOpenFile }: FileTreeProps): ReactElement
             <View key={entry.path} style={[styles.row, isActive && styles.activeRow]}>
               <Touchable
                 aria-label={isMainFile ? `${entry.path}, main class` : entry.path}
-                onPress={() => pressEntry(entry)}
+                onPress={() => handleEntryPress(entry)}
                 onLongPress={() => showEntryMenu(context, entry)}
                 style={styles.entry(Math.min(entry.depth, MAX_INDENT_DEPTH))}
               >

@@ -30,7 +30,7 @@ export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): Reac
 
   function wrapSnippet(): void {
     setSnippetKind("program");
-    runAction("Could not add the main method.", () => transformSnippet(workspace, wrapInMain));
+    runAction("Could not add the main method", () => transformSnippet(workspace, wrapInMain));
   }
 
   async function pasteSnippet(): Promise<void> {
@@ -56,7 +56,7 @@ export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): Reac
           label="Paste"
           icon="clipboard-outline"
           variant="secondary"
-          onPress={() => runAction("Could not read the clipboard.", pasteSnippet)}
+          onPress={() => runAction("Could not read the clipboard", pasteSnippet)}
         />
       ) : (
         <Button label="Wrap in main" variant="secondary" onPress={wrapSnippet} />

@@ -9,7 +9,7 @@ import { Button } from "../../ui/Button";
 import { IconButton } from "../../ui/IconButton";
 import { StackHeader } from "../../ui/StackHeader";
 
-const SAVE_STATUS_LABELS = { saved: "Saved", pending: "Editing", failed: "Not saved" };
+const SAVE_STATUS_LABELS = { saved: "Saved", pending: "Editing" };
 
 type WorkspaceHeaderProps = { projectId: string; onMenuPress: () => void; onRun: () => void };
 
@@ -20,15 +20,18 @@ export function WorkspaceHeader({
 }: WorkspaceHeaderProps): ReactElement {
   const name = useValue(() => findProject(projectId)?.name ?? "");
   const javaVersion = useValue(() => findProject(projectId)?.javaVersion);
-  const saveStatusLabel = SAVE_STATUS_LABELS[useValue(saveStatus$)];
+  const saveStatus = useValue(saveStatus$);
   const remainingRunCount = useRemainingRunCount();
   // The toolbar shows the version too, so the count can take its space.
   const detail =
     remainingRunCount === null
       ? `Java ${javaVersion}`
       : `${formatCount(remainingRunCount, "run")} left`;
+  // A failure is the whole subtitle, so that large text cannot truncate it.
+  const subtitle =
+    saveStatus === "failed" ? "Not saved" : `${detail} · ${SAVE_STATUS_LABELS[saveStatus]}`;
   return (
-    <StackHeader title={name} subtitle={`${detail} · ${saveStatusLabel}`}>
+    <StackHeader title={name} subtitle={subtitle}>
       <IconButton icon="ellipsis-horizontal" label="More" onPress={onMenuPress} />
       <Button label="Run" icon="play" onPress={onRun} />
     </StackHeader>

@@ -10,7 +10,7 @@ export function bookmarkActiveFile(
   selection: EditorSelection | null,
 ): void {
   if (!activeFile) return;
-  runAction("Could not add the bookmark.", async () => {
+  runAction("Could not add the bookmark", async () => {
     await addCodeBookmark({ projectId, fileId: activeFile.id, path: activeFile.path, selection });
     playLightHaptic();
     showToast("Bookmarked in your Library");

@@ -7,7 +7,7 @@ import { updateProject } from "../../state/projects/projectActions";
 import { getProject } from "../../state/projects/projectStore";
 import { playLightHaptic } from "../../ui/haptics";
 import { runAction, showToast } from "../../ui/overlays/toasts";
-import { showMainClassMenu } from "./fileCommands";
+import { showMainClassMenu } from "./mainClassCommands";
 import type { RunControls } from "./useRunControls";
 import type { WorkspaceState } from "./useWorkspace";
 
@@ -63,7 +63,7 @@ export function createConsoleActions(
       editorRef.current?.focus();
     },
     onApplyFix: (fix) =>
-      runAction("Could not apply the fix.", async () => {
+      runAction("Could not apply the fix", async () => {
         const { message, undoFix } = await applyFix(workspace, fix);
         playLightHaptic();
         showToast(message, { action: { label: "Undo", onPress: undoFix } });

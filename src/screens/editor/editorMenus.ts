@@ -46,19 +46,19 @@ function listProjectActions(workspace: WorkspaceState): MenuAction[] {
     label: "Rename project",
     icon: "pencil-outline",
     onPress: () =>
-      runAction("Could not rename the project.", () =>
+      runAction("Could not rename the project", () =>
         promptToRenameProject(getProject(workspace.projectId)),
       ),
   };
   const saveAction: MenuAction = {
     label: "Save as project",
     icon: "folder-outline",
-    onPress: () => runAction("Could not save the project.", () => saveAsProject(workspace)),
+    onPress: () => runAction("Could not save the project", () => saveAsProject(workspace)),
   };
   const clearAction: MenuAction = {
     label: "Clear code",
     icon: "trash-outline",
-    onPress: () => runAction("Could not clear the code.", () => clearSnippet(workspace)),
+    onPress: () => runAction("Could not clear the code", () => clearSnippet(workspace)),
   };
   const noteAction: MenuAction = {
     label: "Add note",
@@ -76,9 +76,7 @@ function listProjectActions(workspace: WorkspaceState): MenuAction[] {
     label: "Restore original",
     icon: "refresh",
     onPress: () =>
-      runAction("Could not restore the sample.", () =>
-        confirmAndRestoreSample(workspace.projectId),
-      ),
+      runAction("Could not restore the sample", () => confirmAndRestoreSample(workspace.projectId)),
   };
   return canRestoreSample(workspace.projectId) ? [saveAction, restoreAction] : [saveAction];
 }

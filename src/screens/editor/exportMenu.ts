@@ -9,7 +9,7 @@ import type { WorkspaceState } from "./useWorkspace";
 export function showExportMenu({ projectId, kind, files, activeFile }: WorkspaceState): void {
   if (!activeFile) return;
   const shareActiveFile = (): void =>
-    runAction("Could not export the file.", () => shareSourceFile(projectId, activeFile.id));
+    runAction("Could not export the file", () => shareSourceFile(projectId, activeFile.id));
   if (kind === "quickRun") {
     matchQuickRunFileName(projectId);
     return shareActiveFile();
@@ -25,7 +25,7 @@ export function showExportMenu({ projectId, kind, files, activeFile }: Workspace
       label: "Whole project",
       subtitle: `A zip of ${formatCount(files.length, "file")}`,
       icon: "archive-outline",
-      onPress: () => runAction("Could not export the project.", () => shareProjectZip(projectId)),
+      onPress: () => runAction("Could not export the project", () => shareProjectZip(projectId)),
     },
   ]);
 }

@@ -1,7 +1,6 @@
 import { validateEntryPath } from "../../domain/entryPath";
 import { isPathWithin, type TreeEntry } from "../../domain/fileTree";
 import { formatCount } from "../../domain/formatCount";
-import { isLaunchable } from "../../domain/java/mainMethod";
 import { validateNewFileName } from "../../domain/newFileContent";
 import { MAX_PROJECT_FILE_COUNT } from "../../domain/project";
 import {
@@ -11,7 +10,6 @@ import {
   getTreeEntries,
   moveEntry,
 } from "../../state/projects/fileActions";
-import { updateProject } from "../../state/projects/projectActions";
 import { getLoadedFiles, getProject } from "../../state/projects/projectStore";
 import {
   confirmAction,
@@ -20,10 +18,8 @@ import {
   showAlert,
   showMenu,
 } from "../../ui/overlays/dialogs";
-import { runAction, showToast } from "../../ui/overlays/toasts";
-
-const MAIN_METHOD_HELP =
-  "A program starts in a class with this method:\n\npublic static void main(String[] args)";
+import { runAction } from "../../ui/overlays/toasts";
+import { setMainFile } from "./mainClassCommands";
 
 export type FileCommandContext = { projectId: string; onOpenFile: (fileId: string) => void };
 
@@ -40,7 +36,7 @@ export function promptToAddFile(
   { projectId, onOpenFile }: FileCommandContext,
   directory = "",
 ): void {
-  runAction("Could not add the file.", async () => {
+  runAction("Could not add the file", async () => {
     if (getLoadedFiles(projectId).length >= MAX_PROJECT_FILE_COUNT) {
       return showAlert(
         "This project is full",
@@ -64,7 +60,7 @@ export function promptToAddFile(
 }
 
 export function promptToAddDirectory({ projectId }: FileCommandContext, directory = ""): void {
-  runAction("Could not add the folder.", async () => {
+  runAction("Could not add the folder", async () => {
     const name = await promptForText({
       title: directory === "" ? "Add folder" : `Add folder to ${directory}`,
       label: "Folder name",
@@ -113,31 +109,6 @@ async function confirmAndDeleteEntry(projectId: string, entry: TreeEntry): Promi
   if (isConfirmed) await deleteEntry(projectId, entry.path);
 }
 
-function setMainFile(projectId: string, path: string): void {
-  if (!isLaunchable(getLoadedFiles(projectId), path))
-    return void showAlert(`${path} has no main method`, MAIN_METHOD_HELP);
-  updateProject(projectId, { mainFile: path });
-  showToast(`Run now starts ${path}`);
-}
-
-/** Offers the files that have a main method, and calls `onChosen` once one is set. */
-export function showMainClassMenu(projectId: string, onChosen: () => void): void {
-  const files = getLoadedFiles(projectId);
-  const candidates = files.filter(({ path }) => isLaunchable(files, path));
-  if (candidates.length === 0) return void showAlert("No main method yet", MAIN_METHOD_HELP);
-  showMenu(
-    "Set the main class",
-    candidates.map(({ path }) => ({
-      label: path,
-      icon: "play-circle-outline",
-      onPress() {
-        updateProject(projectId, { mainFile: path });
-        onChosen();
-      },
-    })),
-  );
-}
-
 function listKindActions(context: FileCommandContext, { kind, path }: TreeEntry): MenuAction[] {
   if (kind === "directory") {
     return [
@@ -171,14 +142,14 @@ export function showEntryMenu(context: FileCommandContext, entry: TreeEntry): vo
       label: "Rename or move",
       icon: "pencil-outline",
       onPress: () =>
-        runAction(`Could not rename ${entry.name}.`, () => promptToRenameEntry(projectId, entry)),
+        runAction(`Could not rename ${entry.name}`, () => promptToRenameEntry(projectId, entry)),
     },
     {
       label: "Delete",
       icon: "trash-outline",
       isDestructive: true,
       onPress: () =>
-        runAction(`Could not delete ${entry.name}.`, () => confirmAndDeleteEntry(projectId, entry)),
+        runAction(`Could not delete ${entry.name}`, () => confirmAndDeleteEntry(projectId, entry)),
     },
   ]);
 }

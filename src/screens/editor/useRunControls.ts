@@ -38,7 +38,7 @@ export function useRunControls(workspace: WorkspaceState): RunControls {
   const [hasDeclinedInput, setHasDeclinedInput] = useState(false);
 
   function runProject(shouldOfferInput: boolean): void {
-    runAction("Could not start the run.", async () => {
+    runAction("Could not start the run", async () => {
       editorRef.current?.blur();
       await editorRef.current?.flush();
       await wrapBareStatements(workspace);

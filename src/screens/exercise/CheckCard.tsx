@@ -50,17 +50,19 @@ export function CheckCard({ check, checkNumber, result }: CheckCardProps): React
         )}
       </View>
       {check.call !== null && (
-        <Text selectable variant="code" color="textSecondary" style={styles.code}>
+        <Text selectable variant="codeSmall" color="textSecondary">
           {`${check.setup}\n${check.call}`.trim()}
         </Text>
       )}
-      {check.stdin !== "" && <Value label="Input" text={check.stdin.trimEnd()} />}
+      {check.stdin !== "" && <LabelledValue label="Input" text={check.stdin.trimEnd()} />}
       <View style={isStacked ? styles.stacked : styles.sideBySide}>
-        <Value label="Expected" text={expected} isColumn={!isStacked} />
-        {status && <Value label="Actual" text={actual} tone={status.tone} isColumn={!isStacked} />}
+        <LabelledValue label="Expected" text={expected} isColumn={!isStacked} />
+        {status && (
+          <LabelledValue label="Actual" text={actual} tone={status.tone} isColumn={!isStacked} />
+        )}
       </View>
-      {stdout !== "" && !isOutputCompared && <Value label="Printed" text={stdout} />}
-      {stderr !== "" && <Value label="Error output" text={stderr} />}
+      {stdout !== "" && !isOutputCompared && <LabelledValue label="Printed" text={stdout} />}
+      {stderr !== "" && <LabelledValue label="Error output" text={stderr} />}
     </Card>
   );
 }
@@ -70,9 +72,14 @@ function getStatus({ execution, isPassed }: CheckResult): (typeof STATUSES)[keyo
   return isPassed ? STATUSES.passed : STATUSES.failed;
 }
 
-type ValueProps = { label: string; text: string; tone?: Tone; isColumn?: boolean };
+type LabelledValueProps = { label: string; text: string; tone?: Tone; isColumn?: boolean };
 
-function Value({ label, text, tone = "neutral", isColumn }: ValueProps): ReactElement {
+function LabelledValue({
+  label,
+  text,
+  tone = "neutral",
+  isColumn,
+}: LabelledValueProps): ReactElement {
   return (
     <View role="group" aria-label={label} style={[styles.value(tone), isColumn && styles.fill]}>
       <Text variant="caption" color="textSecondary">
@@ -80,10 +87,9 @@ function Value({ label, text, tone = "neutral", isColumn }: ValueProps): ReactEl
       </Text>
       <Text
         selectable
-        variant="code"
+        variant="codeSmall"
         color={text === "" ? "textSecondary" : "textPrimary"}
         numberOfLines={MAX_VISIBLE_LINE_COUNT}
-        style={styles.code}
       >
         {text === "" ? "(nothing)" : text}
       </Text>
@@ -97,7 +103,6 @@ const styles = StyleSheet.create((theme) => ({
   fill: { flex: 1 },
   sideBySide: { flexDirection: "row", gap: 8 },
   stacked: { gap: 8 },
-  code: { fontSize: 12, lineHeight: 18 },
   value: (tone: Tone) => ({
     paddingHorizontal: 10,
     paddingVertical: 8,

@@ -8,7 +8,7 @@ import { runAction } from "../../ui/overlays/toasts";
 
 export function pickImport(navigation: "push" | "replace"): void {
   if (!ensureProjectAllowed(listProjects().length)) return;
-  runAction("Could not open that file.", async () => {
+  runAction("Could not open that file", async () => {
     const files = await getServices().fileTransfer.pickFiles();
     if (files.length === 0) return;
     router[navigation]({

@@ -63,14 +63,14 @@ function LessonBody({ lesson }: { lesson: Lesson }): ReactElement {
         {lesson.title}
       </Text>
       {splitLessonBody(lesson).map((block, index) => (
-        <Block key={index} block={block} />
+        <LessonBlockView key={index} block={block} />
       ))}
       <LessonFooter lesson={lesson} />
     </ScreenScrollView>
   );
 }
 
-function Block({ block }: { block: LessonBlock }): ReactElement {
+function LessonBlockView({ block }: { block: LessonBlock }): ReactElement {
   switch (block.kind) {
     case "text":
       return <Markdown source={block.markdown} />;

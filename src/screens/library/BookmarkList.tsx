@@ -67,7 +67,7 @@ export function BookmarkList({ query, onClearQuery }: BookmarkListProps): ReactE
                 label={`Remove bookmark ${bookmark.label}`}
                 variant="plain"
                 color="accent"
-                onPress={() => removeWithUndo(bookmark)}
+                onPress={() => removeBookmarkWithUndo(bookmark)}
               />
             }
           />
@@ -95,11 +95,11 @@ function describeTarget(bookmark: Bookmark): { origin?: string; body?: string | 
   return { origin: question?.topic, body: question?.sample?.code };
 }
 
-function removeWithUndo(bookmark: Bookmark): void {
-  const undo = (): void =>
+function removeBookmarkWithUndo(bookmark: Bookmark): void {
+  const restoreBookmark = (): void =>
     runAction("Could not restore the bookmark", () => saveBookmark(bookmark));
   runAction("Could not remove the bookmark", async () => {
     await removeBookmark(bookmark.id);
-    showToast("Bookmark removed", { action: { label: "Undo", onPress: undo } });
+    showToast("Bookmark removed", { action: { label: "Undo", onPress: restoreBookmark } });
   });
 }

@@ -7,7 +7,8 @@ import { ListRow } from "../../ui/ListRow";
 import { ListSection } from "../../ui/ListSection";
 import { runAction } from "../../ui/overlays/toasts";
 import { openNoteLink } from "./libraryNavigation";
-import { getLinkLabel, LINK_ICONS, showLinkMenu } from "./noteLinks";
+import { showLinkMenu } from "./noteLinkMenu";
+import { getLinkLabel, LINK_ICONS } from "./noteLinks";
 
 type NoteLinkRowProps = { link: NoteLink; onChange: (link: NoteLink) => void };
 

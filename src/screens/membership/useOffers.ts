@@ -12,7 +12,7 @@ async function loadOffers(): Promise<PlanOffer[]> {
   try {
     return await getServices().billing.getOffers();
   } catch (error) {
-    console.warn("getOffers failed", error);
+    console.warn("billing.getOffers() rejected", error);
     return [];
   }
 }

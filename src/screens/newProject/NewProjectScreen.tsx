@@ -54,7 +54,7 @@ export function NewProjectScreen(): ReactElement {
     if (nameError !== null) return nameInputRef.current?.focus();
     if (!ensureProjectAllowed(listProjects().length)) return;
     setIsCreating(true);
-    runAction("Could not create the project.", () =>
+    runAction("Could not create the project", () =>
       createFromTemplate(name.trim(), javaVersion, template)
         .then(({ id }) =>
           router.replace({ pathname: "/editor/[projectId]", params: { projectId: id } }),

@@ -24,7 +24,7 @@ export function openNewProject(): void {
 }
 
 export function openQuickRunEditor(): void {
-  runAction("Could not open Quick run.", async () => openEditor((await openQuickRun()).id));
+  runAction("Could not open Quick run", async () => openEditor((await openQuickRun()).id));
 }
 
 export async function promptToRenameProject(project: Project): Promise<void> {
@@ -41,7 +41,7 @@ export async function promptToRenameProject(project: Project): Promise<void> {
   if (name !== null && name !== project.name) updateProject(project.id, { name });
 }
 
-async function duplicateWithinLimit(project: Project): Promise<void> {
+async function duplicateProjectIfAllowed(project: Project): Promise<void> {
   if (!ensureProjectAllowed(listProjects().length)) return;
   const copy = await duplicateProject(project.id);
   showToast(`Created “${copy.name}”`);
@@ -63,25 +63,25 @@ export function showProjectMenu(project: Project): void {
       label: "Rename",
       icon: "pencil-outline",
       onPress: () =>
-        runAction("Could not rename the project.", () => promptToRenameProject(project)),
+        runAction("Could not rename the project", () => promptToRenameProject(project)),
     },
     {
       label: "Duplicate",
       icon: "copy-outline",
       onPress: () =>
-        runAction("Could not duplicate the project.", () => duplicateWithinLimit(project)),
+        runAction("Could not duplicate the project", () => duplicateProjectIfAllowed(project)),
     },
     {
       label: "Export as zip",
       icon: "share-outline",
-      onPress: () => runAction("Could not export the project.", () => shareProjectZip(project.id)),
+      onPress: () => runAction("Could not export the project", () => shareProjectZip(project.id)),
     },
     {
       label: "Delete",
       icon: "trash-outline",
       isDestructive: true,
       onPress: () =>
-        runAction("Could not delete the project.", () => confirmAndDeleteProject(project)),
+        runAction("Could not delete the project", () => confirmAndDeleteProject(project)),
     },
   ]);
 }

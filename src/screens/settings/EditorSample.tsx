@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { ScrollView, Text as NativeText, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { highlightJava, type SyntaxRole } from "../../domain/java/highlight";
+import { HighlightedJava } from "../../components/HighlightedJava";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 
@@ -17,11 +17,7 @@ type EditorSampleProps = { fontSize: number; isWordWrapEnabled: boolean };
 export function EditorSample({ fontSize, isWordWrapEnabled }: EditorSampleProps): ReactElement {
   const code = (
     <Text variant="code" allowFontScaling={false} style={styles.code(fontSize)}>
-      {highlightJava(SAMPLE_SOURCE).map(({ text, role }, index) => (
-        <NativeText key={index} style={role && styles.token(role)}>
-          {text}
-        </NativeText>
-      ))}
+      <HighlightedJava code={SAMPLE_SOURCE} />
     </Text>
   );
   return (
@@ -39,7 +35,6 @@ export function EditorSample({ fontSize, isWordWrapEnabled }: EditorSampleProps)
 
 const styles = StyleSheet.create((theme) => ({
   sample: { backgroundColor: theme.colors.background },
-  token: (role: SyntaxRole) => ({ color: theme.syntax[role] }),
   code: (fontSize: number) => ({
     fontSize,
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),

@@ -16,7 +16,7 @@ type CodeScannerProps = {
 };
 
 function openSettings(): void {
-  runAction("Settings could not be opened.", () => Linking.openSettings());
+  runAction("Could not open Settings", () => Linking.openSettings());
 }
 
 export function CodeScanner({ onScan, onTypeInstead }: CodeScannerProps): ReactElement {
@@ -26,13 +26,13 @@ export function CodeScanner({ onScan, onTypeInstead }: CodeScannerProps): ReactE
   // The user may have granted access in the system settings.
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state === "active") runAction("The camera could not be checked.", refreshPermission);
+      if (state === "active") runAction("Could not check camera access", refreshPermission);
     });
     return () => subscription.remove();
   }, [refreshPermission]);
 
-  function askForCamera(): void {
-    runAction("The camera could not be opened.", requestPermission);
+  function requestCameraAccess(): void {
+    runAction("Could not open the camera", requestPermission);
   }
 
   if (!permission) return <LoadingState />;
@@ -59,7 +59,7 @@ export function CodeScanner({ onScan, onTypeInstead }: CodeScannerProps): ReactE
           title="Scan the QR code"
           message="Demitasse uses the camera only to read your sync code."
         >
-          <Button label="Use camera" icon="camera" onPress={askForCamera} />
+          <Button label="Use camera" icon="camera" onPress={requestCameraAccess} />
         </EmptyState>
       </Card>
     );
@@ -74,7 +74,7 @@ export function CodeScanner({ onScan, onTypeInstead }: CodeScannerProps): ReactE
           message="Allow Demitasse to use the camera, or type the code instead."
         >
           {permission.canAskAgain ? (
-            <Button label="Allow camera" onPress={askForCamera} />
+            <Button label="Allow camera" onPress={requestCameraAccess} />
           ) : (
             <Button label="Open settings" onPress={openSettings} />
           )}

@@ -23,7 +23,7 @@ import { FileComparison } from "./FileComparison";
 import { VersionCard } from "./VersionCard";
 
 const FILES_PER_PAGE = 5;
-const FAILURE_MESSAGE = "Your choice could not be saved. Try again.";
+const FAILURE_MESSAGE = "Could not save your choice. Try again.";
 
 function chooseOneVersion(conflict: Conflict, letter: "A" | "B"): void {
   runAction(FAILURE_MESSAGE, async () => {
@@ -76,7 +76,7 @@ function ConflictComparison({ conflict }: { conflict: Conflict }): ReactElement 
   const [visibleFileCount, setVisibleFileCount] = useState(FILES_PER_PAGE);
 
   useEffect(() => {
-    runAction("The files could not be read. Go back and try again.", () =>
+    runAction("Could not read the files. Go back and try again.", () =>
       Promise.all([loadProjectFiles(project.id), loadProjectFiles(copy.id)]),
     );
   }, [project.id, copy.id]);

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native-unistyles";
 
 import type { FileDifference } from "../../domain/sync/conflicts";
 import { createLineDiff, type DiffLine } from "../../domain/sync/lineDiff";
-import { Card } from "../../ui/Card";
+import { FlushCard } from "../../ui/Card";
 import { Text } from "../../ui/Text";
 import { type ColorRole, spacing } from "../../ui/theme";
 
@@ -21,7 +21,7 @@ export function FileComparison({ path, content, copyContent }: FileDifference): 
     [content, copyContent],
   );
   return (
-    <Card style={styles.card}>
+    <FlushCard>
       <View style={styles.header}>
         <Text variant="codeLabel" style={styles.path}>
           {path}
@@ -44,7 +44,7 @@ export function FileComparison({ path, content, copyContent }: FileDifference): 
           ))}
         </View>
       ))}
-    </Card>
+    </FlushCard>
   );
 }
 
@@ -57,22 +57,17 @@ function ComparedLine({ side, lineNumber, text }: DiffLine): ReactElement {
       <Text variant="codeLabel" color={content} style={styles.letter}>
         {letter}
       </Text>
-      <Text variant="code" color="textTertiary" style={[styles.code, styles.lineNumber]}>
+      <Text variant="codeSmall" color="textTertiary" style={styles.lineNumber}>
         {lineNumber}
       </Text>
       {/* Separate, so that a wrapped line continues under its first word. */}
-      <Text
-        variant="code"
-        numberOfLines={1}
-        ellipsizeMode="clip"
-        style={[styles.code, styles.indentation]}
-      >
+      <Text variant="codeSmall" numberOfLines={1} ellipsizeMode="clip" style={styles.indentation}>
         {indentation.replaceAll("\t", "  ").replaceAll(" ", "\u00A0")}
       </Text>
       <Text
-        variant="code"
+        variant="codeSmall"
         color={side === "both" ? "textSecondary" : "textPrimary"}
-        style={[styles.code, styles.text]}
+        style={styles.text}
       >
         {code}
       </Text>
@@ -81,7 +76,6 @@ function ComparedLine({ side, lineNumber, text }: DiffLine): ReactElement {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  card: { padding: 0, overflow: "hidden" },
   header: {
     flexDirection: "row",
     alignItems: "center",
@@ -98,7 +92,6 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors[fill],
   }),
   letter: { minWidth: 8, lineHeight: 20 },
-  code: { fontSize: 12 },
   lineNumber: { minWidth: 22, marginRight: 8, textAlign: "right" },
   indentation: { maxWidth: "35%" },
   text: { flex: 1 },

@@ -23,7 +23,7 @@ const INPUT_METHODS = [
 ] as const;
 
 function submitCode(text: string, onInvalid: (error: PairingCodeError) => void): void {
-  runAction("This device could not join. Try again.", async () => {
+  runAction("Could not join. Try again.", async () => {
     const error = await joinSync(text);
     if (error) return onInvalid(error);
     playLightHaptic();

@@ -7,9 +7,9 @@ import { requestSync } from "../../state/sync/syncActions";
 import { syncActivity$ } from "../../state/sync/syncRunner";
 import { Button } from "../../ui/Button";
 import { Card } from "../../ui/Card";
-import { Icon } from "../../ui/Icon";
+import { IconTile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
-import { type ColorRole, radius, spacing } from "../../ui/theme";
+import { spacing } from "../../ui/theme";
 import { TONE_COLORS } from "../../ui/tones";
 import { useSyncStatus } from "./useSyncStatus";
 
@@ -20,9 +20,7 @@ export function SyncStatusCard(): ReactElement {
   return (
     <Card style={styles.card}>
       <View role="status" aria-live="polite" style={styles.summary}>
-        <View style={styles.tile(fill)}>
-          <Icon name={icon} size={24} color={content} />
-        </View>
+        <IconTile name={icon} size={48} fill={fill} color={content} />
         <View style={styles.texts}>
           <Text variant="rowTitle">{title}</Text>
           <Text variant="caption" color="textSecondary">
@@ -42,17 +40,8 @@ export function SyncStatusCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   card: { gap: spacing.insideCard },
   summary: { flexDirection: "row", alignItems: "center", gap: 12 },
-  tile: (fill: ColorRole) => ({
-    width: 48,
-    height: 48,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.control,
-    borderCurve: "continuous",
-    backgroundColor: theme.colors[fill],
-  }),
   texts: { flex: 1, gap: 2 },
-}));
+});

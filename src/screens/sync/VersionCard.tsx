@@ -9,8 +9,8 @@ import type { Project, SourceFile } from "../../domain/project";
 import { useCurrentTime } from "../../state/useCurrentTime";
 import { PressableCard } from "../../ui/Card";
 import { Icon } from "../../ui/Icon";
+import { Tile } from "../../ui/IconTile";
 import { Text } from "../../ui/Text";
-import { type ColorRole, radius } from "../../ui/theme";
 import { SIDE_MARKERS } from "./FileComparison";
 
 type VersionCardProps = { side: "original" | "copy"; project: Project; files: SourceFile[] };
@@ -32,11 +32,11 @@ export function VersionCard({ side, project, files }: VersionCardProps): ReactEl
         router.push({ pathname: "/editor/[projectId]", params: { projectId: project.id } })
       }
     >
-      <View style={styles.tile(fill)}>
+      <Tile fill={fill}>
         <Text variant="rowTitle" color={content} maxFontSizeMultiplier={1.4}>
           {letter}
         </Text>
-      </View>
+      </Tile>
       <View style={styles.texts}>
         <Text variant="rowTitle">{project.name}</Text>
         <Text variant="caption" color="textSecondary">
@@ -48,16 +48,7 @@ export function VersionCard({ side, project, files }: VersionCardProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", gap: 12 },
-  tile: (fill: ColorRole) => ({
-    width: 36,
-    height: 36,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.control,
-    borderCurve: "continuous",
-    backgroundColor: theme.colors[fill],
-  }),
   texts: { flex: 1, gap: 2 },
-}));
+});

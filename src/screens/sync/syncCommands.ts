@@ -9,14 +9,14 @@ export function openConflict(copyId: string): void {
 }
 
 export function turnOnAndShowCode(): void {
-  runAction("Sync could not be turned on. Try again.", async () => {
+  runAction("Could not turn sync on. Try again.", async () => {
     await enableSync();
     router.push("/sync/pair");
   });
 }
 
 export function confirmTurnOff(): void {
-  runAction("Sync could not be turned off. Try again.", async () => {
+  runAction("Could not turn sync off. Try again.", async () => {
     const isConfirmed = await confirmAction({
       title: "Turn off sync?",
       message:
