@@ -12,12 +12,18 @@ import {
   stubNextAnswer,
   waitForAnswer,
 } from "./support/assistant";
+import {
+  chooseMenuItem,
+  confirmDialog,
+  getButton,
+  getDialog,
+  submitPrompt,
+} from "./support/controls";
 import { payWithTestCard, seedUsage } from "./support/membership";
-import { chooseMenuItem, getButton, getDialog, submitPrompt } from "./support/projects";
 
 const QUESTION = "How does recursion work?";
 
-/** Uses up the install's quota on the server, without the app's own count seeing it. */
+/** Exhausts the install's quota on the server without changing the app's own count. */
 async function exhaustServerQuota(page) {
   const requestPromise = page.waitForRequest(ASSISTANT_URL);
   await sendFirstQuestion(page, QUESTION);
@@ -80,9 +86,10 @@ test("declining consent sends nothing and keeps the draft", async ({ page }) => 
 
 test("withdrawn consent is asked for again", async ({ page }) => {
   await sendFirstQuestion(page, QUESTION);
+  await waitForAnswer(page);
   await page.goto("/settings");
-
   await getButton(page, "Withdraw consent").click();
+  await expect(getButton(page, "Withdraw consent")).toBeHidden();
   await openNewThread(page);
   await sendQuestion(page, QUESTION);
 
@@ -135,7 +142,7 @@ test("a question over the length limit cannot be sent", async ({ page }) => {
   await expect(getButton(page, "Send")).toBeDisabled();
 });
 
-test("a report omits the answer unless its box is ticked", async ({ page }) => {
+test("a report omits the answer unless its checkbox is checked", async ({ page }) => {
   await stubNextAnswer(page, "A method calls itself.");
   await sendFirstQuestion(page, QUESTION);
   await getButton(page, "Report answer").click();
@@ -151,7 +158,7 @@ test("a report omits the answer unless its box is ticked", async ({ page }) => {
   await expect(page.getByText("Report sent")).toBeVisible();
 });
 
-test("a report includes the answer once its box is ticked", async ({ page }) => {
+test("a report includes the answer once its checkbox is checked", async ({ page }) => {
   await stubNextAnswer(page, "A method calls itself.");
   await sendFirstQuestion(page, QUESTION);
   await getButton(page, "Report answer").click();
@@ -179,7 +186,7 @@ test("a thread can be deleted", async ({ page }) => {
 
   await getButton(page, "Options for Long thread").click();
   await chooseMenuItem(page, "Delete");
-  await getButton(page, "Cancel").locator("..").getByRole("button", { name: "Delete" }).click();
+  await confirmDialog(page, "Delete");
 
   await expect(page.getByText("No conversations yet")).toBeVisible();
 });
@@ -189,19 +196,27 @@ test("Settings clears the history", async ({ page }) => {
   await page.getByRole("tab", { name: "Settings" }).click();
 
   await getButton(page, "Clear assistant history").click();
-  await getButton(page, "Clear").click();
+  await confirmDialog(page, "Clear");
   await expect(page.getByText("Assistant history cleared")).toBeVisible();
 
   await page.goto("/assistant");
   await expect(page.getByText("No conversations yet")).toBeVisible();
 });
 
-test("a thread of 500 messages opens at its end and mounts only nearby rows", async ({ page }) => {
+test("a thread of 500 messages opens at its end", async ({ page }) => {
   await seedThread(page, 500);
 
   await page.getByText("Long thread").click();
 
   await expect(page.getByText("Question 498")).toBeInViewport();
+});
+
+test("a thread of 500 messages mounts only the rows near the viewport", async ({ page }) => {
+  await seedThread(page, 500);
+
+  await page.getByText("Long thread").click();
+
+  await expect(page.getByText("Question 498")).toBeVisible();
   expect(await page.getByText(/^Question \d+$/).count()).toBeLessThan(20);
 });
 

@@ -9,11 +9,10 @@ import {
   stubNextAnswer,
   waitForAnswer,
 } from "./support/assistant";
+import { chooseMenuItem, getButton } from "./support/controls";
 import {
-  chooseMenuItem,
   createMainSource,
   createProject,
-  getButton,
   getCodeArea,
   getConsole,
   runProject,

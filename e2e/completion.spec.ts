@@ -1,13 +1,8 @@
 import { expect, test } from "@playwright/test";
 
+import { getButton } from "./support/controls";
 import { expectCode, getCompletions, openCode } from "./support/editor";
-import {
-  addFile,
-  createMainSource,
-  getButton,
-  getCodeArea,
-  getEditorFrame,
-} from "./support/projects";
+import { addFile, createMainSource, getCodeArea, getEditorFrame } from "./support/projects";
 
 const STRING_LIST = "java.util.List<String> names = null;";
 
@@ -97,7 +92,9 @@ test("one undo removes an accepted class and its import", async ({ page }) => {
   await expectCode(page, createMainSource("Sca"));
 });
 
-test("sout expands, and typing through its end doubles nothing", async ({ page }) => {
+test("sout expands, and typing its closing characters does not duplicate them", async ({
+  page,
+}) => {
   await openCode(page, createMainSource("‸"));
   await page.keyboard.type("sout");
   await expect(getCompletions(page).first()).toContainText("sout");

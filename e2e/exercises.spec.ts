@@ -1,14 +1,8 @@
 import { expect, test } from "@playwright/test";
 
 import { findExercise } from "../src/state/content";
-import {
-  checkClampAttempt,
-  clickButton,
-  expectHeading,
-  METHOD_EXERCISE,
-  selectOption,
-  writeAttempt,
-} from "./support/learn";
+import { confirmDialog, expectHeading, getButton, selectOption } from "./support/controls";
+import { checkClampAttempt, METHOD_EXERCISE, writeAttempt } from "./support/learn";
 import { getCodeArea } from "./support/projects";
 
 const EXERCISE_URL = `/exercise/${METHOD_EXERCISE.id}`;
@@ -40,7 +34,7 @@ test("what a method prints is shown with its check and does not fail it", async 
   await expect(getValues(page, "Printed").nth(1)).toContainText("got 15");
 });
 
-test("an endless loop fails its check and keeps the earlier results", async ({ page }) => {
+test("an infinite loop fails its check and keeps the earlier results", async ({ page }) => {
   await checkClampAttempt(page, 'while (value > high) System.out.println("again"); return value;');
 
   await expect(getValues(page, "Actual")).toHaveText([
@@ -67,7 +61,7 @@ test("a static Scanner reads each check's own input", async ({ page }) => {
   await page.goto(`/exercise/${id}`);
 
   await writeAttempt(page, source);
-  await clickButton(page, "Check");
+  await getButton(page, "Check").click();
 
   await expect(page.getByText(`${checks.length} of ${checks.length} checks passed`)).toBeVisible();
 });
@@ -76,7 +70,7 @@ test("the fix for a compile error checks the attempt again", async ({ page }) =>
   await checkClampAttempt(page, "return value");
   await expectHeading(page, "This doesn't compile yet");
 
-  await clickButton(page, /^(Add|Insert) /);
+  await getButton(page, /^(Add|Insert) /).click();
 
   await expectHeading(page, "2 of 4 checks passed");
 });
@@ -85,28 +79,35 @@ test("a renamed method is explained without pointing into the checks", async ({ 
   await page.goto(EXERCISE_URL);
   await writeAttempt(page, METHOD_EXERCISE.solution.replace("clamp", "limit"));
 
-  await clickButton(page, "Check");
+  await getButton(page, "Check").click();
 
   await expect(page.getByText("The checks can't call your code")).toBeVisible();
 });
 
-test("a solved exercise stays solved and keeps its attempt after a restart", async ({ page }) => {
-  await checkClampAttempt(page, CORRECT_STATEMENT);
-  await expect(page.getByText("Solved · Java")).toBeVisible();
+test.describe("after a restart, a solved exercise", () => {
+  test.beforeEach(async ({ page }) => {
+    await checkClampAttempt(page, CORRECT_STATEMENT);
+    await expect(page.getByText("Solved · Java")).toBeVisible();
+    await page.reload();
+  });
 
-  await page.reload();
-  await selectOption(page, "Code");
+  test("is still solved", async ({ page }) => {
+    await expect(page.getByText("Solved · Java")).toBeVisible();
+  });
 
-  await expect(page.getByText("Solved · Java")).toBeVisible();
-  await expect(getCodeArea(page)).toContainText("Math.max");
+  test("keeps its attempt", async ({ page }) => {
+    await selectOption(page, "Code");
+
+    await expect(getCodeArea(page)).toContainText("Math.max");
+  });
 });
 
 test("Reset restores the starter", async ({ page }) => {
   await page.goto(EXERCISE_URL);
   await writeAttempt(page, "class Other {}");
 
-  await clickButton(page, "Reset code");
-  await clickButton(page, "Reset");
+  await getButton(page, "Reset code").click();
+  await confirmDialog(page, "Reset");
 
   await expect(getCodeArea(page)).toHaveText(METHOD_EXERCISE.starter.replaceAll("\n", ""));
 });
@@ -114,7 +115,7 @@ test("Reset restores the starter", async ({ page }) => {
 test("hints appear one at a time", async ({ page }) => {
   await page.goto(EXERCISE_URL);
 
-  await clickButton(page, "Show a hint");
+  await getButton(page, "Show a hint").click();
 
   await expect(page.getByRole("heading", { name: /^Hint/ })).toHaveText(["Hint 1 of 2"]);
 });
@@ -122,8 +123,8 @@ test("hints appear one at a time", async ({ page }) => {
 test("the solution appears on request", async ({ page }) => {
   await page.goto(EXERCISE_URL);
 
-  await clickButton(page, "Show solution");
-  await clickButton(page, "Show");
+  await getButton(page, "Show solution").click();
+  await confirmDialog(page, "Show");
 
   await expect(page.getByText("One solution")).toBeVisible();
 });
@@ -133,7 +134,7 @@ test("Check needs a connection", async ({ page, context }) => {
   await writeAttempt(page, METHOD_EXERCISE.solution);
   await context.setOffline(true);
 
-  await clickButton(page, "Check");
+  await getButton(page, "Check").click();
 
   await expect(page.getByText("Needs a connection")).toBeVisible();
 });
@@ -142,10 +143,10 @@ test("a solved exercise leads on to the next lesson", async ({ page }) => {
   await page.goto(`/lesson/${METHOD_EXERCISE.lessonId}`);
   await page.getByRole("button", { name: METHOD_EXERCISE.title }).click();
   await writeAttempt(page, METHOD_EXERCISE.solution);
-  await clickButton(page, "Check");
+  await getButton(page, "Check").click();
   await expect(page.getByText("Solved · Java")).toBeVisible();
 
-  await clickButton(page, "Next: Arrays");
+  await getButton(page, "Next: Arrays").click();
 
   await expectHeading(page, "Arrays");
 });

@@ -1,18 +1,21 @@
 import { expect, test } from "@playwright/test";
 
 import {
-  addFile,
   chooseMenuItem,
   closeSheet,
+  confirmDialog,
+  getButton,
+  submitPrompt,
+} from "./support/controls";
+import {
+  addFile,
   createMainSource,
   createProject,
-  getButton,
   getCodeArea,
   getConsole,
   getEditorFrame,
   runProject,
   setCode,
-  submitPrompt,
 } from "./support/projects";
 
 const OTHER_MAIN =
@@ -96,7 +99,7 @@ test("shows the main file after the open file is deleted", async ({ page }) => {
   await addFile(page, "Item.java");
 
   await chooseEntryAction(page, "Item.java", "Delete");
-  await getButton(page, "Delete").click();
+  await confirmDialog(page, "Delete");
 
   await expect(getCodeArea(page)).toContainText("Hello, World!");
 });

@@ -1,21 +1,22 @@
 import { expect, test } from "@playwright/test";
 
-import { clickButton, expectHeading, LESSON, openLesson } from "./support/learn";
-import { chooseMenuItem, getButton, setCode, getCodeArea } from "./support/projects";
+import { chooseMenuItem, confirmDialog, expectHeading, getButton } from "./support/controls";
+import { LESSON, openLesson } from "./support/learn";
+import { setCode, getCodeArea } from "./support/projects";
 
 test("Learn continues with the lesson after the finished one", async ({ page }) => {
   await page.goto("/learn");
   await page.getByRole("button", { name: "Start here" }).click();
 
-  await clickButton(page, /^Next: /);
-  await clickButton(page, "Back");
+  await getButton(page, /^Next: /).click();
+  await getButton(page, "Back").click();
 
   await expect(page.getByRole("button", { name: "Continue" })).toContainText("lesson 2");
 });
 
 test("a category's progress survives a restart", async ({ page }) => {
   await openLesson(page);
-  await clickButton(page, "Mark as done");
+  await getButton(page, "Mark as done").click();
   await expect(page.getByRole("button", { name: "Mark as not done" })).toBeVisible();
 
   await page.goto("/learn");
@@ -29,7 +30,7 @@ test("lessons open offline", async ({ page, context }) => {
   await context.setOffline(true);
 
   await page.getByRole("tab", { name: "Learn" }).click();
-  await clickButton(page, /^Basics/);
+  await getButton(page, /^Basics/).click();
   await page.getByRole("button", { name: `1 ${LESSON.title}` }).click();
 
   await expectHeading(page, "More than one statement");
@@ -50,7 +51,7 @@ test("an edited sample can be restored", async ({ page }) => {
 
   await getButton(page, "More").click();
   await chooseMenuItem(page, "Restore original");
-  await getButton(page, "Restore").click();
+  await confirmDialog(page, "Restore");
 
   await expect(getCodeArea(page)).toContainText("One espresso");
 });
@@ -67,7 +68,7 @@ test("search finds a lesson by its text", async ({ page }) => {
 test("a link to an unknown lesson leads back to the course", async ({ page }) => {
   await page.goto("/lesson/no-such-lesson");
 
-  await clickButton(page, "Browse the course");
+  await getButton(page, "Browse the course").click();
 
   await expectHeading(page, "Tutorials");
 });

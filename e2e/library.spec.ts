@@ -1,16 +1,8 @@
 import { expect, test } from "@playwright/test";
 
-import {
-  bookmarkCurrentScreen,
-  clickButton,
-  createNote,
-  expectHeading,
-  fillNote,
-  LESSON,
-  openLesson,
-  saveNote,
-  selectOption,
-} from "./support/learn";
+import { confirmDialog, expectHeading, getButton, selectOption } from "./support/controls";
+import { LESSON, openLesson } from "./support/learn";
+import { bookmarkCurrentScreen, createNote, fillNote, saveNote } from "./support/library";
 import { createProject, getCodeArea, getEditorFrame } from "./support/projects";
 
 test("acceptance 10: a lesson's bookmark and note appear in Library, and deleting the note removes only the note", async ({
@@ -18,19 +10,19 @@ test("acceptance 10: a lesson's bookmark and note appear in Library, and deletin
 }) => {
   await openLesson(page);
   await bookmarkCurrentScreen(page);
-  await clickButton(page, "Add note");
+  await getButton(page, "Add note").click();
   await fillNote(page, "Printing", "Remember the semicolon.");
   await saveNote(page);
 
-  await clickButton(page, "Back");
+  await getButton(page, "Back").click();
   await page.getByRole("tab", { name: "Library" }).click();
   const bookmark = page.getByRole("button", { name: `Lesson · Basics ${LESSON.title}` });
   await expect(bookmark).toBeVisible();
   await selectOption(page, "Notes");
   await page.getByRole("button", { name: `${LESSON.title} Printing` }).click();
 
-  await clickButton(page, "Delete note");
-  await clickButton(page, "Delete");
+  await getButton(page, "Delete note").click();
+  await confirmDialog(page, "Delete");
   await expectHeading(page, "No notes yet");
   await selectOption(page, "Bookmarks");
   await expect(bookmark).toBeVisible();
@@ -60,21 +52,21 @@ test("Undo restores a removed bookmark", async ({ page }) => {
   await openLesson(page);
   await bookmarkCurrentScreen(page);
   await page.goto("/library");
-  await clickButton(page, `Remove bookmark ${LESSON.title}`);
+  await getButton(page, `Remove bookmark ${LESSON.title}`).click();
   await expectHeading(page, "No bookmarks yet");
 
-  await clickButton(page, "Undo");
+  await getButton(page, "Undo").click();
 
   await expectHeading(page, "1 bookmark");
 });
 
 test("a draft survives leaving the screen", async ({ page }) => {
   await openLesson(page);
-  await clickButton(page, "Add note");
+  await getButton(page, "Add note").click();
   await fillNote(page, "", "Half a thought");
-  await clickButton(page, "Back");
+  await getButton(page, "Back").click();
 
-  await clickButton(page, "Add note");
+  await getButton(page, "Add note").click();
 
   await expect(page.getByRole("textbox", { name: "Note", exact: true })).toHaveValue(
     "Half a thought",
@@ -88,8 +80,8 @@ test("discarding changes restores the saved note", async ({ page }) => {
   await selectOption(page, "Write");
   await fillNote(page, "Maps", "Changed text");
 
-  await clickButton(page, "Discard changes");
-  await clickButton(page, "Discard");
+  await getButton(page, "Discard changes").click();
+  await confirmDialog(page, "Discard");
 
   await expect(page.getByRole("textbox", { name: "Note", exact: true })).toHaveValue("Saved text");
 });
@@ -108,7 +100,7 @@ test("an edited note shows its new title in the list", async ({ page }) => {
 
 test("a linked note without a title is named after its link", async ({ page }) => {
   await openLesson(page);
-  await clickButton(page, "Add note");
+  await getButton(page, "Add note").click();
   await fillNote(page, "", "Remember the semicolon.");
 
   await saveNote(page);
@@ -120,16 +112,16 @@ test("a linked note without a title is named after its link", async ({ page }) =
 
 test("an unlinked note without a title is not saved", async ({ page }) => {
   await page.goto("/library");
-  await clickButton(page, "New note");
+  await getButton(page, "New note").click();
 
-  await clickButton(page, "Save");
+  await getButton(page, "Save").click();
 
   await expect(page.getByText("Give the note a title.")).toBeVisible();
 });
 
 test("the preview renders Markdown", async ({ page }) => {
   await page.goto("/library");
-  await clickButton(page, "New note");
+  await getButton(page, "New note").click();
   await fillNote(page, "Maps", "## Counting");
 
   await selectOption(page, "Preview");
@@ -139,13 +131,13 @@ test("the preview renders Markdown", async ({ page }) => {
 
 test("a note can be linked to a lesson, which it then opens", async ({ page }) => {
   await page.goto("/library");
-  await clickButton(page, "New note");
+  await getButton(page, "New note").click();
   for (const name of ["Link a lesson, project or file", "A lesson", "Basics", LESSON.title]) {
-    await clickButton(page, name);
+    await getButton(page, name).click();
   }
   await expect(page.getByRole("dialog")).toHaveCount(0);
 
-  await clickButton(page, LESSON.title);
+  await getButton(page, LESSON.title).click();
 
   await expect(page).toHaveURL(`/lesson/${LESSON.id}`);
 });
@@ -164,7 +156,7 @@ test("searching notes matches their text", async ({ page }) => {
 test("a selection bookmark opens its file at that line", async ({ page }) => {
   await createProject(page);
   await getCodeArea(page).getByText("println").dblclick();
-  await clickButton(page, "Bookmark selection");
+  await getButton(page, "Bookmark selection").click();
   await expect(page.getByText("Bookmarked in your Library")).toBeVisible();
   await page.goto("/library");
 
@@ -176,18 +168,18 @@ test("a selection bookmark opens its file at that line", async ({ page }) => {
 test("a note can be linked to a file, which it then opens", async ({ page }) => {
   await createProject(page);
   await page.goto("/library");
-  await clickButton(page, "New note");
+  await getButton(page, "New note").click();
   for (const name of [
     "Link a lesson, project or file",
     "A project or file",
     "Hello",
     "Main.java",
   ]) {
-    await clickButton(page, name);
+    await getButton(page, name).click();
   }
   await expect(page.getByRole("dialog")).toHaveCount(0);
 
-  await clickButton(page, "Main.java in Hello");
+  await getButton(page, "Main.java in Hello").click();
 
   await expect(getCodeArea(page)).toContainText("Hello, World!");
 });

@@ -1,10 +1,10 @@
 import { expect, test } from "@playwright/test";
 
+import { getButton } from "./support/controls";
 import { payWithTestCard, seedUsage } from "./support/membership";
 import {
   createMainSource,
   createProject,
-  getButton,
   getCodeArea,
   getConsole,
   getProjectCard,

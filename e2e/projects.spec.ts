@@ -1,14 +1,7 @@
 import { expect, test } from "@playwright/test";
 
-import {
-  chooseMenuItem,
-  createProject,
-  getButton,
-  getCodeArea,
-  getProjectCard,
-  setCode,
-  submitPrompt,
-} from "./support/projects";
+import { chooseMenuItem, confirmDialog, getButton, submitPrompt } from "./support/controls";
+import { createProject, getCodeArea, getProjectCard, setCode } from "./support/projects";
 
 test("acceptance 01: a fresh install offers Create and Quick run, with no sign-in", async ({
   page,
@@ -77,7 +70,7 @@ test.describe("the project menu", () => {
 
   test("deletes a project after confirmation", async ({ page }) => {
     await chooseMenuItem(page, "Delete");
-    await getButton(page, "Delete").click();
+    await confirmDialog(page, "Delete");
 
     await expect(getButton(page, "Create project")).toBeVisible();
   });

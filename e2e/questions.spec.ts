@@ -1,20 +1,15 @@
 import { expect, test } from "@playwright/test";
 
 import { getQuestions } from "../src/state/content";
-import {
-  clickButton,
-  expectHeading,
-  finishReviewSession,
-  markQuestion,
-  selectOption,
-} from "./support/learn";
+import { expectHeading, getButton, selectOption } from "./support/controls";
+import { finishReviewSession, markQuestion } from "./support/learn";
 
 test("a sample's result stays hidden until the answer is revealed", async ({ page }) => {
   await page.goto("/question/boxing-cache");
   await expectHeading(page, /What does this print/);
   await expect(page.getByText("Output")).toBeHidden();
 
-  await clickButton(page, "Show answer");
+  await getButton(page, "Show answer").click();
 
   await expect(page.getByText("Output")).toBeVisible();
 });
@@ -27,7 +22,7 @@ for (const [choice, expectedVerdict] of [
     await page.goto("/question/boxing-cache");
 
     await selectOption(page, choice);
-    await clickButton(page, "Check answer");
+    await getButton(page, "Check answer").click();
 
     await expectHeading(page, expectedVerdict);
   });
@@ -38,23 +33,23 @@ test("the filter narrows the questions by topic and difficulty", async ({ page }
     ({ topic, difficulty }) => topic === "Autoboxing" && difficulty === "easy",
   ).length;
   await page.goto("/questions");
-  await clickButton(page, "Filter");
+  await getButton(page, "Filter").click();
 
   await selectOption(page, "Easy");
   await selectOption(page, "Autoboxing");
-  await clickButton(page, `Apply (${expectedCount} questions)`);
-  await clickButton(page, "Start practice");
+  await getButton(page, `Apply (${expectedCount} questions)`).click();
+  await getButton(page, "Start practice").click();
 
   await expect(page.getByText(`1 of ${expectedCount}`, { exact: true })).toBeVisible();
 });
 
 test("marks count towards their topic", async ({ page }) => {
   await page.goto("/questions");
-  await clickButton(page, /^Autoboxing/);
+  await getButton(page, /^Autoboxing/).click();
 
   await markQuestion(page, "Known");
   await markQuestion(page, "Review");
-  await clickButton(page, "Back");
+  await getButton(page, "Back").click();
 
   await expect(
     page.getByRole("button", { name: /^Autoboxing, 1 of \d+ known · 1 to review/ }),

@@ -1,17 +1,14 @@
 import { expect, test } from "@playwright/test";
 
+import { chooseMenuItem, getButton, getDialog, submitPrompt } from "./support/controls";
 import {
-  chooseMenuItem,
   createMainSource,
-  getButton,
   getCodeArea,
   getConsole,
-  getDialog,
   getProjectCard,
   openQuickRun,
   runProject,
   setCode,
-  submitPrompt,
 } from "./support/projects";
 
 const ECHO_SOURCE = createMainSource(

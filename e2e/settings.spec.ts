@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 
 import { version } from "../package.json";
+import { selectOption } from "./support/controls";
 
 test.beforeEach(({ page }) => page.goto("/settings"));
 
@@ -37,7 +38,8 @@ test("a licence opens with its full text", async ({ page }) => {
 });
 
 test("a new project starts with the default Java version", async ({ page }) => {
-  await page.getByRole("radio", { name: "Java 11" }).click();
+  await selectOption(page, "Java 11");
+  await expect(page.getByRole("radio", { name: "Java 11" })).toBeChecked();
 
   await page.goto("/new-project");
 

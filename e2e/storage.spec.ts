@@ -1,6 +1,7 @@
 import { expect, test } from "@playwright/test";
 
-import { createProject, getButton, getCodeArea, waitUntilSaved } from "./support/projects";
+import { getButton } from "./support/controls";
+import { createProject, getCodeArea, waitUntilSaved } from "./support/projects";
 import { failReadsAtStartUp, failWrites, removeStorageFault } from "./support/storage";
 
 test("an edit made on a full disk is saved with the next one", async ({ page }) => {

@@ -1,14 +1,8 @@
 import { expect, type Page, test as base } from "@playwright/test";
 
 import { seedProjects } from "../scripts/support/seedProjects";
-import {
-  chooseMenuItem,
-  createMainSource,
-  getButton,
-  getCodeArea,
-  getProjectCard,
-  setCode,
-} from "./support/projects";
+import { chooseMenuItem, confirmDialog, getButton } from "./support/controls";
+import { createMainSource, getCodeArea, getProjectCard, setCode } from "./support/projects";
 import {
   blockSync,
   joinSync,
@@ -64,10 +58,6 @@ function recordSyncRequests(page: Page) {
   return requests;
 }
 
-async function confirmDialog(page: Page, label: string) {
-  await page.getByRole("dialog").getByRole("button", { name: label, exact: true }).click();
-}
-
 test("sync is off by default and makes no request", async ({ phone }) => {
   const requests = recordSyncRequests(phone);
   await editLab(phone, "int edited;");
@@ -104,6 +94,9 @@ test("an upload holds no name, path or code", async ({ phone }) => {
 
 test("an unchanged sync costs one request", async ({ phone }) => {
   await turnOnSync(phone);
+  // The Sync screen starts another sync in an effect when it regains focus.
+  await phone.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await waitForStatus(phone, "Up to date");
   const requests = recordSyncRequests(phone);
   await Promise.all([
     phone.waitForResponse(SYNC_URL_PATTERN),

@@ -2,8 +2,15 @@ import { expect, test } from "@playwright/test";
 import JSZip from "jszip";
 
 import { createZipBytes, MAIN_SOURCE } from "../src/domain/transfer/testing/zipFixture";
+import { getButton } from "./support/controls";
 import { createGradeBook } from "./support/gradeBook";
-import { getButton, getCodeArea, getConsole, runProject, waitUntilSaved } from "./support/projects";
+import {
+  getCodeArea,
+  getConsole,
+  hideKeyboard,
+  runProject,
+  waitUntilSaved,
+} from "./support/projects";
 import { exportFromEditor, pickImportFile } from "./support/transfer";
 
 async function readSources(zipBytes) {
@@ -34,7 +41,7 @@ test("keeps the BOM and CRLF of an imported file through an edit", async ({ page
   await getCodeArea(page).focus();
   await page.keyboard.press("ControlOrMeta+End");
   await page.keyboard.type("// é\n");
-  await getButton(page, "Hide keyboard").click();
+  await hideKeyboard(page);
   await waitUntilSaved(page);
 
   const { bytes } = await exportFromEditor(page, "This file");

@@ -1,15 +1,15 @@
 import { expect, test } from "@playwright/test";
 
+import { chooseMenuItem, getButton } from "./support/controls";
 import { createNumberedLines, expectCode, openCode } from "./support/editor";
 import {
   addFile,
-  chooseMenuItem,
   createMainSource,
   createProject,
-  getButton,
   getCodeArea,
   getConsole,
   getEditorFrame,
+  hideKeyboard,
   runProject,
   setCode,
   waitUntilSaved,
@@ -209,6 +209,7 @@ test("an IME composition is saved once", async ({ page }) => {
   }
   await session.send("Input.insertText", { text: "日本" });
   await expectCode(page, "// 日本");
+  await hideKeyboard(page);
   await waitUntilSaved(page);
   await page.reload();
   await expectCode(page, "// 日本");

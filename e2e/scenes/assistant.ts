@@ -11,7 +11,8 @@ import {
   stubNextAnswer,
   waitForAnswer,
 } from "../support/assistant";
-import { createMainSource, createProject, getButton, setCode } from "../support/projects";
+import { getButton } from "../support/controls";
+import { createMainSource, createProject, setCode } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
 const EQUALS_QUESTION = "Why is my password check always false?";

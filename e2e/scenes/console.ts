@@ -1,7 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
 import { getConsoleButton, INFINITE_LOOP, runSource, waitForChip } from "../support/console";
-import { createMainSource, getButton, getConsole } from "../support/projects";
+import { getButton } from "../support/controls";
+import { createMainSource, getConsole } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
 const REPORT_SOURCE = createMainSource(
@@ -58,14 +59,14 @@ function createScene(
   };
 }
 
-function answerRunsWith(status: number): SceneOptions {
+function stubRunStatus(status: number): SceneOptions {
   return {
     beforeRun: (page) => page.route("**/runs", (route) => route.fulfill({ status, json: {} })),
   };
 }
 
 /** Answers with an event stream that never arrives, so the run stays in its first phase. */
-function withholdEvents(page: Page) {
+function stallEventStream(page: Page) {
   return page.route("**/events", () => {});
 }
 
@@ -85,7 +86,7 @@ async function expandSheet(page: Page) {
 const WAITING_SOURCE = createMainSource('System.out.println("Counting…");', INFINITE_LOOP);
 
 export const scenes: Scene[] = [
-  createScene("queued", REPORT_SOURCE, "Waiting for the server", { beforeRun: withholdEvents }),
+  createScene("queued", REPORT_SOURCE, "Waiting for the server", { beforeRun: stallEventStream }),
   createScene("running", WAITING_SOURCE, "Counting…"),
   createScene("succeeded", REPORT_SOURCE, "Exit code 0"),
   createScene("no-output", createMainSource("int total = 0;"), "Nothing was printed"),
@@ -123,6 +124,6 @@ export const scenes: Scene[] = [
   createScene("connection-lost", REPORT_SOURCE, "The connection was lost", {
     beforeRun: (page) => page.route("**/events", (route) => route.abort()),
   }),
-  createScene("busy", REPORT_SOURCE, "The server is busy", answerRunsWith(429)),
-  createScene("server-error", REPORT_SOURCE, "could not run this", answerRunsWith(503)),
+  createScene("busy", REPORT_SOURCE, "The server is busy", stubRunStatus(429)),
+  createScene("server-error", REPORT_SOURCE, "could not run this", stubRunStatus(503)),
 ];

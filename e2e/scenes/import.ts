@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { createZipBytes, MAIN_SOURCE } from "../../src/domain/transfer/testing/zipFixture";
-import { createProject, getButton, getDialog } from "../support/projects";
+import { getButton, getDialog } from "../support/controls";
+import { createProject } from "../support/projects";
 import type { Scene } from "../support/scenes";
 import { pickImportFile } from "../support/transfer";
 

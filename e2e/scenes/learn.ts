@@ -1,18 +1,16 @@
 import { expect, type Page } from "@playwright/test";
 
 import { getLessons } from "../../src/state/content";
+import { expectHeading, getButton, selectOption } from "../support/controls";
 import {
-  bookmarkCurrentScreen,
   checkClampAttempt,
-  clickButton,
-  expectHeading,
   finishReviewSession,
   markQuestion,
   METHOD_EXERCISE,
   openLesson,
-  selectOption,
   writeAttempt,
 } from "../support/learn";
+import { bookmarkCurrentScreen } from "../support/library";
 import { getCodeArea } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
@@ -50,8 +48,9 @@ function createSearchScene(name: string, query: string, heading: string | RegExp
 async function finishThreeLessons(page: Page): Promise<void> {
   await page.goto("/learn");
   await page.getByRole("button", { name: "Start here" }).click();
-  for (const lesson of getLessons().slice(1, 4)) await clickButton(page, `Next: ${lesson.title}`);
-  await clickButton(page, "Back");
+  for (const lesson of getLessons().slice(1, 4))
+    await getButton(page, `Next: ${lesson.title}`).click();
+  await getButton(page, "Back").click();
   await expect(page.getByRole("button", { name: /^Basics, 3 of/ })).toBeVisible();
 }
 
@@ -62,7 +61,7 @@ export const scenes: Scene[] = [
     name: "category",
     async open(page) {
       await finishThreeLessons(page);
-      await clickButton(page, /^Basics/);
+      await getButton(page, /^Basics/).click();
       await expectHeading(page, "Basics");
     },
   },
@@ -96,7 +95,7 @@ export const scenes: Scene[] = [
     name: "exercise-task",
     async open(page) {
       await page.goto(`/exercise/${METHOD_EXERCISE.id}`);
-      await clickButton(page, "Show a hint");
+      await getButton(page, "Show a hint").click();
       await expectHeading(page, /^Hint 1/);
     },
   },
@@ -124,7 +123,7 @@ export const scenes: Scene[] = [
     async open(page) {
       await page.goto(`/exercise/${METHOD_EXERCISE.id}`);
       await page.route("**/runs", (route) => route.abort());
-      await clickButton(page, "Check");
+      await getButton(page, "Check").click();
       await expect(page.getByText("Needs a connection")).toBeVisible();
     },
   },
@@ -132,9 +131,9 @@ export const scenes: Scene[] = [
     name: "question-bank",
     async open(page) {
       await page.goto("/questions");
-      await clickButton(page, "Start practice");
+      await getButton(page, "Start practice").click();
       for (const mark of ["Known", "Known", "Review"] as const) await markQuestion(page, mark);
-      await clickButton(page, "Back");
+      await getButton(page, "Back").click();
       await expect(page.getByRole("button", { name: "Review session" })).toBeVisible();
     },
   },
@@ -142,17 +141,18 @@ export const scenes: Scene[] = [
     name: "question-filter",
     async open(page) {
       await page.goto("/questions");
-      await clickButton(page, "Filter");
+      await getButton(page, "Filter").click();
       await selectOption(page, "Hard");
+      await expect(page.getByRole("radio", { name: "Hard" })).toBeChecked();
     },
   },
   {
     name: "question-no-matches",
     async open(page) {
       await page.goto("/questions");
-      await clickButton(page, "Filter");
+      await getButton(page, "Filter").click();
       await selectOption(page, "Known");
-      await clickButton(page, "Close");
+      await getButton(page, "Close").click();
       await expect(page.getByRole("dialog")).toHaveCount(0);
     },
   },
@@ -168,7 +168,7 @@ export const scenes: Scene[] = [
     async open(page) {
       await page.goto("/question/boxing-cache");
       await selectOption(page, "true, then true");
-      await clickButton(page, "Check answer");
+      await getButton(page, "Check answer").click();
       await expect(page.getByRole("heading", { name: "Not quite" })).toBeInViewport();
     },
   },
@@ -176,7 +176,7 @@ export const scenes: Scene[] = [
     name: "question-open-ended",
     async open(page) {
       await page.goto("/question/wrapper-or-primitive");
-      await clickButton(page, "Show answer");
+      await getButton(page, "Show answer").click();
       await expectHeading(page, "Answer");
     },
   },

@@ -1,15 +1,8 @@
 import { expect, type Page } from "@playwright/test";
 
-import {
-  bookmarkCurrentScreen,
-  clickButton,
-  createNote,
-  expectHeading,
-  fillNote,
-  openLesson,
-  saveNote,
-  selectOption,
-} from "../support/learn";
+import { expectHeading, getButton, selectOption } from "../support/controls";
+import { openLesson } from "../support/learn";
+import { bookmarkCurrentScreen, createNote, fillNote, saveNote } from "../support/library";
 import type { Scene } from "../support/scenes";
 
 const NOTE_TITLE = "print or println";
@@ -21,7 +14,7 @@ const NOTE_BODY = [
 
 async function writeLessonNote(page: Page): Promise<void> {
   await openLesson(page);
-  await clickButton(page, "Add note");
+  await getButton(page, "Add note").click();
   await fillNote(page, NOTE_TITLE, NOTE_BODY);
 }
 
@@ -34,9 +27,9 @@ async function openNoteList(page: Page): Promise<void> {
     "Things to revise before the exam on Thursday, starting with generics and wildcards",
     "Producer extends, consumer super. Go through the questions I marked for review.",
   );
-  await clickButton(page, "New note");
+  await getButton(page, "New note").click();
   await fillNote(page, "", "Ask why 0.1 + 0.2 is not 0.3");
-  await clickButton(page, "Back");
+  await getButton(page, "Back").click();
   await expectHeading(page, "3 notes");
   await expect(page.getByText("Note saved")).toBeHidden();
 }
@@ -82,8 +75,8 @@ export const scenes: Scene[] = [
     name: "note-invalid-title",
     async open(page) {
       await page.goto("/library");
-      await clickButton(page, "New note");
-      await clickButton(page, "Save");
+      await getButton(page, "New note").click();
+      await getButton(page, "Save").click();
       await expect(page.getByText("Give the note a title.")).toBeVisible();
     },
   },

@@ -1,16 +1,8 @@
 import { expect } from "@playwright/test";
 
+import { chooseMenuItem, getButton, getDialog, submitPrompt } from "../support/controls";
 import { createGradeBook } from "../support/gradeBook";
-import {
-  chooseMenuItem,
-  createProject,
-  getButton,
-  getConsole,
-  getDialog,
-  getProjectCard,
-  runProject,
-  submitPrompt,
-} from "../support/projects";
+import { createProject, getConsole, getProjectCard, runProject } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
 async function openProjectMenu(page) {

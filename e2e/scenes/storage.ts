@@ -2,7 +2,8 @@ import { expect, type Page } from "@playwright/test";
 
 import { openProjectList, writePreviewFiles } from "../../scripts/support/previewRecords";
 import { seedProjects } from "../../scripts/support/seedProjects";
-import { createProject, getButton, getCodeArea } from "../support/projects";
+import { getButton } from "../support/controls";
+import { createProject, getCodeArea } from "../support/projects";
 import type { Scene } from "../support/scenes";
 import { failReads, failWrites } from "../support/storage";
 

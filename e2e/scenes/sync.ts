@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
 import { seedProjects } from "../../scripts/support/seedProjects";
-import { getButton, getCodeArea } from "../support/projects";
+import { getButton } from "../support/controls";
+import { getCodeArea } from "../support/projects";
 import type { Scene } from "../support/scenes";
 import { blockSync, submitPairingCode, SYNC_URL_PATTERN, turnOnSync } from "../support/sync";
 

@@ -1,7 +1,8 @@
 import { expect } from "@playwright/test";
 
+import { getButton } from "../support/controls";
 import { getCompletions, openCode } from "../support/editor";
-import { getButton, getEditorFrame, runProject } from "../support/projects";
+import { getEditorFrame, runProject } from "../support/projects";
 import type { Scene } from "../support/scenes";
 
 function createSource(loopBody: string) {

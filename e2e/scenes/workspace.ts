@@ -1,11 +1,10 @@
 import { expect } from "@playwright/test";
 
+import { getButton, getDialog } from "../support/controls";
 import { createGradeBook } from "../support/gradeBook";
 import {
   createProject,
-  getButton,
   getCodeArea,
-  getDialog,
   openQuickRun,
   runProject,
   setCode,

@@ -1,7 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 
 import { PREVIEW_API_URL } from "../../scripts/support/preview";
-import { getButton } from "./projects";
+import { getButton } from "./controls";
 
 export const ASSISTANT_URL = `${PREVIEW_API_URL}/assistant`;
 

@@ -1,12 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function getDialog(page: Page, name: string | RegExp) {
-  return page.getByRole("dialog", { name, exact: true });
-}
+import { closeSheet, getButton, submitPrompt } from "./controls";
 
 export function getEditorFrame(page: Page) {
   return page.locator('iframe[title="Code editor"]:visible').contentFrame();
@@ -53,8 +47,10 @@ export async function openQuickRun(page: Page) {
   await expect(getCodeArea(page)).toBeVisible();
 }
 
-async function hideKeyboard(page: Page) {
+/** The editor reports its blur after its edits, so the app has every edit once the toolbar is gone. */
+export async function hideKeyboard(page: Page) {
   await getButton(page, "Hide keyboard").click();
+  await expect(getButton(page, "Hide keyboard")).toBeHidden();
 }
 
 export async function waitUntilSaved(page: Page) {
@@ -78,22 +74,6 @@ export async function setCode(page: Page, code: string) {
 
 export async function runProject(page: Page) {
   await getButton(page, "Run").first().click();
-}
-
-export async function chooseMenuItem(page: Page, label: string) {
-  const item = page.getByRole("dialog").getByText(label, { exact: true }).last();
-  await item.click();
-}
-
-export async function submitPrompt(page: Page, value: string) {
-  const field = page.getByRole("dialog").getByRole("textbox");
-  await field.fill(value);
-  await field.press("Enter");
-}
-
-export async function closeSheet(page: Page, title: string) {
-  await getDialog(page, title).getByRole("button", { name: "Close" }).click();
-  await expect(getDialog(page, title)).toBeHidden();
 }
 
 /** Shows the file tree: a sheet on a phone, a pane that is already open on a tablet. */

@@ -1,6 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
-import { getButton } from "./projects";
+import { getButton } from "./controls";
 
 export const SYNC_URL_PATTERN = /\/sync\/[0-9a-f]{64}/;
 

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import type { Page } from "@playwright/test";
 
-import { chooseMenuItem, getButton } from "./projects";
+import { chooseMenuItem, getButton } from "./controls";
 
 /** Loads the Projects tab and picks one file to import. */
 export async function pickImportFile(page: Page, name: string, buffer: Buffer) {
