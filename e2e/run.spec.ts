@@ -9,6 +9,7 @@ import {
 } from "./support/console";
 import { getButton } from "./support/controls";
 import {
+  addFile,
   createMainSource,
   createProject,
   getCodeArea,
@@ -168,6 +169,17 @@ test("a one-tap fix can be undone", async ({ page }) => {
   await page.getByRole("status").getByRole("button", { name: "Undo" }).click();
 
   await expect(getCodeArea(page)).not.toContainText(PRINT_GREETING);
+});
+
+test("the Undo offer of a fix closes when another file opens", async ({ page }) => {
+  await runSource(page, MISSING_SEMICOLON_SOURCE);
+  await getConsoleButton(page, "Add semicolon").click();
+  await expect(page.getByText("Fix applied")).toBeVisible();
+
+  await addFile(page, "Other.java");
+
+  // Not a retrying assertion, which the toast's own timeout would satisfy.
+  expect(await page.getByText("Fix applied").count()).toBe(0);
 });
 
 test("the Undo offer of a fix closes with its editor", async ({ page }) => {

@@ -6,7 +6,7 @@ import {
   type EditorSelection,
   insertionRequests,
 } from "../../state/activeEditor";
-import { showToast } from "../../ui/overlays/toasts";
+import { showUndoToast } from "../../ui/overlays/toasts";
 import type { CodeEditorHandle } from "../CodeEditor/CodeEditor";
 
 type EditorRef = RefObject<CodeEditorHandle | null>;
@@ -34,9 +34,7 @@ export function useActiveEditor(
     const unsubscribe = insertionRequests.subscribe((text) => {
       if ([...mountedEditors.keys()].at(-1) !== editorRef) return;
       editorRef.current?.insertText(text);
-      showToast("Code inserted", {
-        action: { label: "Undo", onPress: () => editorRef.current?.runCommand("undo") },
-      });
+      showUndoToast("Code inserted", () => editorRef.current?.runCommand("undo"));
     });
     return () => {
       unsubscribe();

@@ -6,7 +6,7 @@ import { moveEntry } from "../../state/projects/fileActions";
 import { updateProject } from "../../state/projects/projectActions";
 import { getProject } from "../../state/projects/projectStore";
 import { playLightHaptic } from "../../ui/haptics";
-import { runAction, showToast } from "../../ui/overlays/toasts";
+import { runAction, showToast, showUndoToast } from "../../ui/overlays/toasts";
 import { showMainClassMenu } from "./mainClassCommands";
 import type { RunControls } from "./useRunControls";
 import type { WorkspaceState } from "./useWorkspace";
@@ -66,7 +66,7 @@ export function createConsoleActions(
       runAction("Could not apply the fix", async () => {
         const { message, undoFix } = await applyFix(workspace, fix);
         playLightHaptic();
-        showToast(message, { action: { label: "Undo", onPress: undoFix } });
+        showUndoToast(message, undoFix);
       }),
   };
 }

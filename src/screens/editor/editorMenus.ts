@@ -5,7 +5,7 @@ import { canRestoreSample, restoreSample } from "../../state/projects/scratchPro
 import { findRunRecord } from "../../state/runs/runStore";
 import { settings$, updateSettings } from "../../state/settings";
 import { confirmAction, type MenuAction, showMenu } from "../../ui/overlays/dialogs";
-import { runAction, showToast } from "../../ui/overlays/toasts";
+import { runAction, showUndoToast } from "../../ui/overlays/toasts";
 import { openNewNote } from "../library/libraryNavigation";
 import { promptToRenameProject } from "../projects/projectCommands";
 import { saveAsProject, transformSnippet } from "./quickRunCommands";
@@ -26,9 +26,7 @@ export function showVersionMenu(projectId: string): void {
 
 async function clearSnippet(workspace: WorkspaceState): Promise<void> {
   await transformSnippet(workspace, () => "");
-  showToast("Cleared", {
-    action: { label: "Undo", onPress: () => workspace.editorRef.current?.runCommand("undo") },
-  });
+  showUndoToast("Cleared", () => workspace.editorRef.current?.runCommand("undo"));
 }
 
 async function confirmAndRestoreSample(projectId: string): Promise<void> {

@@ -7,6 +7,7 @@ import type { Project, SourceFile } from "../../domain/project";
 import { savePendingChanges } from "../../state/projects/autosave";
 import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
 import { useRunDiagnostics } from "../../state/runs/runHooks";
+import { dismissUndoToast } from "../../ui/overlays/toasts";
 
 export type FileRef = Pick<SourceFile, "id" | "path">;
 
@@ -45,6 +46,8 @@ export function useWorkspace(projectId: string, initialFileId: string | undefine
   const [activeFileId, setActiveFileId] = useState(initialFileId ?? files[0]?.id);
 
   function openFile(fileId: string): void {
+    // The editor's undo command applies to the active file, not to the one that the toast is about.
+    dismissUndoToast();
     setActiveFileId(fileId);
     void savePendingChanges();
   }

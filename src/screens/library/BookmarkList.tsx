@@ -12,7 +12,7 @@ import { findProject } from "../../state/projects/projectStore";
 import { Button } from "../../ui/Button";
 import { EmptyState } from "../../ui/EmptyState";
 import { IconButton } from "../../ui/IconButton";
-import { runAction, showToast } from "../../ui/overlays/toasts";
+import { runAction, showUndoToast } from "../../ui/overlays/toasts";
 import { ScreenScrollView } from "../../ui/Screen";
 import { CATEGORIES } from "../learn/categories";
 import { openBookmark } from "./libraryNavigation";
@@ -100,6 +100,6 @@ function removeBookmarkWithUndo(bookmark: Bookmark): void {
     runAction("Could not restore the bookmark", () => saveBookmark(bookmark));
   runAction("Could not remove the bookmark", async () => {
     await removeBookmark(bookmark.id);
-    showToast("Bookmark removed", { action: { label: "Undo", onPress: restoreBookmark } });
+    showUndoToast("Bookmark removed", restoreBookmark);
   });
 }

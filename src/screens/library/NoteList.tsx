@@ -60,7 +60,7 @@ function NoteCard({ entry }: { entry: SearchEntry<Note> }): ReactElement {
   return (
     <SearchResultCard
       icon={LINK_ICONS[note.linkKind]}
-      caption={[status, linkLabel].filter(Boolean).join(" · ")}
+      caption={[status, linkLabel !== note.title && linkLabel].filter(Boolean).join(" · ")}
       title={note.title.trim() || "Untitled"}
       entry={entry}
       onPress={() => router.push(`/note/${note.id}`)}
