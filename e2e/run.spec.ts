@@ -4,6 +4,7 @@ import {
   getConsoleButton,
   getOutputBlocks,
   INFINITE_LOOP,
+  PRINT_MANY_LINES,
   runSource,
   waitForChip,
 } from "./support/console";
@@ -150,6 +151,22 @@ test("output past 1 MB ends with a note, and the console follows it there", asyn
 
   await expect(getConsole(page).getByText("Output was cut off at 1 MB")).toBeInViewport();
   expect(await getOutputBlocks(page).count()).toBeLessThan(30);
+});
+
+test("a long output shows its newest line while the program runs", async ({ page }) => {
+  await runSource(page, createMainSource(...PRINT_MANY_LINES, INFINITE_LOOP));
+
+  await expect(getConsole(page).getByText("line 4999")).toBeInViewport();
+  await waitForChip(page, "Running, in progress");
+});
+
+test("a long output is listed to its end when the run stops", async ({ page }) => {
+  await runSource(page, createMainSource(...PRINT_MANY_LINES, INFINITE_LOOP));
+  await expect(getConsole(page).getByText("line 4999")).toBeInViewport();
+
+  await getConsoleButton(page, "Stop").click();
+
+  await expect(getOutputBlocks(page).filter({ hasText: "line 4999" })).toBeInViewport();
 });
 
 test("a one-tap fix makes the program run", async ({ page }) => {

@@ -1,6 +1,12 @@
 import { expect, type Page } from "@playwright/test";
 
-import { getConsoleButton, INFINITE_LOOP, runSource, waitForChip } from "../support/console";
+import {
+  getConsoleButton,
+  INFINITE_LOOP,
+  PRINT_MANY_LINES,
+  runSource,
+  waitForChip,
+} from "../support/console";
 import { getButton } from "../support/controls";
 import { createMainSource, getConsole } from "../support/projects";
 import type { Scene } from "../support/scenes";
@@ -88,6 +94,11 @@ const WAITING_SOURCE = createMainSource('System.out.println("Counting…");', IN
 export const scenes: Scene[] = [
   createScene("queued", REPORT_SOURCE, "Waiting for the server", { beforeRun: stallEventStream }),
   createScene("running", WAITING_SOURCE, "Counting…"),
+  createScene(
+    "running-long-output",
+    createMainSource(...PRINT_MANY_LINES, INFINITE_LOOP),
+    "line 4999",
+  ),
   createScene("succeeded", REPORT_SOURCE, "Exit code 0"),
   createScene("no-output", createMainSource("int total = 0;"), "Nothing was printed"),
   createScene("compile-error", MISSING_SEMICOLON_SOURCE, "Add semicolon"),

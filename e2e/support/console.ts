@@ -4,6 +4,11 @@ import { createProject, getConsole, runProject, setCode } from "./projects";
 
 export const INFINITE_LOOP = "while (args.length == 0) { }";
 
+export const PRINT_MANY_LINES = [
+  "for (int i = 0; i < 5000; i++)",
+  '  System.out.println("line " + i);',
+];
+
 export function getConsoleButton(page: Page, name: string | RegExp) {
   return getConsole(page).getByRole("button", { name, exact: true });
 }

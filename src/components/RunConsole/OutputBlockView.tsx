@@ -2,17 +2,16 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import type { OutputBlock, OutputSegment } from "../../domain/run/output";
+import type { OutputBlock } from "../../domain/run/output";
 import { splitOutputRows } from "../../domain/run/outputRows";
 import type { SourceLocation } from "../../domain/run/stackTrace";
 import { Icon } from "../../ui/Icon";
 import { Text } from "../../ui/Text";
 import { MIN_TOUCH_TARGET } from "../../ui/theme";
 import { Touchable } from "../../ui/Touchable";
+import { OutputText } from "./OutputText";
 
-const STREAM_COLORS = { stdout: "textPrimary", stderr: "danger" } as const;
-
-type OutputBlockViewProps = {
+export type OutputBlockViewProps = {
   block: OutputBlock;
   paths: string[];
   onJump: (location: SourceLocation) => void;
@@ -39,22 +38,6 @@ export function OutputBlockView({ block, paths, onJump }: OutputBlockViewProps):
         ),
       )}
     </View>
-  );
-}
-
-function OutputText({ segments }: { segments: OutputSegment[] }): ReactElement {
-  // A text view gives an empty last line no height, so that line gets a space.
-  const text = segments.map((segment) => segment.text).join("");
-  const hasEmptyLastLine = text === "" || text.endsWith("\n");
-  return (
-    <Text selectable variant="code" textBreakStrategy="simple">
-      {segments.map((segment, index) => (
-        <Text key={index} variant="code" color={STREAM_COLORS[segment.stream]}>
-          {segment.text}
-        </Text>
-      ))}
-      {hasEmptyLastLine && " "}
-    </Text>
   );
 }
 

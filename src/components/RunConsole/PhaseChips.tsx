@@ -9,7 +9,7 @@ import { Text } from "../../ui/Text";
 import { type ColorRole, radius, spacing } from "../../ui/theme";
 import { TONE_COLORS, type Tone } from "../../ui/tones";
 
-/** A narrower screen drops the Queued chip once that phase is over, so that one row suffices. */
+/** A narrower screen drops one chip, so that one row suffices: the last while queued, then the first. */
 const MIN_WIDTH_FOR_ALL_CHIPS = 360;
 
 const STEP_APPEARANCES: Record<
@@ -26,11 +26,13 @@ const STEP_APPEARANCES: Record<
 export function PhaseChips({ status, phase }: Pick<RunRecord, "status" | "phase">): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_ALL_CHIPS;
-  const steps = listPhaseSteps({ status, phase }).slice(isNarrow && phase !== "queued" ? 1 : 0);
+  const allSteps = listPhaseSteps({ status, phase });
+  const hiddenIndex = status === "queued" ? allSteps.length - 1 : 0;
+  const steps = isNarrow ? allSteps.filter((_step, index) => index !== hiddenIndex) : allSteps;
   return (
     <View role="list" aria-label="Run progress" style={styles.row}>
-      {steps.map((step, index) => (
-        <PhaseChip key={step.label} step={step} isResult={index === steps.length - 1} />
+      {steps.map((step) => (
+        <PhaseChip key={step.label} step={step} isResult={step === allSteps.at(-1)} />
       ))}
     </View>
   );

@@ -135,8 +135,8 @@ const styles = StyleSheet.create((theme) => ({
     columnGap: 12,
     rowGap: 2,
   },
-  title: { flexShrink: 1, flexDirection: "row", gap: 8 },
-  shrinkingText: { flexShrink: 1 },
+  title: { maxWidth: "100%", flexDirection: "row", gap: 8 },
+  shrinkingText: { flexShrink: 1, minWidth: 0 },
   inlineCode: {
     fontFamily: fonts.mono,
     fontSize: 13,

@@ -5,13 +5,16 @@ import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { OutputBlock } from "../../domain/run/output";
+import { MAX_LIVE_BLOCK_COUNT } from "../../domain/run/outputTail";
 import { isRunActive, type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
 import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 import type { RunConsoleActions } from "./actions";
 import { DiagnosticCard } from "./DiagnosticCard";
+import { LiveOutput } from "./LiveOutput";
 import { OutputBlockView } from "./OutputBlockView";
+import { OutputTail } from "./OutputTail";
 import { RunEnding, RunProgress } from "./RunEnding";
 
 const ESTIMATED_BLOCK_HEIGHT = 600;
@@ -22,9 +25,26 @@ const CONTENT_STYLE = {
   paddingBottom: 10,
 };
 
-type ListItem = RunDiagnostic | OutputBlock;
+type ListItem =
+  | { type: "diagnostic"; diagnostic: RunDiagnostic }
+  | { type: "liveOutput" }
+  | { type: "block"; block: OutputBlock };
 
 type RunListProps = { record: RunRecord; actions: RunConsoleActions };
+
+/** The first blocks are one item, so that the items do not change while output streams. */
+function listItems(record: RunRecord): ListItem[] {
+  const { diagnostics, output } = record;
+  const errors = diagnostics.filter(({ severity }) => severity === "error");
+  const warnings = diagnostics.filter(({ severity }) => severity === "warning");
+  const items = [...errors, ...warnings].map((diagnostic): ListItem => ({
+    type: "diagnostic",
+    diagnostic,
+  }));
+  if (output.length > 0) items.push({ type: "liveOutput" });
+  const laterBlocks = isRunActive(record) ? [] : output.slice(MAX_LIVE_BLOCK_COUNT);
+  return items.concat(laterBlocks.map((block) => ({ type: "block", block })));
+}
 
 /** The diagnostics and output of one run. It follows new output until the user scrolls up. */
 export function RunList({ record, actions }: RunListProps): ReactElement {
@@ -34,42 +54,47 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
     (findLoadedFiles(projectId) ?? []).map(({ path }) => path).join("\n"),
   );
   const paths = joinedPaths.split("\n");
-  const errors = diagnostics.filter(({ severity }) => severity === "error");
-  const warnings = diagnostics.filter(({ severity }) => severity === "warning");
-  const items: ListItem[] = [...errors, ...warnings, ...output];
+  const errorCount = diagnostics.filter(({ severity }) => severity === "error").length;
   const hasOutput = output.length > 0;
-  // Separate from the ending, which depends on `record` and would redraw with all new output.
-  const progress = <RunProgress status={record.status} />;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
-    if ("segments" in item)
-      return <OutputBlockView block={item} paths={paths} onJump={actions.onJump} />;
-    return (
-      <ProjectDiagnostic
-        projectId={projectId}
-        diagnostic={item}
-        diagnostics={diagnostics}
-        actions={actions}
-      />
-    );
+    switch (item.type) {
+      case "liveOutput":
+        return <LiveOutput projectId={projectId} paths={paths} onJump={actions.onJump} />;
+      case "block":
+        return <OutputBlockView block={item.block} paths={paths} onJump={actions.onJump} />;
+      case "diagnostic":
+        return (
+          <ProjectDiagnostic
+            projectId={projectId}
+            diagnostic={item.diagnostic}
+            diagnostics={diagnostics}
+            actions={actions}
+          />
+        );
+    }
   }
 
   return (
     <LegendList
       // The list follows its end only if it starts there, and it reads that setting once.
       key={`${record.id}/${hasOutput}`}
-      data={items}
+      data={listItems(record)}
       extraData={renderItem}
       renderItem={renderItem}
       keyExtractor={(_item, index) => String(index)}
+      getItemType={(item) => item.type}
       recycleItems={false}
       estimatedItemSize={hasOutput ? ESTIMATED_BLOCK_HEIGHT : undefined}
       initialScrollAtEnd={hasOutput}
       maintainScrollAtEnd={hasOutput}
-      ListHeaderComponent={errors.length > 1 ? <ErrorCount count={errors.length} /> : null}
+      ListHeaderComponent={errorCount > 1 ? <ErrorCount count={errorCount} /> : null}
       ListFooterComponent={
         isRunActive(record) ? (
-          progress
+          <>
+            <OutputTail projectId={projectId} />
+            <RunProgress status={record.status} />
+          </>
         ) : (
           <RunEnding record={record} paths={paths} actions={actions} />
         )

@@ -58,6 +58,12 @@ export function getOutputText(blocks: OutputBlock[], stream?: OutputStream): str
     .join("");
 }
 
+export function removeFinalLineBreak(segments: OutputSegment[]): OutputSegment[] {
+  const lastSegment = segments.at(-1);
+  if (!lastSegment?.text.endsWith("\n")) return segments;
+  return [...segments.slice(0, -1), { ...lastSegment, text: lastSegment.text.slice(0, -1) }];
+}
+
 // A block ends at the first line break past half of its capacity, so only a line longer than the
 // other half is ever split between two blocks.
 function isFullAtLineEnd(length: number, lineBreakCount: number): boolean {

@@ -1,4 +1,4 @@
-import type { OutputBlock, OutputSegment } from "./output";
+import { type OutputBlock, type OutputSegment, removeFinalLineBreak } from "./output";
 import { locateStackFrame, parseStackFrame, type SourceLocation } from "./stackTrace";
 
 export type OutputRow =
@@ -20,11 +20,9 @@ export function splitOutputRows(block: OutputBlock, paths: string[]): OutputRow[
       else appendText(rows, { stream, text: piece });
     }
   }
-  for (const row of rows) {
-    const lastSegment = row.kind === "text" ? row.segments.at(-1) : undefined;
-    if (lastSegment?.text.endsWith("\n")) lastSegment.text = lastSegment.text.slice(0, -1);
-  }
-  return rows;
+  return rows.map((row) =>
+    row.kind === "text" ? { ...row, segments: removeFinalLineBreak(row.segments) } : row,
+  );
 }
 
 function appendText(rows: OutputRow[], segment: OutputSegment): void {

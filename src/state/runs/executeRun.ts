@@ -12,9 +12,6 @@ import { cancelRun, createRun, followRun } from "../../services/api/runs";
 
 /** Output is reported at most this often, so that a flood of events costs few renders. */
 const OUTPUT_UPDATE_INTERVAL_MS = 80;
-/** Past this many blocks, each update replaces a screenful of text and must leave time to scroll. */
-const LARGE_OUTPUT_BLOCK_COUNT = 10;
-const LARGE_OUTPUT_UPDATE_INTERVAL_MS = 300;
 
 type ExecuteRunOptions = {
   projectId: string;
@@ -52,19 +49,13 @@ export async function executeRun(
     record = applyRunEvent(record, event, request.files);
     if (record.status !== previousRecord.status) publishRecord();
     else if (record !== previousRecord)
-      updateTimer ??= setTimeout(publishRecord, getUpdateIntervalMs(record));
+      updateTimer ??= setTimeout(publishRecord, OUTPUT_UPDATE_INTERVAL_MS);
   }
 
   publishRecord();
   await Promise.race([waitForAbort(signal), streamRun(request, signal, dispatchEvent)]);
   if (signal.aborted) dispatchEvent({ type: "stop", durationMs: Date.now() - startedAt.getTime() });
   return record;
-}
-
-function getUpdateIntervalMs({ output }: RunRecord): number {
-  return output.length > LARGE_OUTPUT_BLOCK_COUNT
-    ? LARGE_OUTPUT_UPDATE_INTERVAL_MS
-    : OUTPUT_UPDATE_INTERVAL_MS;
 }
 
 function waitForAbort(signal: AbortSignal): Promise<void> {

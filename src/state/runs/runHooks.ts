@@ -1,11 +1,17 @@
 import { useValue } from "@legendapp/state/react";
-import { useEffect, useMemo } from "react";
+import { useEffect, useMemo, useRef } from "react";
 
 import { findCurrentPosition } from "../../domain/explanations/sourcePosition";
 import { type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
 import type { RunSummary } from "../../domain/run/runSummary";
 import { findLoadedFiles } from "../projects/projectStore";
 import { findRunRecord, loadRunRecord, runSummaries$ } from "./runStore";
+
+function isSameButForOutput(left: RunRecord | undefined, right: RunRecord | undefined): boolean {
+  if (!left || !right) return false;
+  const hasOutput = left.output.length > 0 && right.output.length > 0;
+  return hasOutput && left.id === right.id && left.status === right.status;
+}
 
 function useStoredRunLoading(projectId: string): void {
   useEffect(() => {
@@ -15,10 +21,18 @@ function useStoredRunLoading(projectId: string): void {
   }, [projectId]);
 }
 
-/** The project's current or last run. The caller renders again whenever output arrives. */
+/**
+ * The project's current or last run. While it is active, output after the first does not update the
+ * result: a component that draws output subscribes to its own part of `findRunRecord`.
+ */
 export function useRunRecord(projectId: string): RunRecord | undefined {
   useStoredRunLoading(projectId);
-  return useValue(() => findRunRecord(projectId));
+  const lastRecordRef = useRef<RunRecord>(undefined);
+  return useValue(() => {
+    const record = findRunRecord(projectId);
+    if (!isSameButForOutput(record, lastRecordRef.current)) lastRecordRef.current = record;
+    return lastRecordRef.current;
+  });
 }
 
 /**
