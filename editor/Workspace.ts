@@ -49,10 +49,10 @@ export class Workspace {
     });
   }
 
-  configure(settings: EditorSettings): void {
+  applySettings(settings: EditorSettings): void {
     this.settings = settings;
     applyAppearance(settings);
-    if (this.activeFile) this.reconfigure(this.activeFile);
+    if (this.activeFile) this.reconfigureFile(this.activeFile);
     this.view.requestMeasure();
   }
 
@@ -70,7 +70,7 @@ export class Workspace {
   renameFile(fileId: string, path: string): void {
     const file = this.getFile(fileId);
     file.path = path;
-    if (file === this.activeFile) this.reconfigure(file);
+    if (file === this.activeFile) this.reconfigureFile(file);
   }
 
   closeFile(fileId: string): void {
@@ -80,7 +80,7 @@ export class Workspace {
   showFile(fileId: string): void {
     const file = this.getFile(fileId);
     if (this.activeFile) this.activeFile.scrollEffect = this.view.scrollSnapshot();
-    this.reconfigure(file);
+    this.reconfigureFile(file);
     this.activeFile = file;
     this.view.setState(file.state);
     this.view.dispatch({ effects: file.scrollEffect ?? EditorView.scrollIntoView(0) });
@@ -91,7 +91,7 @@ export class Workspace {
   applyEdits(fileId: string, revision: number, edits: TextEdit[]): void {
     const file = this.getFile(fileId);
     // Without `filter: false` the size limit could refuse content that the store already holds.
-    this.dispatch(file, {
+    this.dispatchToFile(file, {
       changes: file.rebaseEdits(revision, edits),
       annotations: isolateHistory.of("full"),
       filter: false,
@@ -99,7 +99,7 @@ export class Workspace {
   }
 
   setMarkers(fileId: string, markers: LineMarker[]): void {
-    this.dispatch(this.getFile(fileId), { effects: setLineMarkers.of(markers) });
+    this.dispatchToFile(this.getFile(fileId), { effects: setLineMarkers.of(markers) });
   }
 
   revealPosition(fileId: string, lineNumber: number, column: number): void {
@@ -108,7 +108,7 @@ export class Workspace {
     const line = doc.line(Math.max(1, Math.min(lineNumber, doc.lines)));
     const anchor = Math.min(line.from + Math.max(0, column - 1), line.to);
     file.scrollEffect = EditorView.scrollIntoView(anchor, { y: "center", xMargin: 32 });
-    this.dispatch(file, { selection: { anchor }, effects: file.scrollEffect });
+    this.dispatchToFile(file, { selection: { anchor }, effects: file.scrollEffect });
   }
 
   private getSettings(): EditorSettings {
@@ -122,7 +122,7 @@ export class Workspace {
     return file;
   }
 
-  private reconfigure(file: OpenFile): void {
+  private reconfigureFile(file: OpenFile): void {
     const { isWordWrapEnabled, maxFileBytes } = this.getSettings();
     const extensions: Extension = [
       limitDocumentSize(maxFileBytes, () => postToHost({ type: "sizeLimitExceeded" })),
@@ -130,15 +130,15 @@ export class Workspace {
       isWordWrapEnabled ? EditorView.lineWrapping : [],
       file.path.endsWith(".java") ? [javaSupport, this.completion.extension] : [],
     ];
-    this.dispatch(file, { effects: fileSettings.reconfigure(extensions) });
+    this.dispatchToFile(file, { effects: fileSettings.reconfigure(extensions) });
   }
 
-  private dispatch(file: OpenFile, spec: TransactionSpec): void {
+  private dispatchToFile(file: OpenFile, spec: TransactionSpec): void {
     if (file === this.activeFile) this.view.dispatch(spec);
-    else this.commit(file, file.state.update(spec));
+    else this.commitTransaction(file, file.state.update(spec));
   }
 
-  private commit(file: OpenFile, transaction: Transaction): void {
+  private commitTransaction(file: OpenFile, transaction: Transaction): void {
     const edits = file.recordTransaction(transaction);
     if (edits.length > 0) postToHost({ type: "changed", fileId: file.id, edits });
   }
@@ -146,7 +146,7 @@ export class Workspace {
   private commitToView(transactions: readonly Transaction[]): void {
     const file = this.activeFile;
     // Update listeners may dispatch, so the file advances before the view does.
-    if (file) for (const transaction of transactions) this.commit(file, transaction);
+    if (file) for (const transaction of transactions) this.commitTransaction(file, transaction);
     this.view.update(transactions);
     if (file && transactions.some(({ selection, docChanged }) => selection || docChanged)) {
       this.reportSelection(file);

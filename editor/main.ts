@@ -11,7 +11,7 @@ function handleMessage(message: HostMessage): void {
   const { view } = workspace;
   switch (message.type) {
     case "configure":
-      return workspace.configure(message.settings);
+      return workspace.applySettings(message.settings);
     case "openFile":
       return workspace.openFile(message.fileId, message.path, message.content);
     case "renameFile":

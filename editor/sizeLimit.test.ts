@@ -2,8 +2,8 @@ import { EditorState } from "@codemirror/state";
 
 import { limitDocumentSize } from "./sizeLimit";
 
-function applyChange(doc, changes, onRefused = () => {}) {
-  const state = EditorState.create({ doc, extensions: limitDocumentSize(10, onRefused) });
+function applyChange(doc, changes, onRejected = () => {}) {
+  const state = EditorState.create({ doc, extensions: limitDocumentSize(10, onRejected) });
   return state.update({ changes }).state.doc.toString();
 }
 
@@ -12,9 +12,9 @@ it("accepts a change that reaches the limit exactly", () => {
 });
 
 it("refuses the whole of a change past the limit and reports it", () => {
-  const onRefused = jest.fn();
-  expect(applyChange("12345", { from: 5, insert: "678901" }, onRefused)).toBe("12345");
-  expect(onRefused).toHaveBeenCalledTimes(1);
+  const onRejected = jest.fn();
+  expect(applyChange("12345", { from: 5, insert: "678901" }, onRejected)).toBe("12345");
+  expect(onRejected).toHaveBeenCalledTimes(1);
 });
 
 it("counts UTF-8 bytes, not characters", () => {

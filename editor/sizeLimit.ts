@@ -19,16 +19,16 @@ const byteCount = StateField.define<number>({
 });
 
 /** Refuses, as a whole, a change that grows the document past `maxBytes`. */
-export function limitDocumentSize(maxBytes: number, onRefused: () => void): Extension {
+export function limitDocumentSize(maxBytes: number, onRejected: () => void): Extension {
   const filter = EditorState.transactionFilter.of((transaction) => {
     if (!transaction.docChanged) return transaction;
     const limit = Math.max(maxBytes, transaction.startState.field(byteCount));
     const { length } = transaction.newDoc;
     // A UTF-16 code unit takes one to three bytes, which settles most changes without encoding.
-    const fits =
+    const isWithinLimit =
       length * 3 <= limit || (length <= limit && transaction.state.field(byteCount) <= limit);
-    if (fits) return transaction;
-    onRefused();
+    if (isWithinLimit) return transaction;
+    onRejected();
     return [];
   });
   return [byteCount, filter];

@@ -4,10 +4,7 @@ import type { EditorState } from "@codemirror/state";
 import { EditorView } from "@codemirror/view";
 
 import { maskCommentsAndLiterals } from "../src/domain/java/mask";
-
-const STRAIGHT_QUOTES = new Map(
-  Object.entries({ "“": '"', "”": '"', "„": '"', "‘": "'", "’": "'" }),
-);
+import { STRAIGHT_QUOTES } from "../src/domain/smartPunctuation";
 
 /** Reports whether `character` is next, as completion leaves the end of `println(…);`. */
 function isAlreadyTyped(state: EditorState, character: string): boolean {

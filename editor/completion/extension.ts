@@ -44,7 +44,11 @@ export function createCompletion(environment: CompletionEnvironment): ProjectCom
   }
 
   /** Finds nothing until the index has loaded. */
-  function findInProject(textBefore: string, prefix: string, textAfter: string): Candidate[] {
+  function findProjectCandidates(
+    textBefore: string,
+    prefix: string,
+    textAfter: string,
+  ): Candidate[] {
     requestIndex();
     if (!libraryIndex) return [];
     const javaVersion = environment.getJavaVersion();
@@ -53,10 +57,10 @@ export function createCompletion(environment: CompletionEnvironment): ProjectCom
     return findCandidates({ textBefore, prefix, textAfter, otherFiles, library });
   }
 
-  function findForWord(doc: Text, { from, to, prefix }: WordRange): Candidate[] {
+  function findWordCandidates(doc: Text, { from, to, prefix }: WordRange): Candidate[] {
     // The search runs inside the keystroke's transaction, which an exception would discard.
     try {
-      return findInProject(doc.sliceString(0, from), prefix, doc.sliceString(to));
+      return findProjectCandidates(doc.sliceString(0, from), prefix, doc.sliceString(to));
     } catch (error) {
       environment.reportError(error);
       return [];
@@ -66,13 +70,13 @@ export function createCompletion(environment: CompletionEnvironment): ProjectCom
   function loadLibrary(index: LibraryIndex, view: EditorView): void {
     libraryIndex = index;
     // Compiles the analysis and decodes the common classes before the first keystroke needs them.
-    findInProject(WARM_UP_TEXT, "", "");
+    findProjectCandidates(WARM_UP_TEXT, "", "");
     const isWordPending = Boolean(view.state.field(completionField, false));
     if (isWordPending) openCompletion(view);
   }
 
   const extension = [
-    candidateSource.of(findForWord),
+    candidateSource.of(findWordCandidates),
     completionField,
     completionKeymap,
     completionPopup,

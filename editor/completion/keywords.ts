@@ -1,4 +1,4 @@
-import type { JavaVersion } from "../../src/domain/javaVersion";
+import { isJavaVersionAtLeast, type JavaVersion } from "../../src/domain/javaVersion";
 import type { Position } from "./analysis/position";
 import type { Candidate } from "./candidate";
 
@@ -28,13 +28,13 @@ const WORDS: Record<Position, string> = {
   expression: EXPRESSION_WORDS,
 };
 
-const MINIMUM_VERSIONS = new Map([
-  ["var", 11],
-  ["record", 17],
-  ["yield", 17],
-  ["sealed", 17],
-  ["permits", 17],
-  ["when", 21],
+const MINIMUM_VERSIONS = new Map<string, JavaVersion>([
+  ["var", "11"],
+  ["record", "17"],
+  ["yield", "17"],
+  ["sealed", "17"],
+  ["permits", "17"],
+  ["when", "21"],
 ]);
 
 type Snippet = { name: string; detail: string; template: string };
@@ -79,7 +79,7 @@ const SNIPPETS: Snippet[] = [
 
 export function listKeywordsAndSnippets(position: Position, javaVersion: JavaVersion): Candidate[] {
   return [...new Set(WORDS[position].match(/\w+/g))]
-    .filter((name) => Number(javaVersion) >= (MINIMUM_VERSIONS.get(name) ?? 0))
+    .filter((name) => isJavaVersionAtLeast(javaVersion, MINIMUM_VERSIONS.get(name) ?? "8"))
     .map((name, index) => {
       const snippet = SNIPPETS.find((candidate) => candidate.name === name);
       return {

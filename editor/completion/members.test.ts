@@ -1,4 +1,4 @@
-import { listCompletions, completeNames, createProgram } from "./testing/listCompletions";
+import { listCompletions, listCompletionNames, createProgram } from "./testing/listCompletions";
 
 // Each name belongs to one type only, so offering it shows that the type was inferred.
 const STRING = "toUpperCase";
@@ -6,7 +6,7 @@ const STUDENT = "getAverage";
 const INTEGER = "intValue";
 
 function expectMember(statements, expectedName) {
-  expect(completeNames(createProgram(statements))).toContain(expectedName);
+  expect(listCompletionNames(createProgram(statements))).toContain(expectedName);
 }
 
 it.each([
@@ -141,7 +141,7 @@ describe("static members", () => {
     ["names.‸", "copyOf"],
     ["ArrayList.‸", "of"],
   ])("%s does not offer %s", (statements, name) => {
-    expect(completeNames(createProgram(statements))).not.toContain(name);
+    expect(listCompletionNames(createProgram(statements))).not.toContain(name);
   });
 });
 
@@ -164,11 +164,13 @@ describe("inside a class", () => {
     ["import static java.lang.System.out; class A { void f() { out.‸ } }", "println"],
     ["class A extends B {} class B extends A { void f() { this.‸ } }", "f"],
   ])("%s offers %s", (source, expectedName) => {
-    expect(completeNames(source)).toContain(expectedName);
+    expect(listCompletionNames(source)).toContain(expectedName);
   });
 
   it("prefers a local variable to a field of the same name", () => {
-    expect(completeNames("class A { int item; void f(String item) { item.‸ } }")).toContain(STRING);
+    expect(listCompletionNames("class A { int item; void f(String item) { item.‸ } }")).toContain(
+      STRING,
+    );
   });
 });
 
@@ -177,7 +179,7 @@ it.each([
   ["void greet(String name) { name.‸ }", STRING],
   ['import java.util.*;\nvar names = List.of("a");\nfor (var name : names) { name.‸ }', STRING],
 ])("works without a class: %s", (source, expectedName) => {
-  expect(completeNames(source, { javaVersion: "25" })).toContain(expectedName);
+  expect(listCompletionNames(source, { javaVersion: "25" })).toContain(expectedName);
 });
 
 it("follows types declared in other files", () => {
@@ -186,11 +188,11 @@ it("follows types declared in other files", () => {
     "package shop; public record Item(String title) {}",
   ];
   const source = "import shop.Cart; class A { void f(Cart cart) { cart.items.get(0).title().‸ } }";
-  expect(completeNames(source, { otherSources })).toContain(STRING);
+  expect(listCompletionNames(source, { otherSources })).toContain(STRING);
 });
 
 it("hides the private members of another class", () => {
-  expect(completeNames(createProgram("new Person().‸"))).not.toContain("secret");
+  expect(listCompletionNames(createProgram("new Person().‸"))).not.toContain("secret");
 });
 
 it.each(["int count = 0; count.‸", "double half = 0.‸", "missing.‸"])(
@@ -208,7 +210,9 @@ it.each([
   ["21", "IO‸", "IO", false],
   ["25", "IO.‸", "println", true],
 ])("under Java %s, %s offers %s: %s", (javaVersion, statements, name, isOffered) => {
-  expect(completeNames(createProgram(statements), { javaVersion }).includes(name)).toBe(isOffered);
+  expect(listCompletionNames(createProgram(statements), { javaVersion }).includes(name)).toBe(
+    isOffered,
+  );
 });
 
 it("shows signatures with the receiver's type arguments", () => {

@@ -6,7 +6,7 @@ import { createClassType, type NameFilter } from "./model/types";
 import type { TypeScope } from "./model/TypeScope";
 import { createNestedTypeCandidate, listPackageCandidates } from "./typeCandidates";
 
-export type Selection = {
+export type MemberAccess = {
   qualifier: Qualifier;
   /** "call" follows a dot in an expression, "reference" follows `::`. */
   usage: "call" | "reference" | "import";
@@ -16,11 +16,11 @@ export type Selection = {
 
 /** Lists what can follow a dot or `::`. */
 export function listQualifiedCandidates(
-  selection: Selection,
+  memberAccess: MemberAccess,
   scope: TypeScope,
   filter: NameFilter,
 ): Candidate[] {
-  const { qualifier, usage, isThisOrSuper } = selection;
+  const { qualifier, usage, isThisOrSuper } = memberAccess;
   if (qualifier.kind === "package") return listPackageCandidates(scope.project, qualifier.name);
 
   const isType = qualifier.kind === "type";
@@ -33,7 +33,7 @@ export function listQualifiedCandidates(
   );
   const candidates = createMemberCandidates(
     members,
-    usage === "call" && selection.areParenthesesInserted,
+    usage === "call" && memberAccess.areParenthesesInserted,
   );
   if (!isType) return candidates;
   if (usage === "reference")
@@ -57,13 +57,13 @@ export function listImportCandidates(
   const qualifier: Qualifier = declaration
     ? { kind: "type", type: createClassType(declaration) }
     : { kind: "package", name };
-  const selection: Selection = {
+  const memberAccess: MemberAccess = {
     qualifier,
     usage: "import",
     isThisOrSuper: false,
     areParenthesesInserted: false,
   };
-  const candidates = listQualifiedCandidates(selection, scope, filter);
+  const candidates = listQualifiedCandidates(memberAccess, scope, filter);
   if (/^import\s+$/.test(statement))
     return [...candidates, { kind: "keyword", name: "static", relevance: 0 }];
   if (/^import\s+static\b/.test(statement)) return candidates;

@@ -1,10 +1,12 @@
 import type { Candidate } from "./candidate";
 import { findAncestor } from "./model/hierarchy";
-import { type Project, qualifyName } from "./model/Project";
+import type { Project } from "./model/Project";
+import { findSingleImport } from "./model/SourceFile";
 import {
   createClassType,
   type JavaType,
   type NameFilter,
+  qualifyName,
   type TypeDeclaration,
 } from "./model/types";
 import type { TypeScope } from "./model/TypeScope";
@@ -27,7 +29,7 @@ export function listTypeCandidates(scope: TypeScope, filter: NameFilter): Candid
   for (const { packageName, simpleName, isInProject } of project.listTopLevelNames(filter)) {
     // A second type of the same name cannot be imported, nor can one of the unnamed package.
     const qualifiedName = qualifyName(packageName, simpleName);
-    const singleImport = file.imports.find((name) => name.endsWith(`.${simpleName}`));
+    const singleImport = findSingleImport(file, simpleName);
     const isShadowed =
       candidates.has(simpleName) || (singleImport ?? qualifiedName) !== qualifiedName;
     if (isShadowed || (packageName === "" && file.packageName !== "")) continue;

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { listCompletions, completeNames, createProgram } from "./testing/listCompletions";
+import { listCompletions, listCompletionNames, createProgram } from "./testing/listCompletions";
 
 it.each([
   ["na‸", "names"],
@@ -26,7 +26,7 @@ it.each([
   ["Queue<String> queue = new Li‸", "LinkedList"],
   ["throw new Il‸", "IllegalArgumentException"],
 ])("ranks first for %s: %s", (statements, expectedName) => {
-  expect(completeNames(createProgram(statements))[0]).toBe(expectedName);
+  expect(listCompletionNames(createProgram(statements))[0]).toBe(expectedName);
 });
 
 it.each([
@@ -52,7 +52,7 @@ it.each([
   ["final int limit = 1; final int copy = lim‸", "limit"],
   ["class A { static <T> Opti‸ }", "Optional"],
 ])("ranks first for %s: %s", (source, expectedName) => {
-  expect(completeNames(source)[0]).toBe(expectedName);
+  expect(listCompletionNames(source)[0]).toBe(expectedName);
 });
 
 it.each([
@@ -85,11 +85,11 @@ it.each([
   ["an instance field in a static method", "cou‸", "counter"],
   ["a statement snippet in an expression", "int count = sou‸", "sout"],
 ])("does not offer %s", (_description, statements, name) => {
-  expect(completeNames(createProgram(statements))).not.toContain(name);
+  expect(listCompletionNames(createProgram(statements))).not.toContain(name);
 });
 
 it("does not offer var under Java 8", () => {
-  expect(completeNames(createProgram("va‸"), { javaVersion: "8" })).not.toContain("var");
+  expect(listCompletionNames(createProgram("va‸"), { javaVersion: "8" })).not.toContain("var");
 });
 
 describe("imports", () => {
@@ -117,7 +117,7 @@ it.each([
   expect(listCompletions(createProgram(statements))[0].template).toBe(expectedTemplate);
 });
 
-it("never throws, wherever the cursor is in a damaged program", () => {
+it("never throws, wherever the cursor is in a malformed program", () => {
   const program = createProgram(
     "for (var s : students) { var x = names.stream().map(n -> new Box<>(n)).toList(); }",
   );

@@ -3,7 +3,7 @@ import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
-import type { Program } from "../../src/domain/content/types";
+import type { Program } from "../../src/domain/run/program";
 import type { Jdk } from "../support/jdks";
 import type { ProgramResult } from "./verifications";
 

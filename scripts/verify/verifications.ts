@@ -1,5 +1,6 @@
 import { normalizeOutput } from "../../src/domain/content/output";
-import type { Content, Exercise, Program, Sample } from "../../src/domain/content/types";
+import type { Content, Exercise, Sample } from "../../src/domain/content/types";
+import type { Program } from "../../src/domain/run/program";
 import { buildCheckProgram } from "../../src/domain/exercise/checkProgram";
 import {
   describeActual,

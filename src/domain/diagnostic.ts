@@ -17,3 +17,7 @@ export const diagnosticSchema = z.object({
 });
 
 export type Diagnostic = z.infer<typeof diagnosticSchema>;
+
+export function isError({ severity }: Pick<Diagnostic, "severity">): boolean {
+  return severity === "error";
+}

@@ -1,4 +1,7 @@
-const TYPED_REPLACEMENTS: Record<string, string> = { "“": '"', "”": '"', "‘": "'", "’": "'" };
+/** The curly quotes that keyboards type, each with its straight form. */
+export const STRAIGHT_QUOTES = new Map(
+  Object.entries({ "“": '"', "”": '"', "„": '"', "‘": "'", "’": "'" }),
+);
 
 /**
  * Undoes iOS smart punctuation, which TextInput cannot turn off. Only a change that one keystroke
@@ -11,7 +14,7 @@ export function revertSmartPunctuation(previousText: string, text: string): stri
   const character = text.charAt(index);
   const after = text.slice(index + 1);
 
-  const straightQuote = TYPED_REPLACEMENTS[character];
+  const straightQuote = STRAIGHT_QUOTES.get(character);
   if (straightQuote && previousText === before + after) return before + straightQuote + after;
   // A second hyphen turns the first into an em dash.
   if (character === "—" && previousText === `${before}-${after}`) return `${before}--${after}`;

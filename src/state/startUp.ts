@@ -5,7 +5,7 @@ import { loadUsage } from "./limits";
 import { addLibraryCleanupTrigger } from "./libraryCleanup";
 import { addAutosaveTrigger } from "./projects/autosave";
 import { loadProjects } from "./projects/projectStore";
-import { deleteRunsWithProjects } from "./runs/runActions";
+import { addRunCleanupTrigger } from "./runs/runActions";
 import { loadRunSummaries } from "./runs/runStore";
 import { loadSettings } from "./settings";
 import { addSyncTriggers, resumeSync } from "./sync/syncActions";
@@ -22,7 +22,7 @@ export async function initializeApp(): Promise<void> {
   ]);
   addAutosaveTrigger();
   addDraftSaveTrigger();
-  deleteRunsWithProjects();
+  addRunCleanupTrigger();
   startEntitlementRefresh();
   addLibraryCleanupTrigger();
   addSyncTriggers();

@@ -10,7 +10,7 @@ import {
   substituteType,
   UNKNOWN_TYPE,
 } from "../model/types";
-import { getParameterType, rateArgument, unifyTypes } from "./generics";
+import { getParameterType, scoreArgument, unifyTypes } from "./generics";
 import type { TypeInferrer } from "./TypeInferrer";
 
 export function listLambdaParameters(lambda: SyntaxNode): SyntaxNode[] {
@@ -60,46 +60,62 @@ export class CallResolver {
     const overload = overloads
       .map((candidate) => ({
         candidate,
-        score: this.rateOverload(candidate, argumentNodes, examinedCount),
+        score: this.scoreOverload(candidate, argumentNodes, examinedCount),
       }))
       .sort((left, right) => right.score - left.score)[0]?.candidate;
     if (!overload) return null;
 
     const { member } = overload;
-    const inferred: Bindings = new Map(member.typeParameters.map((name) => [name, UNKNOWN_TYPE]));
-    if (inferred.size > 0) {
+    const inferredBindings: Bindings = new Map(
+      member.typeParameters.map((name) => [name, UNKNOWN_TYPE]),
+    );
+    if (inferredBindings.size > 0) {
       const explicitTypes = call.getChild("TypeArguments")?.getChildren("Type") ?? [];
       explicitTypes.forEach((node, index) =>
-        inferred.set(member.typeParameters[index] ?? "", this.inferrer.resolveTypeNode(node)),
+        inferredBindings.set(
+          member.typeParameters[index] ?? "",
+          this.inferrer.resolveTypeNode(node),
+        ),
       );
       argumentNodes
         .slice(0, examinedCount)
-        .forEach((node, index) => this.bindArgument(overload, node, index, inferred));
-      unifyTypes(member.type, this.inferrer.inferExpectedType(call), inferred, this.library);
+        .forEach((node, index) => this.bindArgument(overload, node, index, inferredBindings));
+      unifyTypes(
+        member.type,
+        this.inferrer.inferExpectedType(call),
+        inferredBindings,
+        this.library,
+      );
     }
-    return { ...overload, bindings: new Map([...overload.bindings, ...inferred]) };
+    return { ...overload, bindings: new Map([...overload.bindings, ...inferredBindings]) };
   }
 
   private bindArgument(
     { member }: BoundMember,
     node: SyntaxNode,
     index: number,
-    inferred: Bindings,
+    inferredBindings: Bindings,
   ): void {
     const argumentType = isFunction(node) ? null : this.inferrer.inferType(node);
     const parameterType = getParameterType(member, index, argumentType);
     if (!parameterType) return;
-    if (!isFunction(node)) return unifyTypes(parameterType, argumentType, inferred, this.library);
+    if (!isFunction(node))
+      return unifyTypes(parameterType, argumentType, inferredBindings, this.library);
 
     const method = findFunctionalMethod(parameterType, this.library);
     if (!method) return;
     const returnType = substituteType(method.member.type, method.bindings);
-    unifyTypes(returnType, this.inferFunctionResultType(node), inferred, this.library);
+    unifyTypes(returnType, this.inferFunctionResultType(node), inferredBindings, this.library);
     // `Person::name` also states the type of the first parameter.
     const firstType = method.member.parameters[0]?.type;
-    const statedType = node.name === "MethodReference" ? this.inferReferenceReceiver(node) : null;
+    const receiverType = node.name === "MethodReference" ? this.inferReferenceReceiver(node) : null;
     if (firstType)
-      unifyTypes(substituteType(firstType, method.bindings), statedType, inferred, this.library);
+      unifyTypes(
+        substituteType(firstType, method.bindings),
+        receiverType,
+        inferredBindings,
+        this.library,
+      );
   }
 
   private inferFunctionResultType(node: SyntaxNode): JavaType | null {
@@ -174,7 +190,7 @@ export class CallResolver {
       }));
   }
 
-  private rateOverload(
+  private scoreOverload(
     { member, bindings }: BoundMember,
     argumentNodes: SyntaxNode[],
     examinedCount: number,
@@ -194,7 +210,7 @@ export class CallResolver {
           method?.parameters.length === listLambdaParameters(node).length;
         score += method && hasSameArity ? 2 : -8;
       } else if (argumentType) {
-        score += rateArgument(substituteType(declaredType, bindings), argumentType, this.library);
+        score += scoreArgument(substituteType(declaredType, bindings), argumentType, this.library);
       }
     });
     return score;

@@ -51,12 +51,12 @@ export class TypeInferrer {
   }
 
   inferType(node: SyntaxNode): JavaType | null {
-    return this.memoize("type", node, () => this.computeType(node));
+    return this.memoizeType("type", node, () => this.computeType(node));
   }
 
   /** Returns the type that the context of `node` requires, such as that of the assigned variable. */
   inferExpectedType(node: SyntaxNode): JavaType | null {
-    return this.memoize("expected", node, () => this.computeExpectedType(node));
+    return this.memoizeType("expected", node, () => this.computeExpectedType(node));
   }
 
   inferVariableType(definition: SyntaxNode): JavaType | null {
@@ -105,7 +105,7 @@ export class TypeInferrer {
   }
 
   /** The null entry also ends a cycle, which incomplete code can contain. */
-  private memoize(
+  private memoizeType(
     purpose: string,
     node: SyntaxNode,
     compute: () => JavaType | null,

@@ -1,7 +1,7 @@
 import { boxType, findAncestor } from "../model/hierarchy";
 import type { Library } from "../model/Library";
 import {
-  ARRAY,
+  ARRAY_TYPE_NAME,
   type Bindings,
   BOXED_NAMES,
   type JavaType,
@@ -41,22 +41,22 @@ export function getParameterType(
   const lastIndex = member.parameters.length - 1;
   if (!member.isVariadic || index < lastIndex) return member.parameters[index]?.type;
   const arrayType = member.parameters[lastIndex]?.type;
-  return argumentType?.name === ARRAY ? arrayType : arrayType?.arguments[0];
+  return argumentType?.name === ARRAY_TYPE_NAME ? arrayType : arrayType?.arguments[0];
 }
 
 /** Rates an argument for overload resolution: 2 is exact, below 0 is incompatible. */
-export function rateArgument(
+export function scoreArgument(
   parameterType: JavaType,
   argumentType: JavaType,
   library: Library,
 ): number {
-  if (parameterType.name === ARRAY && argumentType.name === ARRAY) {
+  if (parameterType.name === ARRAY_TYPE_NAME && argumentType.name === ARRAY_TYPE_NAME) {
     const [parameterElement = UNKNOWN_TYPE] = parameterType.arguments;
     const [argumentElement = UNKNOWN_TYPE] = argumentType.arguments;
     const isPrimitive =
       BOXED_NAMES.has(parameterElement.name) || BOXED_NAMES.has(argumentElement.name);
     if (isPrimitive) return parameterElement.name === argumentElement.name ? 2 : -4;
-    return rateArgument(parameterElement, argumentElement, library) + 0.5;
+    return scoreArgument(parameterElement, argumentElement, library) + 0.5;
   }
   if (parameterType.name === argumentType.name) return 2;
   const boxedArgument = boxType(argumentType, library);
@@ -64,7 +64,7 @@ export function rateArgument(
     if (boxType(parameterType, library).name === boxedArgument.name) return 1.5;
     return BOXED_NAMES.has(argumentType.name) ? 0.5 : -4;
   }
-  if (parameterType.name === ARRAY) return -4;
+  if (parameterType.name === ARRAY_TYPE_NAME) return -4;
   const acceptsAnything = !parameterType.declaration || parameterType.name === "Object";
   return acceptsAnything || findAncestor(boxedArgument, parameterType.declaration) ? 1 : -4;
 }

@@ -30,14 +30,14 @@ export function acceptCompletion(view: EditorView, index?: number): boolean {
   const insertion = createInsertion(view.state, option, list.word);
   const state = insertion.at(-1)?.state ?? view.state;
   const importEdit = option.importName && createImportEdit(state.doc.toString(), option.importName);
-  const ending = state.update({
+  const importTransaction = state.update({
     changes: importEdit || [],
     effects: closeList.of(null),
     // An event name that starts with "input.type.compose" joins the previous undo step.
     userEvent: "input.type.compose",
     scrollIntoView: true,
   });
-  view.dispatch([...insertion, ending]);
+  view.dispatch([...insertion, importTransaction]);
   return true;
 }
 

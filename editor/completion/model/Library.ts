@@ -1,5 +1,9 @@
 import { type LibraryClassName, listLibraryClasses } from "../../../src/domain/java/imports";
-import type { LibraryIndex } from "../../../src/domain/java/libraryIndex";
+import {
+  type LibraryIndex,
+  type LibraryMemberRow,
+  listLibraryRows,
+} from "../../../src/domain/java/libraryIndex";
 import type { JavaVersion } from "../../../src/domain/javaVersion";
 import { parseTypeReference } from "./typeReference";
 import {
@@ -11,10 +15,6 @@ import {
   type TypeReference,
   UNKNOWN_TYPE,
 } from "./types";
-
-function splitList(list: string | undefined): string[] {
-  return list ? list.split(";") : [];
-}
 
 /** The standard library of one Java version. A type is decoded at its first use. */
 export class Library {
@@ -45,15 +45,17 @@ export class Library {
   }
 
   private decodeType(qualifiedName: string): TypeDeclaration | null {
-    const rows = (this.index.types[qualifiedName] ?? "")
-      .split("\n")
-      .filter((row) => Number.parseInt(row.charAt(0), 32) & this.versionBit);
-    const [, kind, flags = "", typeParameters, supertypes] =
-      rows.find((row) => row[1] === "T")?.split("|") ?? [];
-    if (!kind) return null;
+    const rows = listLibraryRows(this.index, qualifiedName).filter(
+      (row) => row.versionBits & this.versionBit,
+    );
+    const typeRow = rows.find((row) => row.tag === "type");
+    if (!typeRow) return null;
+
+    const { kind, flags, typeParameters, supertypes } = typeRow;
+    const memberRows = rows.filter((row) => row.tag === "member");
 
     const nameStart = qualifiedName.lastIndexOf(".") + 1;
-    const members = new Map<string, Member>();
+    const members = new Map<LibraryMemberRow, Member>();
     let resolvedSupertypes: JavaType[] | undefined;
     let nestedTypes: TypeDeclaration[] | undefined;
     return {
@@ -61,13 +63,13 @@ export class Library {
       qualifiedName,
       kind: kind as TypeDeclaration["kind"],
       isAbstract: flags.includes("a"),
-      typeParameters: splitList(typeParameters),
+      typeParameters,
       enclosingType: this.findType(qualifiedName.slice(0, nameStart - 1)),
       listSupertypes: () =>
-        (resolvedSupertypes ??= splitList(supertypes).map((text) => this.decodeTypeText(text))),
+        (resolvedSupertypes ??= supertypes.map((text) => this.decodeTypeText(text))),
       listMembers: (filter) =>
-        rows
-          .filter((row) => row[1] === "M" && filter(row.slice(3, row.indexOf("|", 3))))
+        memberRows
+          .filter((row) => filter(row.name))
           .map((row) => {
             const member = members.get(row) ?? this.decodeMember(row);
             members.set(row, member);
@@ -84,25 +86,30 @@ export class Library {
       .flatMap((name) => this.findType(name) ?? []);
   }
 
-  private decodeMember(row: string): Member {
-    const [, name = "", flags = "", type = "", parameters, typeParameters] = row.split("|");
+  private decodeMember({
+    name,
+    flags,
+    type,
+    parameters,
+    typeParameters,
+  }: LibraryMemberRow): Member {
     const callableKind = name === "new" ? "constructor" : "method";
     return createMember({
-      kind: parameters === undefined ? "field" : callableKind,
+      kind: parameters ? callableKind : "field",
       name,
       type: this.decodeTypeText(type),
-      parameters: splitList(parameters).map((parameter) => {
+      parameters: (parameters ?? []).map((parameter) => {
         const nameStart = parameter.lastIndexOf(" ") + 1;
         return {
           name: parameter.slice(nameStart),
           type: this.decodeTypeText(parameter.slice(0, nameStart)),
         };
       }),
-      typeParameters: splitList(typeParameters),
+      typeParameters,
       access: flags.includes("p") ? "protected" : "public",
       isStatic: flags.includes("s"),
       isAbstract: flags.includes("a"),
-      isVariadic: parameters?.includes("...") ?? false,
+      isVariadic: parameters?.at(-1)?.includes("...") ?? false,
       isDeprecated: flags.includes("d"),
     });
   }

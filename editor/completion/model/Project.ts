@@ -1,15 +1,11 @@
 import type { Library } from "./Library";
 import type { SourceFile } from "./SourceFile";
 import { SourceType } from "./SourceType";
-import type { TypeDeclaration } from "./types";
+import { qualifyName, type TypeDeclaration } from "./types";
 import { TypeScope } from "./TypeScope";
 
 /** A top-level type of the project or the library, known by name before it is loaded. */
 export type TopLevelName = { packageName: string; simpleName: string; isInProject: boolean };
-
-export function qualifyName(packageName: string, simpleName: string): string {
-  return packageName ? `${packageName}.${simpleName}` : simpleName;
-}
 
 /** The project's files and the standard library, for the duration of one completion. */
 export class Project {

@@ -42,3 +42,8 @@ export function outlineSourceFile(source: string): SourceFile {
     typeEntries,
   };
 }
+
+/** Returns the qualified name under which `file` imports `simpleName` without a wildcard. */
+export function findSingleImport(file: SourceFile, simpleName: string): string | undefined {
+  return file.imports.find((name) => name.endsWith(`.${simpleName}`));
+}

@@ -13,6 +13,7 @@ import {
   type JavaType,
   type Member,
   type NameFilter,
+  qualifyName,
   type TypeDeclaration,
 } from "./types";
 import type { TypeScope } from "./TypeScope";
@@ -50,7 +51,7 @@ export class SourceType implements TypeDeclaration {
     this.kind = type?.kind ?? "class";
     this.enclosingType = outerScope.enclosingTypes[0] ?? null;
     const qualifier = this.enclosingType?.qualifiedName ?? outerScope.file.packageName;
-    this.qualifiedName = qualifier ? `${qualifier}.${this.simpleName}` : this.simpleName;
+    this.qualifiedName = qualifyName(qualifier, this.simpleName);
   }
 
   get isAbstract(): boolean {

@@ -1,9 +1,9 @@
 import { listInheritedNestedTypes } from "./hierarchy";
 import type { Project } from "./Project";
 import type { TypeParameterSignature } from "./signatures";
-import type { SourceFile } from "./SourceFile";
+import { findSingleImport, type SourceFile } from "./SourceFile";
 import {
-  ARRAY,
+  ARRAY_TYPE_NAME,
   BOXED_NAMES,
   createClassType,
   type JavaType,
@@ -51,7 +51,7 @@ export class TypeScope {
     if (innerType) return innerType;
 
     const { project, file } = this;
-    const singleImport = file.imports.find((name) => name.endsWith(`.${simpleName}`));
+    const singleImport = findSingleImport(file, simpleName);
     if (singleImport) return project.findQualifiedType(singleImport);
     let type = project.findTopLevelType(file.packageName, simpleName);
     for (const name of ["java.lang.*", ...file.imports]) {
@@ -78,7 +78,7 @@ export class TypeScope {
     const typeArguments = reference.arguments.map((argument) =>
       this.resolveType(argument, areBoundsResolved),
     );
-    if (name === ARRAY || name === "void" || BOXED_NAMES.has(name)) {
+    if (name === ARRAY_TYPE_NAME || name === "void" || BOXED_NAMES.has(name)) {
       return { name, arguments: typeArguments };
     }
     const typeParameter = this.typeParameters.find((parameter) => parameter.name === name);
@@ -94,7 +94,7 @@ export class TypeScope {
   }
 
   private findUnimportedType(simpleName: string): TypeDeclaration | null {
-    if (this.file.imports.some((name) => name.endsWith(`.${simpleName}`))) return null;
+    if (findSingleImport(this.file, simpleName)) return null;
     const [name] = this.project.listTopLevelNames((candidate) => candidate === simpleName);
     return name ? this.project.findTopLevelType(name.packageName, simpleName) : null;
   }

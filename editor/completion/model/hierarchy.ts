@@ -1,6 +1,6 @@
 import type { Library } from "./Library";
 import {
-  ARRAY,
+  ARRAY_TYPE_NAME,
   type Bindings,
   BOXED_NAMES,
   createMember,
@@ -75,7 +75,7 @@ export function listMembers(type: JavaType, filter: NameFilter, library: Library
     if (!members.has(key)) members.set(key, boundMember);
   }
 
-  for (const member of type.name === ARRAY ? listArrayMembers(type) : []) {
+  for (const member of type.name === ARRAY_TYPE_NAME ? listArrayMembers(type) : []) {
     if (filter(member.name)) addMember({ member, owner: null, bindings: new Map() });
   }
   const objectType = library.getLangType("Object");
@@ -106,7 +106,9 @@ export function findFunctionalMethod(type: JavaType, library: Library): BoundMem
 /** Returns the type of the elements that an enhanced `for` takes from `type`. */
 export function getElementType(type: JavaType, library: Library): JavaType | null {
   const iterable =
-    type.name === ARRAY ? type : findAncestor(type, library.findType("java.lang.Iterable"));
+    type.name === ARRAY_TYPE_NAME
+      ? type
+      : findAncestor(type, library.findType("java.lang.Iterable"));
   return iterable?.arguments[0] ?? null;
 }
 

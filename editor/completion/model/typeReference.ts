@@ -1,4 +1,4 @@
-import { ARRAY, type TypeReference } from "./types";
+import { ARRAY_TYPE_NAME, type TypeReference } from "./types";
 
 const ANNOTATION = /@[\w$.]+\s*(?:\([^()]*\))?/g;
 
@@ -29,7 +29,8 @@ export function parseTypeReference(text: string): TypeReference {
       }
       index += 1;
     }
-    for (; tokens[index] === ARRAY; index += 1) type = { name: ARRAY, arguments: [type] };
+    for (; tokens[index] === ARRAY_TYPE_NAME; index += 1)
+      type = { name: ARRAY_TYPE_NAME, arguments: [type] };
     return type;
   }
 

@@ -1,3 +1,5 @@
+import type { TypeKind } from "../../../src/domain/java/outline";
+
 /** A type as written. An array is named "[]" and has its element as the only argument. */
 export type TypeReference = { name: string; arguments: TypeReference[] };
 
@@ -34,7 +36,7 @@ export type NameFilter = (name: string) => boolean;
 export type TypeDeclaration = {
   simpleName: string;
   qualifiedName: string;
-  kind: "class" | "interface" | "enum" | "record";
+  kind: TypeKind;
   isAbstract: boolean;
   typeParameters: string[];
   enclosingType: TypeDeclaration | null;
@@ -46,7 +48,7 @@ export type TypeDeclaration = {
 /** Maps the names of type variables to their values. */
 export type Bindings = Map<string, JavaType>;
 
-export const ARRAY = "[]";
+export const ARRAY_TYPE_NAME = "[]";
 
 export const UNKNOWN_TYPE: JavaType = { name: "?", arguments: [] };
 
@@ -66,7 +68,7 @@ export function createPrimitiveType(name: string): JavaType {
 }
 
 export function createArrayType(elementType: JavaType): JavaType {
-  return { name: ARRAY, arguments: [elementType] };
+  return { name: ARRAY_TYPE_NAME, arguments: [elementType] };
 }
 
 export function createClassType(
@@ -112,12 +114,16 @@ export function substituteType(type: JavaType, bindings: Bindings): JavaType {
 
 export function formatRawType(type: JavaType): string {
   const [elementType] = type.arguments;
-  if (type.name === ARRAY && elementType) return `${formatRawType(elementType)}[]`;
+  if (type.name === ARRAY_TYPE_NAME && elementType) return `${formatRawType(elementType)}[]`;
   return type === UNKNOWN_TYPE ? "Object" : type.name;
 }
 
 export function formatType(type: JavaType): string {
   const hasKnownArguments = type.arguments.some((argument) => argument !== UNKNOWN_TYPE);
-  if (type.name === ARRAY || !hasKnownArguments) return formatRawType(type);
+  if (type.name === ARRAY_TYPE_NAME || !hasKnownArguments) return formatRawType(type);
   return `${type.name}<${type.arguments.map(formatType).join(", ")}>`;
+}
+
+export function qualifyName(qualifier: string, simpleName: string): string {
+  return qualifier ? `${qualifier}.${simpleName}` : simpleName;
 }

@@ -15,7 +15,7 @@ export function listCompletions(source, { javaVersion = "21", otherSources = [] 
   );
 }
 
-export function completeNames(source, options) {
+export function listCompletionNames(source, options) {
   return listCompletions(source, options).map((candidate) => candidate.name);
 }
 

@@ -84,7 +84,7 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
       javaVersion,
       maxFileBytes: MAX_FILE_BYTES,
     };
-    session.update({ files, activeFileId, diagnostics, settings });
+    session.updateInput({ files, activeFileId, diagnostics, settings });
   }, [
     session,
     files,
@@ -102,14 +102,14 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
     // Android's back action hides the keyboard but leaves the page focused.
     if (Platform.OS !== "android") return;
     const subscription = Keyboard.addListener("keyboardDidHide", () =>
-      session.send({ type: "setFocus", isFocused: false }),
+      session.sendMessage({ type: "setFocus", isFocused: false }),
     );
     return () => subscription.remove();
   }, [session]);
 
   function focusEditor(): void {
     hostRef.current?.requestFocus();
-    session.send({ type: "setFocus", isFocused: true });
+    session.sendMessage({ type: "setFocus", isFocused: true });
   }
 
   function openFind(): void {
@@ -118,22 +118,22 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
 
   function closeFind(): void {
     setFindRequestCount(0);
-    session.send({ type: "setSearch", search: null });
+    session.sendMessage({ type: "setSearch", search: null });
   }
 
   useImperativeHandle(ref, () => ({
-    flush: () => session.flush(),
-    runCommand: (command) => session.send({ type: "runCommand", command }),
-    insertText: (text) => session.send({ type: "insertText", text }),
+    flush: () => session.flushChanges(),
+    runCommand: (command) => session.sendMessage({ type: "runCommand", command }),
+    insertText: (text) => session.sendMessage({ type: "insertText", text }),
     applyEdits: (fileId, edits) => {
       session.applyEdits(fileId, edits);
-      return session.flush();
+      return session.flushChanges();
     },
     revealPosition: (fileId, line, column) =>
-      session.send({ type: "revealPosition", fileId, line, column }),
+      session.sendMessage({ type: "revealPosition", fileId, line, column }),
     openFind,
     focus: focusEditor,
-    blur: () => session.send({ type: "setFocus", isFocused: false }),
+    blur: () => session.sendMessage({ type: "setFocus", isFocused: false }),
   }));
 
   function addSelectedText(range: SelectionRange): EditorSelection {
@@ -158,7 +158,7 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
       case "sizeLimitExceeded":
         return showToast(SIZE_LIMIT_MESSAGE, { isError: true });
       case "libraryRequested":
-        return session.send({ type: "loadLibrary", library: loadStandardLibrary() });
+        return session.sendMessage({ type: "loadLibrary", library: loadStandardLibrary() });
       case "flushed":
         return session.receiveAcknowledgement(message.requestId);
       case "failed":
@@ -171,7 +171,7 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
     setFindRequestCount(0);
     props.onFocusChange?.(false);
     props.onSelectionChange?.(null);
-    session.connect((message) => hostRef.current?.postMessage(JSON.stringify(message)));
+    session.connectPage((message) => hostRef.current?.postMessage(JSON.stringify(message)));
   }
 
   return (
@@ -180,8 +180,8 @@ export function CodeEditor({ ref, bottomInset = 0, ...props }: CodeEditorProps):
         <FindBar
           focusRequestCount={findRequestCount}
           result={searchResult}
-          onSearchChange={(search) => session.send({ type: "setSearch", search })}
-          onCommand={(command) => session.send({ type: "runCommand", command })}
+          onSearchChange={(search) => session.sendMessage({ type: "setSearch", search })}
+          onCommand={(command) => session.sendMessage({ type: "runCommand", command })}
           onClose={() => {
             closeFind();
             focusEditor();

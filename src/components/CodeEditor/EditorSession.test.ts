@@ -18,7 +18,7 @@ function createHarness(initialContent) {
 
   harness.render = (content = harness.storedContent) => {
     const files = [{ id: "main", path: "Main.java", content }];
-    session.update({ files, activeFileId: "main", diagnostics: [], settings: {} });
+    session.updateInput({ files, activeFileId: "main", diagnostics: [], settings: {} });
   };
   harness.replaceStoredContent = (content) => {
     harness.storedContent = content;
@@ -56,7 +56,7 @@ function createHarness(initialContent) {
   };
 
   harness.render();
-  session.connect((message) => messagesToPage.push(message));
+  session.connectPage((message) => messagesToPage.push(message));
   harness.settle();
   return harness;
 }
@@ -104,7 +104,7 @@ it("keeps offsets correct in content with CRLF line endings", () => {
 
 it("resolves a flush that the page never acknowledges", async () => {
   jest.useFakeTimers();
-  const flushed = createHarness("a").session.flush();
+  const flushed = createHarness("a").session.flushChanges();
   jest.runAllTimers();
   await expect(flushed).resolves.toBeUndefined();
   jest.useRealTimers();

@@ -28,16 +28,16 @@ export class EditorSession {
   private nextRequestId = 1;
 
   /** Resets the session for a newly loaded page. */
-  connect(postToPage: (message: HostMessage) => void): void {
+  connectPage(postToPage: (message: HostMessage) => void): void {
     this.postToPage = postToPage;
     this.mirrors.clear();
     this.lastMessages.clear();
     this.replacingFileIds.clear();
-    if (this.input) this.update(this.input);
+    if (this.input) this.updateInput(this.input);
     for (const message of this.queuedMessages.splice(0)) postToPage(message);
   }
 
-  update(input: EditorInput): void {
+  updateInput(input: EditorInput): void {
     this.input = input;
     if (!this.postToPage) return;
     this.sendIfChanged("settings", { type: "configure", settings: input.settings });
@@ -54,18 +54,18 @@ export class EditorSession {
       if (fileIds.has(fileId)) continue;
       this.mirrors.delete(fileId);
       this.lastMessages.delete(`markers:${fileId}`);
-      this.send({ type: "closeFile", fileId });
+      this.sendMessage({ type: "closeFile", fileId });
     }
   }
 
   /** Sends `message` now, or once the page has loaded. */
-  send(message: HostMessage): void {
+  sendMessage(message: HostMessage): void {
     if (this.postToPage) this.postToPage(message);
     else this.queuedMessages.push(message);
   }
 
   /** Resolves when the page has handled all earlier messages and reported all earlier typing. */
-  flush(): Promise<void> {
+  flushChanges(): Promise<void> {
     if (!this.postToPage) return Promise.resolve();
     return new Promise((resolve) => {
       const timer = setTimeout(resolve, FLUSH_TIMEOUT_MS);
@@ -78,7 +78,7 @@ export class EditorSession {
 
   applyEdits(fileId: string, edits: TextEdit[]): void {
     const revision = this.mirrors.get(fileId)?.revision ?? 0;
-    this.send({ type: "applyEdits", fileId, revision, edits });
+    this.sendMessage({ type: "applyEdits", fileId, revision, edits });
   }
 
   getContent(fileId: string): string {
@@ -98,14 +98,14 @@ export class EditorSession {
   private requestAcknowledgement(onAcknowledged: () => void): void {
     const requestId = this.nextRequestId++;
     this.flushCallbacks.set(requestId, onAcknowledged);
-    this.send({ type: "flush", requestId });
+    this.sendMessage({ type: "flush", requestId });
   }
 
   private sendIfChanged(key: string, message: HostMessage): void {
     const serializedMessage = JSON.stringify(message);
     if (this.lastMessages.get(key) === serializedMessage) return;
     this.lastMessages.set(key, serializedMessage);
-    this.send(message);
+    this.sendMessage(message);
   }
 
   private updateFile(file: EditorFile, diagnostics: readonly Diagnostic[]): void {
@@ -114,11 +114,11 @@ export class EditorSession {
     if (!mirror) {
       mirror = new FileMirror(path, file.content);
       this.mirrors.set(fileId, mirror);
-      this.send({ type: "openFile", fileId, path, content: mirror.content });
+      this.sendMessage({ type: "openFile", fileId, path, content: mirror.content });
     }
     if (mirror.path !== path) {
       mirror.path = path;
-      this.send({ type: "renameFile", fileId, path });
+      this.sendMessage({ type: "renameFile", fileId, path });
     }
     mirror.observeStoredContent(file.content);
     this.sendReplacement(fileId);

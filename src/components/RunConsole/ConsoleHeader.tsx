@@ -16,9 +16,9 @@ type ConsoleHeaderProps = { projectId: string; onRun: () => void; onClose?: () =
 
 export function ConsoleHeader({ projectId, onRun, onClose }: ConsoleHeaderProps): ReactElement {
   // Primitive values, so that new output does not redraw the header.
-  const status = useValue(() => findShownRecord(projectId)?.status);
-  const phase = useValue(() => findShownRecord(projectId)?.phase);
-  const details = useValue(() => formatRunDetails(findShownRecord(projectId)));
+  const status = useValue(() => findVisibleRecord(projectId)?.status);
+  const phase = useValue(() => findVisibleRecord(projectId)?.phase);
+  const details = useValue(() => formatRunDetails(findVisibleRecord(projectId)));
   const hasRun = status !== undefined && phase !== undefined;
   const isActive = hasRun && isRunActive({ status });
   return (
@@ -54,7 +54,7 @@ export function ConsoleHeader({ projectId, onRun, onClose }: ConsoleHeaderProps)
   );
 }
 
-function findShownRecord(projectId: string): RunRecord | undefined {
+function findVisibleRecord(projectId: string): RunRecord | undefined {
   return isRunBlocked$[projectId]?.get() ? undefined : findRunRecord(projectId);
 }
 

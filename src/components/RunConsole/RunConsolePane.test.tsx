@@ -122,7 +122,7 @@ it("jumps to a tapped stack frame", async () => {
   expect(actions.onJump).toHaveBeenCalledWith({ path: "Main.java", line: 7, column: 1 });
 });
 
-it("hands the stack trace to the assistant", async () => {
+it("passes the stack trace to the assistant", async () => {
   const actions = await renderConsole({
     status: "runtimeError",
     output: appendOutput([], "stderr", STACK_TRACE),

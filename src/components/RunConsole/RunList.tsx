@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { isError } from "../../domain/diagnostic";
 import type { OutputBlock } from "../../domain/run/output";
 import { MAX_LIVE_BLOCK_COUNT } from "../../domain/run/outputTail";
 import { isRunActive, type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
@@ -15,7 +16,7 @@ import { DiagnosticCard } from "./DiagnosticCard";
 import { LiveOutput } from "./LiveOutput";
 import { OutputBlockView } from "./OutputBlockView";
 import { OutputTail } from "./OutputTail";
-import { RunEnding, RunProgress } from "./RunEnding";
+import { RunFooter, RunProgress } from "./RunFooter";
 
 const ESTIMATED_BLOCK_HEIGHT = 600;
 const LIST_STYLE = { flex: 1 };
@@ -35,7 +36,7 @@ type RunListProps = { record: RunRecord; actions: RunConsoleActions };
 /** The first blocks are one item, so that the items do not change while output streams. */
 function listItems(record: RunRecord): ListItem[] {
   const { diagnostics, output } = record;
-  const errors = diagnostics.filter(({ severity }) => severity === "error");
+  const errors = diagnostics.filter(isError);
   const warnings = diagnostics.filter(({ severity }) => severity === "warning");
   const items = [...errors, ...warnings].map((diagnostic): ListItem => ({
     type: "diagnostic",
@@ -54,7 +55,7 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
     (findLoadedFiles(projectId) ?? []).map(({ path }) => path).join("\n"),
   );
   const paths = joinedPaths.split("\n");
-  const errorCount = diagnostics.filter(({ severity }) => severity === "error").length;
+  const errorCount = diagnostics.filter(isError).length;
   const hasOutput = output.length > 0;
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -96,7 +97,7 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
             <RunProgress status={record.status} />
           </>
         ) : (
-          <RunEnding record={record} paths={paths} actions={actions} />
+          <RunFooter record={record} paths={paths} actions={actions} />
         )
       }
       tabIndex={0}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { isError } from "../../domain/diagnostic";
 import type { FileContent } from "../../domain/project";
 import type { RunRecord } from "../../domain/run/runRecord";
 import { spacing } from "../../ui/theme";
@@ -16,18 +17,16 @@ export function RunProblems({ record, files, actions }: RunProblemsProps): React
   const { diagnostics, javaVersion, output } = record;
   return (
     <View style={styles.cards}>
-      {diagnostics
-        .filter(({ severity }) => severity === "error")
-        .map((diagnostic, index) => (
-          <DiagnosticCard
-            key={index}
-            diagnostic={diagnostic}
-            diagnostics={diagnostics}
-            files={files}
-            javaVersion={javaVersion}
-            actions={actions}
-          />
-        ))}
+      {diagnostics.filter(isError).map((diagnostic, index) => (
+        <DiagnosticCard
+          key={index}
+          diagnostic={diagnostic}
+          diagnostics={diagnostics}
+          files={files}
+          javaVersion={javaVersion}
+          actions={actions}
+        />
+      ))}
       <ExceptionCard output={output} paths={files.map(({ path }) => path)} actions={actions} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Diagnostic } from "../diagnostic";
+import { type Diagnostic, isError } from "../diagnostic";
 import { getBaseName } from "../fileTree";
 import type { JavaVersion } from "../javaVersion";
 import type { FileContent } from "../project";
@@ -17,7 +17,7 @@ type ErrorReport = { text: string; locations: Pick<SourceLocation, "path" | "lin
 
 /** Returns the compiler's errors, or else the stack trace, followed by the numbered code around them. */
 export function createErrorAttachment(error: RunError, javaVersion: JavaVersion): Attachment {
-  const compileErrors = error.diagnostics.filter(({ severity }) => severity === "error");
+  const compileErrors = error.diagnostics.filter(isError);
   const report =
     compileErrors.length > 0
       ? createCompileErrorReport(compileErrors)

@@ -1,3 +1,5 @@
+import { alignToCodePoint } from "../utf16";
+
 /** Each step reveals this fraction of the hidden text, which smooths a burst and bounds the lag. */
 const REVEAL_FRACTION = 0.2;
 const MAX_WORD_LENGTH = 16;
@@ -6,7 +8,5 @@ const MAX_WORD_LENGTH = 16;
 export function getNextVisibleLength(text: string, visibleLength: number): number {
   const minimumLength = visibleLength + Math.ceil((text.length - visibleLength) * REVEAL_FRACTION);
   const wordRemainder = text.slice(minimumLength, minimumLength + MAX_WORD_LENGTH).search(/\s|$/);
-  const nextLength = minimumLength + wordRemainder;
-  const splitsSurrogatePair = (text.codePointAt(nextLength - 1) ?? 0) > 0xffff;
-  return splitsSurrogatePair ? nextLength + 1 : nextLength;
+  return alignToCodePoint(text, minimumLength + wordRemainder);
 }

@@ -1,5 +1,5 @@
 import type { JavaVersion } from "../javaVersion";
-import type { FileContent } from "../project";
+import type { Program } from "../run/program";
 
 export const CATEGORY_IDS = [
   "basics",
@@ -16,15 +16,6 @@ export type CategoryId = (typeof CATEGORY_IDS)[number];
 export const DIFFICULTIES = ["easy", "medium", "hard"] as const;
 
 export type Difficulty = (typeof DIFFICULTIES)[number];
-
-/** Everything that a run needs. */
-export interface Program {
-  javaVersion: JavaVersion;
-  files: FileContent[];
-  mainFile: string;
-  args: string;
-  stdin: string;
-}
 
 export interface SampleError {
   kind: "exception" | "compileError";

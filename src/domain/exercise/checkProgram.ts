@@ -1,4 +1,5 @@
-import type { ExerciseCheck, Program } from "../content/types";
+import type { ExerciseCheck } from "../content/types";
+import type { Program } from "../run/program";
 import type { JavaVersion } from "../javaVersion";
 import { CHECK_RUNNER_SOURCE } from "./checkRunnerSource";
 

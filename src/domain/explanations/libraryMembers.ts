@@ -1,5 +1,5 @@
 import standardLibrary from "../java/generated/standardLibrary.json";
-import type { LibraryIndex } from "../java/libraryIndex";
+import { listLibraryRows } from "../java/libraryIndex";
 import type { SymbolKind } from "./declaredNames";
 
 export interface LibraryMember {
@@ -13,14 +13,11 @@ export interface LibraryMember {
  * `typeName` is qualified unless it is in java.lang; its type arguments are ignored.
  */
 export function listLibraryMembers(typeName: string): LibraryMember[] {
-  const { types }: LibraryIndex = standardLibrary;
   const [rawName = ""] = typeName.split("<");
-  const rows = types[rawName.includes(".") ? rawName : `java.lang.${rawName}`]?.split("\n") ?? [];
-  return rows.flatMap((row): LibraryMember[] => {
-    const [tag = "", name = "", flags = "", , supertypesOrParameters] = row.split("|");
-    if (tag.endsWith("T"))
-      return (supertypesOrParameters ?? "").split(";").flatMap(listLibraryMembers);
-    const kind = supertypesOrParameters === undefined ? "variable" : "method";
-    return [{ name, kind, isStatic: flags.includes("s") }];
+  const qualifiedName = rawName.includes(".") ? rawName : `java.lang.${rawName}`;
+  return listLibraryRows(standardLibrary, qualifiedName).flatMap((row): LibraryMember[] => {
+    if (row.tag === "type") return row.supertypes.flatMap(listLibraryMembers);
+    const kind = row.parameters ? "method" : "variable";
+    return [{ name: row.name, kind, isStatic: row.flags.includes("s") }];
   });
 }

@@ -1,8 +1,7 @@
 import type { JavaVersion } from "../javaVersion";
 import type { TextEdit } from "../textEdit";
 import classNames from "./generated/classNames.json";
-import { maskCommentsAndLiterals } from "./mask";
-import { isPackageOrImport, listOutlineEntries, type OutlineEntry } from "./outline";
+import { isPackageOrImport, outlineSource, findEndWithComment, type OutlineEntry } from "./outline";
 
 export type LibraryClassName = { packageName: string; simpleName: string };
 
@@ -29,7 +28,7 @@ export function getImportedName(entry: OutlineEntry): string | undefined {
 
 /** Returns the edit that imports `qualifiedName` in sorted order, or null if it is imported. */
 export function createImportEdit(source: string, qualifiedName: string): TextEdit | null {
-  const preamble = listOutlineEntries(maskCommentsAndLiterals(source)).filter(isPackageOrImport);
+  const preamble = outlineSource(source).filter(isPackageOrImport);
   const importedNames = preamble.map(getImportedName);
   const wildcard = qualifiedName.replace(/[^.]+$/, "*");
   if (importedNames.includes(qualifiedName) || importedNames.includes(wildcard)) return null;
@@ -40,8 +39,7 @@ export function createImportEdit(source: string, qualifiedName: string): TextEdi
 
   const lastEntry = preamble.at(-1);
   if (!lastEntry) return { from: 0, to: 0, insert: `${statement}\n\n` };
-  const trailingComment = /^[ \t]*\/\/.*/.exec(source.slice(lastEntry.to))?.[0] ?? "";
-  const offset = lastEntry.to + trailingComment.length;
+  const offset = findEndWithComment(lastEntry, source);
   const separator = lastEntry.header.startsWith("package") ? "\n\n" : "\n";
   return { from: offset, to: offset, insert: separator + statement };
 }

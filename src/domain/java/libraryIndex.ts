@@ -9,3 +9,59 @@
  * semicolons. Flags are s(tatic), a(bstract), p(rotected), h(idden) and d(eprecated).
  */
 export type LibraryIndex = { versions: string[]; types: Record<string, string> };
+
+export type LibraryTypeRow = {
+  tag: "type";
+  versionBits: number;
+  kind: string;
+  flags: string;
+  typeParameters: string[];
+  supertypes: string[];
+};
+
+export type LibraryMemberRow = {
+  tag: "member";
+  versionBits: number;
+  name: string;
+  flags: string;
+  type: string;
+  /** Null for a field. */
+  parameters: string[] | null;
+  typeParameters: string[];
+};
+
+function splitList(list: string | undefined): string[] {
+  return list ? list.split(";") : [];
+}
+
+function parseRow(row: string): LibraryTypeRow | LibraryMemberRow {
+  const [header = "", first = "", flags = "", third = "", fourth, fifth] = row.split("|");
+  const versionBits = Number.parseInt(header.charAt(0), 32);
+  return header.endsWith("T")
+    ? {
+        tag: "type",
+        versionBits,
+        kind: first,
+        flags,
+        typeParameters: splitList(third),
+        supertypes: splitList(fourth),
+      }
+    : {
+        tag: "member",
+        versionBits,
+        name: first,
+        flags,
+        type: third,
+        parameters: fourth === undefined ? null : splitList(fourth),
+        typeParameters: splitList(fifth),
+      };
+}
+
+/** Lists the rows of a type in every Java version; none if the index lacks `qualifiedName`. */
+export function listLibraryRows(
+  { types }: LibraryIndex,
+  qualifiedName: string,
+): (LibraryTypeRow | LibraryMemberRow)[] {
+  const rows = Object.hasOwn(types, qualifiedName) ? types[qualifiedName] : undefined;
+  return rows?.split("\n").map(parseRow) ?? [];
+}

@@ -2,7 +2,7 @@ import type { SyntaxNode } from "@lezer/common";
 
 import type { FileContent } from "../project";
 import { maskCommentsAndLiterals } from "./mask";
-import { getDeclaredType, listOutlineEntries } from "./outline";
+import { getDeclaredType, outlineSource } from "./outline";
 import { getNodeText, hasSyntaxError, IDENTIFIER_PATTERN, parseMembers } from "./parser";
 
 // Past either limit the runner decides, so that the check stays quick.
@@ -55,7 +55,7 @@ export function hasMainMethod(source: string): boolean {
 }
 
 function listTypeHeaders(source: string): { name: string; supertypeNames: string[] }[] {
-  return listOutlineEntries(maskCommentsAndLiterals(source)).flatMap((entry) => {
+  return outlineSource(source).flatMap((entry) => {
     const type = getDeclaredType(entry);
     const clause = /\b(?:extends|implements)\b([^]*)/.exec(entry.header)?.[1] ?? "";
     const supertypeNames = clause.match(new RegExp(IDENTIFIER_PATTERN, "g")) ?? [];

@@ -1,3 +1,4 @@
+import { maskCommentsAndLiterals } from "./mask";
 import { IDENTIFIER_PATTERN } from "./parser";
 
 export type Range = { from: number; to: number };
@@ -67,6 +68,16 @@ export function listOutlineEntries(
   }
   endEntry(range.to, range.to, null);
   return entries;
+}
+
+/** Lists the top-level entries of unmasked `source`. */
+export function outlineSource(source: string): OutlineEntry[] {
+  return listOutlineEntries(maskCommentsAndLiterals(source));
+}
+
+/** Returns the end of `entry` in unmasked `source`, with a comment that follows on the same line. */
+export function findEndWithComment(entry: OutlineEntry, source: string): number {
+  return entry.to + (/^[ \t]*\/\/.*/.exec(source.slice(entry.to))?.[0].length ?? 0);
 }
 
 /** Returns the kind and name of the type that `entry` declares, or null if it declares none. */

@@ -1,6 +1,5 @@
 import { hasMainMethod } from "./mainMethod";
-import { maskCommentsAndLiterals } from "./mask";
-import { getDeclaredType, listOutlineEntries, type OutlineEntry } from "./outline";
+import { getDeclaredType, outlineSource, type OutlineEntry } from "./outline";
 
 /** Returns the declared package, or an empty string for the unnamed package. */
 export function findPackageName(entries: readonly OutlineEntry[]): string {
@@ -8,7 +7,7 @@ export function findPackageName(entries: readonly OutlineEntry[]): string {
 }
 
 export function getPackageName(source: string): string {
-  return findPackageName(listOutlineEntries(maskCommentsAndLiterals(source)));
+  return findPackageName(outlineSource(source));
 }
 
 /**
@@ -16,14 +15,14 @@ export function getPackageName(source: string): string {
  * of its type with a main method, else Main.java.
  */
 export function getRequiredFileName(source: string): string {
-  const entries = listOutlineEntries(maskCommentsAndLiterals(source));
+  const entries = outlineSource(source);
   const types = entries.filter(getDeclaredType);
   // In a compact source file, every type is a member of the implicit class.
   const isCompact = hasMainMethod(entries.map((entry) => entry.header).join(";"));
-  const namesake =
+  const primaryType =
     types.find((entry) => /\bpublic\b/.test(entry.header)) ??
     types.find((entry) => hasMainMethod(source.slice(entry.from, entry.to)));
-  const type = namesake && !isCompact ? getDeclaredType(namesake) : null;
+  const type = primaryType && !isCompact ? getDeclaredType(primaryType) : null;
   return `${type?.name ?? "Main"}.java`;
 }
 

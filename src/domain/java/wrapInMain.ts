@@ -1,9 +1,9 @@
 import { hasMainMethod } from "./mainMethod";
-import { maskCommentsAndLiterals } from "./mask";
 import {
   getDeclaredType,
   isPackageOrImport,
-  listOutlineEntries,
+  outlineSource,
+  findEndWithComment,
   type OutlineEntry,
 } from "./outline";
 import { getNodeText, hasSyntaxError, parseMembers } from "./parser";
@@ -55,9 +55,7 @@ function indentBlock(text: string, depth: number): string {
 export function needsMainWrapper(source: string): boolean {
   return (
     !hasMainMethod(source) &&
-    listOutlineEntries(maskCommentsAndLiterals(source)).some(
-      (entry) => getSection(entry) === "statements",
-    )
+    outlineSource(source).some((entry) => getSection(entry) === "statements")
   );
 }
 
@@ -67,12 +65,11 @@ export function needsMainWrapper(source: string): boolean {
  */
 export function wrapInMain(source: string): string {
   const sections: Record<Section, string> = { preamble: "", members: "", statements: "" };
-  const entries = listOutlineEntries(maskCommentsAndLiterals(source));
+  const entries = outlineSource(source);
   let offset = 0;
   for (const entry of entries) {
     const section = getSection(entry);
-    const trailingComment = /^[ \t]*\/\/.*/.exec(source.slice(entry.to))?.[0] ?? "";
-    const end = entry.to + trailingComment.length;
+    const end = findEndWithComment(entry, source);
     const staticOffset = section === "members" ? findStaticOffset(entry) : null;
     sections[section] +=
       staticOffset === null

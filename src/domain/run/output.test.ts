@@ -28,7 +28,7 @@ it("keeps all text in order of arrival", () => {
   });
 });
 
-it("keeps the streams apart", () => {
+it("distinguishes stdout from stderr", () => {
   assertForAllChunks((blocks, chunks) => {
     const stderrChunks = chunks.filter((chunk) => chunk.stream === "stderr");
     expect(getOutputText(blocks, "stderr")).toBe(stderrChunks.map((chunk) => chunk.text).join(""));

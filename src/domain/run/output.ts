@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { alignToCodePoint } from "../utf16";
+
 /** A block is one row of the virtualized list. These limits bound the cost of drawing one row. */
 export const MAX_BLOCK_LINE_COUNT = 50;
 export const MAX_BLOCK_LENGTH = 1200;
@@ -90,9 +92,7 @@ function measureFittingText(
     }
     index = candidate.indexOf("\n", index + 1);
   }
-  const end = offset + candidate.length;
-  const splitsSurrogatePair = (text.codePointAt(end - 1) ?? 0) > 0xffff;
-  return { end: splitsSurrogatePair ? end + 1 : end, lineBreakCount };
+  return { end: alignToCodePoint(text, offset + candidate.length), lineBreakCount };
 }
 
 function appendSegment(segments: OutputSegment[], segment: OutputSegment): OutputSegment[] {

@@ -12,12 +12,12 @@ export type OutputRow =
 export function splitOutputRows(block: OutputBlock, paths: string[]): OutputRow[] {
   const rows: OutputRow[] = [];
   for (const { stream, text } of block.segments) {
-    const pieces = stream === "stderr" ? text.split(/^/m) : [text];
-    for (const piece of pieces) {
-      const frame = stream === "stderr" ? parseStackFrame(piece) : null;
+    const lines = stream === "stderr" ? text.split(/^/m) : [text];
+    for (const line of lines) {
+      const frame = stream === "stderr" ? parseStackFrame(line) : null;
       const location = frame && locateStackFrame(frame, paths);
-      if (location) rows.push({ kind: "frame", text: piece.trim(), location });
-      else appendText(rows, { stream, text: piece });
+      if (location) rows.push({ kind: "frame", text: line.trim(), location });
+      else appendText(rows, { stream, text: line });
     }
   }
   return rows.map((row) =>

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { diagnosticSchema } from "../diagnostic";
-import { javaVersionSchema, type JavaVersion } from "../javaVersion";
-import type { FileContent } from "../project";
+import { javaVersionSchema } from "../javaVersion";
+
 import { outputBlockSchema } from "./output";
 
 export const RUN_PHASES = ["queued", "compiling", "running"] as const;
@@ -52,14 +52,6 @@ export type RunResultStatus = Exclude<RunStatus, RunPhase>;
 export type RunFailure = z.infer<typeof runFailureSchema>;
 export type RunDiagnostic = z.infer<typeof runDiagnosticSchema>;
 export type RunRecord = z.infer<typeof runRecordSchema>;
-
-export interface RunRequest {
-  javaVersion: JavaVersion;
-  files: FileContent[];
-  mainFile: string;
-  args: string;
-  stdin: string;
-}
 
 export function createRunRecord(
   fields: Pick<RunRecord, "id" | "projectId" | "javaVersion" | "startedAt">,

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { isError } from "../diagnostic";
 import { formatCount } from "../formatCount";
 import {
   isRunActive,
@@ -38,7 +39,7 @@ export function summarizeRun({
   durationMs,
   diagnostics,
 }: RunRecord): RunSummary {
-  const errorCount = diagnostics.filter(({ severity }) => severity === "error").length;
+  const errorCount = diagnostics.filter(isError).length;
   return { projectId, status, durationMs, errorCount };
 }
 

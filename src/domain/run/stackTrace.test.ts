@@ -39,7 +39,7 @@ it("parses any frame that Java can print", () => {
   fc.assert(property, { seed: 1 });
 });
 
-it("tells files of the same name apart by package", () => {
+it("distinguishes files of the same name by package", () => {
   const location = locateLine("\tat shop.Item.get(Item.java:7)", [
     "bank/Item.java",
     "shop/Item.java",
@@ -52,7 +52,7 @@ it("locates a file whose directory differs from its package", () => {
   expect(locateLine("\tat shop.Item.get(Item.java:7)", ["Item.java"]).path).toBe("Item.java");
 });
 
-it("does not take a JDK frame for a project file of the same name", () => {
+it("does not treat a JDK frame as a project file of the same name", () => {
   expect(locateLine("\tat java.util.Stack.pop(Stack.java:84)", ["Stack.java"])).toBeNull();
 });
 

@@ -1,3 +1,5 @@
+import { getBaseName } from "../fileTree";
+
 export interface StackFrame {
   className: string;
   methodName: string;
@@ -37,7 +39,7 @@ export function locateStackFrame(frame: StackFrame, paths: string[]): SourceLoca
   if (/^(java|javax|jdk|sun|com\.sun)\./.test(frame.className)) return null;
   const packagePath = [...frame.className.split(".").slice(0, -1), frame.fileName].join("/");
   // javac does not require a file's directory to match its package, so the name alone may decide.
-  const sameNamePaths = paths.filter((path) => `/${path}`.endsWith(`/${frame.fileName}`));
+  const sameNamePaths = paths.filter((path) => getBaseName(path) === frame.fileName);
   const path =
     sameNamePaths.find((candidate) => candidate === packagePath) ??
     sameNamePaths.find((candidate) => candidate.endsWith(`/${packagePath}`)) ??

@@ -42,7 +42,7 @@ it.each([
   ["running", "succeeded"],
   ["running", "runtimeError"],
   ["running", "timedOut"],
-])("ends %s as %s with the server's figures", (phase, status) => {
+])("ends %s as %s with the server's exit code and duration", (phase, status) => {
   expect(applyEvents(createPhaseEvent(phase), createDoneEvent(status))).toMatchObject({
     phase,
     status,

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
+import { isError } from "../../domain/diagnostic";
 import { getBaseName } from "../../domain/fileTree";
 import { IconButton } from "../../ui/IconButton";
 import { LineMarker } from "../../ui/LineMarker";
@@ -20,9 +21,7 @@ export function FileTabs({ workspace, onFilesPress }: FileTabsProps): ReactEleme
   const { files, activeFile, diagnostics, openFile } = workspace;
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
-  const errorPaths = new Set(
-    diagnostics.filter(({ severity }) => severity === "error").map(({ file }) => file),
-  );
+  const errorPaths = new Set(diagnostics.filter(isError).map(({ file }) => file));
   const tabs = files.filter(
     (file, index) =>
       index < INITIAL_TAB_COUNT ||

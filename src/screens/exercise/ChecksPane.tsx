@@ -2,6 +2,7 @@ import { useValue } from "@legendapp/state/react";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 
+import { isError } from "../../domain/diagnostic";
 import type { ProblemActions } from "../../components/RunConsole/actions";
 import { RunNotices } from "../../components/RunConsole/RunNotices";
 import { RunProblems } from "../../components/RunConsole/RunProblems";
@@ -99,7 +100,7 @@ type CompileErrorsProps = { exercise: Exercise; record: RunRecord; actions: Prob
 
 function CompileErrors({ exercise, record, actions }: CompileErrorsProps): ReactElement {
   const file = useValue(() => getAttemptFile(exercise));
-  const errors = record.diagnostics.filter(({ severity }) => severity === "error");
+  const errors = record.diagnostics.filter(isError);
   const diagnostics = errors.filter((error) => [EXERCISE_FILE_PATH, ""].includes(error.file));
   if (diagnostics.length > 0) {
     return <RunProblems record={{ ...record, diagnostics }} files={[file]} actions={actions} />;

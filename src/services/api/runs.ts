@@ -1,6 +1,6 @@
 import { AppState } from "react-native";
 
-import type { RunRequest } from "../../domain/run/runRecord";
+import type { Program } from "../../domain/run/program";
 import type { RunEvent } from "../../domain/run/stateMachine";
 import { callApi } from "./client";
 import { ApiError, NetworkError } from "./errors";
@@ -19,7 +19,7 @@ const IDLE_TIMEOUT_MS = 20_000;
 const RECONNECT_DELAYS_MS = [0, 500, 2000];
 
 /** Submits `request` and returns the id of its run. */
-export async function createRun(request: RunRequest): Promise<string> {
+export async function createRun(request: Program): Promise<string> {
   const characterCount = request.files.reduce((sum, file) => sum + file.content.length, 0);
   const { runId } = await callApi((client) => client.POST("/runs", { body: request }), {
     timeoutMs: ACCEPT_TIMEOUT_MS + characterCount / UPLOAD_CHARACTERS_PER_MS,

@@ -47,7 +47,7 @@ it("reports each status in order", async () => {
   expect(statuses).toEqual(["queued", "running", "succeeded"]);
 });
 
-it("reports a flood of output in one update", async () => {
+it("reports high-volume output in one update", async () => {
   const outputEvents = Array.from({ length: 500 }, () => ["stdout", { text: "x" }]);
   server.events.mockImplementation(createStreamResponse([...outputEvents, createDoneEvent()]));
   const onUpdate = jest.fn();

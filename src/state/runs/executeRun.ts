@@ -1,16 +1,12 @@
 import { randomUUID } from "expo-crypto";
 
-import {
-  createRunRecord,
-  type RunFailure,
-  type RunRecord,
-  type RunRequest,
-} from "../../domain/run/runRecord";
+import { createRunRecord, type RunFailure, type RunRecord } from "../../domain/run/runRecord";
+import type { Program } from "../../domain/run/program";
 import { applyRunEvent, type RunEvent } from "../../domain/run/stateMachine";
 import { ApiError, NetworkError } from "../../services/api/errors";
 import { cancelRun, createRun, followRun } from "../../services/api/runs";
 
-/** Output is reported at most this often, so that a flood of events costs few renders. */
+/** Output is reported at most this often, so that many events cost few renders. */
 const OUTPUT_UPDATE_INTERVAL_MS = 80;
 
 type ExecuteRunOptions = {
@@ -26,7 +22,7 @@ type ExecuteRunOptions = {
  * "failed". The run is neither counted against the daily limit nor stored.
  */
 export async function executeRun(
-  request: RunRequest,
+  request: Program,
   { projectId, signal = new AbortController().signal, onUpdate }: ExecuteRunOptions,
 ): Promise<RunRecord> {
   const startedAt = new Date();
@@ -64,7 +60,7 @@ function waitForAbort(signal: AbortSignal): Promise<void> {
 }
 
 async function streamRun(
-  request: RunRequest,
+  request: Program,
   signal: AbortSignal,
   onEvent: (event: RunEvent) => void,
 ): Promise<void> {

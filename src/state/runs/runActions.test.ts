@@ -4,7 +4,7 @@ import { installTestServices } from "../../testing/testServices";
 import { ensureRunAllowed, recordRun } from "../limits";
 import { createProject, deleteProject, editFileContent } from "../projects/projectActions";
 import { getLoadedFiles } from "../projects/projectStore";
-import { deleteRunsWithProjects, startRun } from "./runActions";
+import { addRunCleanupTrigger, startRun } from "./runActions";
 import {
   findRunRecord,
   loadRunRecord,
@@ -28,7 +28,7 @@ const SOURCE = "class Main { public static void main(String[] args) {} }";
 let server;
 let projectId;
 
-beforeAll(deleteRunsWithProjects);
+beforeAll(addRunCleanupTrigger);
 
 beforeEach(async () => {
   jest.spyOn(console, "warn").mockImplementation(() => {});

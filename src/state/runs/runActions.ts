@@ -1,5 +1,6 @@
 import { isLaunchable } from "../../domain/java/mainMethod";
-import type { RunRecord, RunRequest } from "../../domain/run/runRecord";
+import type { RunRecord } from "../../domain/run/runRecord";
+import type { Program } from "../../domain/run/program";
 import { ensureRunAllowed, recordRun } from "../limits";
 import { savePendingChanges } from "../projects/autosave";
 import {
@@ -20,7 +21,7 @@ import {
 
 export type StartRunResult = "started" | "noMainClass" | "limitReached";
 
-type ActiveRun = { request: RunRequest; controller: AbortController };
+type ActiveRun = { request: Program; controller: AbortController };
 
 const activeRunsByProjectId = new Map<string, ActiveRun>();
 
@@ -33,8 +34,9 @@ export async function startRun(projectId: string): Promise<StartRunResult> {
   const request = createRunRequest(projectId);
 
   const activeRun = activeRunsByProjectId.get(projectId);
-  const isRepeatedTap = activeRun && JSON.stringify(activeRun.request) === JSON.stringify(request);
-  if (isRepeatedTap) return "started";
+  const isDuplicateRequest =
+    activeRun && JSON.stringify(activeRun.request) === JSON.stringify(request);
+  if (isDuplicateRequest) return "started";
 
   if (!isLaunchable(request.files, request.mainFile)) {
     stopRun(projectId);
@@ -56,7 +58,7 @@ export function stopRun(projectId: string): void {
   activeRunsByProjectId.get(projectId)?.controller.abort();
 }
 
-export function deleteRunsWithProjects(): void {
+export function addRunCleanupTrigger(): void {
   projectDeletions.subscribe(({ id }) => {
     stopRun(id);
     activeRunsByProjectId.delete(id);
@@ -64,14 +66,14 @@ export function deleteRunsWithProjects(): void {
   });
 }
 
-function createRunRequest(projectId: string): RunRequest {
+function createRunRequest(projectId: string): Program {
   const { javaVersion, mainFile } = getProject(projectId);
   const { args, stdin } = getRunConfig(projectId);
   const files = getLoadedFiles(projectId).map(({ path, content }) => ({ path, content }));
   return { javaVersion, files, mainFile, args, stdin };
 }
 
-async function trackRun(projectId: string, request: RunRequest): Promise<void> {
+async function trackRun(projectId: string, request: Program): Promise<void> {
   const run = { request, controller: new AbortController() };
   activeRunsByProjectId.set(projectId, run);
   // False once a newer run has replaced this one or the project is deleted.

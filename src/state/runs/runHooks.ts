@@ -13,7 +13,7 @@ function isSameButForOutput(left: RunRecord | undefined, right: RunRecord | unde
   return hasOutput && left.id === right.id && left.status === right.status;
 }
 
-function useStoredRunLoading(projectId: string): void {
+function useLoadRunRecord(projectId: string): void {
   useEffect(() => {
     loadRunRecord(projectId).catch((error: unknown) => {
       console.warn(`the last run of project ${projectId} was not loaded`, error);
@@ -26,7 +26,7 @@ function useStoredRunLoading(projectId: string): void {
  * result: a component that draws output subscribes to its own part of `findRunRecord`.
  */
 export function useRunRecord(projectId: string): RunRecord | undefined {
-  useStoredRunLoading(projectId);
+  useLoadRunRecord(projectId);
   const lastRecordRef = useRef<RunRecord>(undefined);
   return useValue(() => {
     const record = findRunRecord(projectId);
@@ -40,7 +40,7 @@ export function useRunRecord(projectId: string): RunRecord | undefined {
  * the caller mounted. The array keeps its identity while the user types.
  */
 export function useRunDiagnostics(projectId: string): RunDiagnostic[] {
-  useStoredRunLoading(projectId);
+  useLoadRunRecord(projectId);
   const diagnostics = useValue(() => findRunRecord(projectId)?.diagnostics);
   const areFilesLoaded = useValue(() => findLoadedFiles(projectId) !== undefined);
   return useMemo(() => {

@@ -19,7 +19,7 @@ const PROGRESS_LABELS: Partial<Record<RunStatus, string>> = {
   running: "Your program is running",
 };
 
-type RunEndingProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
+type RunFooterProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
 
 /** What follows the output of an active run. */
 export function RunProgress({ status }: { status: RunStatus }): ReactElement {
@@ -34,12 +34,12 @@ export function RunProgress({ status }: { status: RunStatus }): ReactElement {
 }
 
 /** What follows the output of a finished run. */
-export function RunEnding({ record, paths, actions }: RunEndingProps): ReactElement {
+export function RunFooter({ record, paths, actions }: RunFooterProps): ReactElement {
   const hasOutput = record.output.length > 0;
   const exitLabel = formatExitLabel(record);
 
   return (
-    <View style={styles.ending}>
+    <View style={styles.footer}>
       {(hasOutput || exitLabel !== "") && (
         <View style={[styles.line, hasOutput && styles.separator]}>
           <Text variant="caption" color="textSecondary" style={styles.label}>
@@ -71,7 +71,7 @@ function formatExitLabel({ status, exitCode, output }: RunRecord): string {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  ending: { gap: 6 },
+  footer: { gap: 6 },
   line: { minHeight: MIN_TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 8 },
   separator: { marginTop: 10, borderTopWidth: 1, borderTopColor: theme.colors.border },
   label: { flex: 1 },
