@@ -169,6 +169,21 @@ test("a long output is listed to its end when the run stops", async ({ page }) =
   await expect(getOutputBlocks(page).filter({ hasText: "line 4999" })).toBeInViewport();
 });
 
+test("the lines being read stay in view when a long output ends", async ({ page }) => {
+  await runSource(page, createMainSource(...PRINT_MANY_LINES, INFINITE_LOOP));
+  await expect(getConsole(page).getByText("line 4999")).toBeInViewport();
+  const block = getOutputBlocks(page).filter({ hasText: "line 325" }).first();
+  await block.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  const readTop = async () => Math.round((await block.boundingBox()).y);
+  const expectedTop = await readTop();
+
+  await getConsoleButton(page, "Stop").click();
+
+  await waitForChip(page, "Stopped");
+  await expect(block).toBeInViewport();
+  await expect.poll(readTop).toBe(expectedTop);
+});
+
 test("a one-tap fix makes the program run", async ({ page }) => {
   await runSource(page, MISSING_SEMICOLON_SOURCE);
 

@@ -1,30 +1,22 @@
-import { LegendList } from "@legendapp/list/react-native";
 import { useValue } from "@legendapp/state/react";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
 import { isError } from "../../domain/diagnostic";
 import type { OutputBlock } from "../../domain/run/output";
 import { MAX_LIVE_BLOCK_COUNT } from "../../domain/run/outputTail";
 import { isRunActive, type RunDiagnostic, type RunRecord } from "../../domain/run/runRecord";
-import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
+import { findLoadedFiles } from "../../state/projects/projectStore";
 import { Text } from "../../ui/Text";
-import { spacing } from "../../ui/theme";
 import type { RunConsoleActions } from "./actions";
-import { DiagnosticCard } from "./DiagnosticCard";
 import { LiveOutput } from "./LiveOutput";
 import { OutputBlockView } from "./OutputBlockView";
 import { OutputTail } from "./OutputTail";
+import { ProjectDiagnostic } from "./ProjectDiagnostic";
 import { RunFooter, RunProgress } from "./RunFooter";
+import { RunScroller } from "./RunScroller";
 
-const ESTIMATED_BLOCK_HEIGHT = 600;
-const LIST_STYLE = { flex: 1 };
-const CONTENT_STYLE = {
-  paddingLeft: spacing.screen,
-  paddingRight: spacing.screen,
-  paddingBottom: 10,
-};
+const MAX_UNVIRTUALIZED_ITEM_COUNT = 6;
 
 type ListItem =
   | { type: "diagnostic"; diagnostic: RunDiagnostic }
@@ -36,9 +28,8 @@ type RunListProps = { record: RunRecord; actions: RunConsoleActions };
 /** The first blocks are one item, so that the items do not change while output streams. */
 function listItems(record: RunRecord): ListItem[] {
   const { diagnostics, output } = record;
-  const errors = diagnostics.filter(isError);
-  const warnings = diagnostics.filter(({ severity }) => severity === "warning");
-  const items = [...errors, ...warnings].map((diagnostic): ListItem => ({
+  const warnings = diagnostics.filter((diagnostic) => !isError(diagnostic));
+  const items = [...diagnostics.filter(isError), ...warnings].map((diagnostic): ListItem => ({
     type: "diagnostic",
     diagnostic,
   }));
@@ -57,8 +48,9 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
   const paths = joinedPaths.split("\n");
   const errorCount = diagnostics.filter(isError).length;
   const hasOutput = output.length > 0;
+  const items = listItems(record);
 
-  function renderItem({ item }: { item: ListItem }): ReactElement {
+  function renderItem(item: ListItem): ReactElement {
     switch (item.type) {
       case "liveOutput":
         return <LiveOutput projectId={projectId} paths={paths} onJump={actions.onJump} />;
@@ -77,20 +69,15 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
   }
 
   return (
-    <LegendList
-      // The list follows its end only if it starts there, and it reads that setting once.
+    <RunScroller
+      // Each run, and its first output, starts from a new scroll position.
       key={`${record.id}/${hasOutput}`}
-      data={listItems(record)}
-      extraData={renderItem}
+      isVirtualized={items.length > MAX_UNVIRTUALIZED_ITEM_COUNT}
+      items={items}
       renderItem={renderItem}
-      keyExtractor={(_item, index) => String(index)}
-      getItemType={(item) => item.type}
-      recycleItems={false}
-      estimatedItemSize={hasOutput ? ESTIMATED_BLOCK_HEIGHT : undefined}
-      initialScrollAtEnd={hasOutput}
-      maintainScrollAtEnd={hasOutput}
-      ListHeaderComponent={errorCount > 1 ? <ErrorCount count={errorCount} /> : null}
-      ListFooterComponent={
+      hasOutput={hasOutput}
+      header={errorCount > 1 ? <ErrorCount count={errorCount} /> : null}
+      footer={
         isRunActive(record) ? (
           <>
             <OutputTail projectId={projectId} />
@@ -100,40 +87,16 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
           <RunFooter record={record} paths={paths} actions={actions} />
         )
       }
-      tabIndex={0}
-      style={LIST_STYLE}
-      contentContainerStyle={{ ...CONTENT_STYLE, paddingTop: hasOutput ? 10 : 0 }}
     />
   );
 }
 
 function ErrorCount({ count }: { count: number }): ReactElement {
   return (
-    <View style={styles.row}>
-      <Text variant="caption" color="textSecondary">
-        {count} errors. The first may cause the others.
-      </Text>
-    </View>
+    <Text variant="caption" color="textSecondary" style={styles.errorCount}>
+      {count} errors. The first may cause the others.
+    </Text>
   );
 }
 
-type ProjectDiagnosticProps = {
-  projectId: string;
-  diagnostic: RunDiagnostic;
-  diagnostics: RunDiagnostic[];
-  actions: RunConsoleActions;
-};
-
-/** Follows the project's edits, which move or withdraw the card's fix. */
-function ProjectDiagnostic({ projectId, ...props }: ProjectDiagnosticProps): ReactElement | null {
-  const files = useValue(() => findLoadedFiles(projectId));
-  const javaVersion = useValue(() => findProject(projectId)?.javaVersion);
-  if (!files || !javaVersion) return null;
-  return (
-    <View style={styles.row}>
-      <DiagnosticCard {...props} files={files} javaVersion={javaVersion} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ row: { paddingBottom: 10 } });
+const styles = StyleSheet.create({ errorCount: { paddingBottom: 10 } });

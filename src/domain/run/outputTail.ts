@@ -2,9 +2,9 @@ import { type OutputBlock, type OutputSegment, removeFinalLineBreak } from "./ou
 
 /**
  * The console lists this many blocks while a program runs, then only a tail until the run ends.
- * Appending to a virtualized list takes several frames, which would interrupt scrolling.
+ * Drawing more at the rate it can arrive takes several frames, which would interrupt scrolling.
  */
-export const MAX_LIVE_BLOCK_COUNT = 20;
+export const MAX_LIVE_BLOCK_COUNT = 10;
 export const TAIL_ROW_COUNT = 6;
 /** The characters of one row on the narrowest phone. */
 const TAIL_COLUMN_COUNT = 34;

@@ -1,0 +1,54 @@
+import { type ReactElement, useRef } from "react";
+import { type NativeScrollEvent, ScrollView, type ScrollViewProps } from "react-native";
+
+const END_THRESHOLD = 24;
+
+export type ScrollPosition = { offset: number; isFollowingEnd: boolean };
+
+export const INITIAL_SCROLL_POSITION: ScrollPosition = { offset: 0, isFollowingEnd: true };
+
+type FollowingScrollViewProps = ScrollViewProps & {
+  isFollowingEnabled: boolean;
+  onPositionChange: (position: ScrollPosition) => void;
+};
+
+/** Stays at its end as the content grows, unless the user has scrolled away from there. */
+export function FollowingScrollView({
+  isFollowingEnabled,
+  onPositionChange,
+  ...props
+}: FollowingScrollViewProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const positionRef = useRef(INITIAL_SCROLL_POSITION);
+
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    const offset = contentOffset.y;
+    const isAtEnd = contentSize.height - layoutMeasurement.height - offset <= END_THRESHOLD;
+    // New content also moves the end away, so only a scroll towards the start stops following.
+    const isStillFollowing =
+      positionRef.current.isFollowingEnd && offset >= positionRef.current.offset;
+    positionRef.current = { offset, isFollowingEnd: isAtEnd || isStillFollowing };
+    onPositionChange(positionRef.current);
+  }
+
+  function followEnd(): void {
+    if (isFollowingEnabled && positionRef.current.isFollowingEnd) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  return (
+    <ScrollView
+      {...props}
+      ref={scrollViewRef}
+      scrollEventThrottle={16}
+      onScroll={(event) => handleScroll(event.nativeEvent)}
+      onContentSizeChange={followEnd}
+      onLayout={followEnd}
+    />
+  );
+}
