@@ -51,7 +51,8 @@ export const javaParser = new JavaParser(parser).configure({
   ],
 });
 
-const memberParser = javaParser.configure({ top: "ClassContent" });
+// Lezer reuses only whole buffers, and none in a source shorter than four of them.
+const memberParser = javaParser.configure({ top: "ClassContent", bufferLength: 128 });
 
 /** Parses the members of a class body or of a compact source file. */
 export function parseMembers(source: string, fragments?: readonly TreeFragment[]): SyntaxNode {
