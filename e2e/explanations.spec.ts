@@ -5,14 +5,14 @@ import { DIAGNOSTIC_RULES, explainDiagnostic } from "../src/domain/explanations/
 import { explainException } from "../src/domain/explanations/explainException";
 import type { Explanation, QuickFix } from "../src/domain/explanations/explanation";
 import { getOutputText } from "../src/domain/run/output";
-import type { RunRequest } from "../src/domain/run/runRecord";
+import type { Program } from "../src/domain/run/program";
 import { applyTextEdits } from "../src/domain/textEdit";
 import { findLesson } from "../src/state/content";
 import { COMPILER_CASES } from "./explanations/compilerCases";
 import { EXCEPTION_CASES, STATEMENT_LINE } from "./explanations/exceptionCases";
 import { createRunRequest, runOnServer } from "./explanations/runner";
 
-async function explainFirstError(request, run: RunRequest) {
+async function explainFirstError(request, run: Program) {
   const { diagnostics } = await runOnServer(request, run);
   const diagnostic = diagnostics.find(({ severity }) => severity === "error");
   expect(diagnostic, "the source must not compile").toBeDefined();
@@ -24,7 +24,7 @@ async function explainFirstError(request, run: RunRequest) {
   });
 }
 
-function applyFix(run: RunRequest, fix: QuickFix): RunRequest {
+function applyFix(run: Program, fix: QuickFix): Program {
   const [file] = run.files;
   switch (fix.kind) {
     case "editText":

@@ -4,11 +4,12 @@ import { type APIRequestContext, expect } from "@playwright/test";
 import { createParser } from "eventsource-parser";
 
 import { PREVIEW_API_URL } from "../../scripts/support/preview";
-import { createRunRecord, type RunRecord, type RunRequest } from "../../src/domain/run/runRecord";
+import type { Program } from "../../src/domain/run/program";
+import { createRunRecord, type RunRecord } from "../../src/domain/run/runRecord";
 import { applyRunEvent } from "../../src/domain/run/stateMachine";
 
 /** Runs `run` on the real server and folds its events into a record, as the app does. */
-export async function runOnServer(request: APIRequestContext, run: RunRequest): Promise<RunRecord> {
+export async function runOnServer(request: APIRequestContext, run: Program): Promise<RunRecord> {
   const headers = { Authorization: `Bearer ${randomUUID()}` };
   const creation = await request.post(`${PREVIEW_API_URL}/runs`, { headers, data: run });
   await expect(creation).toBeOK();
@@ -31,7 +32,7 @@ export async function runOnServer(request: APIRequestContext, run: RunRequest): 
   return record;
 }
 
-export function createRunRequest(source: string, overrides: Partial<RunRequest> = {}): RunRequest {
+export function createRunRequest(source: string, overrides: Partial<Program> = {}): Program {
   const { javaVersion = "21", stdin = "" } = overrides;
   return {
     javaVersion,
