@@ -40,6 +40,8 @@ class JavaParser extends Parser {
 }
 
 export const javaParser = new JavaParser(parser).configure({
+  // An incremental parse reuses only whole buffers, and none in a source shorter than four of them.
+  bufferLength: 128,
   props: [
     styleTags({
       "record sealed permits": tags.keyword,
@@ -51,8 +53,7 @@ export const javaParser = new JavaParser(parser).configure({
   ],
 });
 
-// Lezer reuses only whole buffers, and none in a source shorter than four of them.
-const memberParser = javaParser.configure({ top: "ClassContent", bufferLength: 128 });
+const memberParser = javaParser.configure({ top: "ClassContent" });
 
 /** Parses the members of a class body or of a compact source file. */
 export function parseMembers(source: string, fragments?: readonly TreeFragment[]): SyntaxNode {
