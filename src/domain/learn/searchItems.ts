@@ -48,8 +48,11 @@ function createQuestionEntry({
   sample,
   answerMd,
 }: Question): SearchEntry<SearchItem> {
-  const texts = [stripMarkdown(detailMd), sample?.code ?? "", stripMarkdown(answerMd), topic];
-  return createEntry({ kind: "question", id, title: stripMarkdown(prompt), topic }, texts);
+  const item: SearchItem = { kind: "question", id, title: stripMarkdown(prompt), topic };
+  const detail = stripMarkdown(detailMd);
+  if (!sample) return createEntry(item, [detail, stripMarkdown(answerMd), topic]);
+  // Code questions share a few prompts, which must not rank as titles, and an excerpt must not show their answer.
+  return createSearchEntry(item, "", () => [detail, sample.code, item.title, topic].join(" "));
 }
 
 function createEntry(item: SearchItem, texts: string[]): SearchEntry<SearchItem> {
