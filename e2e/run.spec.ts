@@ -193,6 +193,17 @@ test("a one-tap fix makes the program run", async ({ page }) => {
   await waitForChip(page, "Done");
 });
 
+test("after a fix, the console asks for another run", async ({ page }) => {
+  await runSource(page, MISSING_SEMICOLON_SOURCE);
+  const hint = getConsole(page).getByText("Run again to check");
+  await waitForChip(page, "Failed");
+  await expect(hint).toBeHidden();
+
+  await getConsoleButton(page, "Add semicolon").click();
+
+  await expect(hint).toBeVisible();
+});
+
 test("a one-tap fix can be undone", async ({ page }) => {
   await runSource(page, MISSING_SEMICOLON_SOURCE);
   await getConsoleButton(page, "Add semicolon").click();

@@ -102,6 +102,9 @@ export const scenes: Scene[] = [
   createScene("succeeded", REPORT_SOURCE, "Exit code 0"),
   createScene("no-output", createMainSource("int total = 0;"), "Nothing was printed"),
   createScene("compile-error", MISSING_SEMICOLON_SOURCE, "Add semicolon"),
+  createScene("fix-applied", MISSING_SEMICOLON_SOURCE, "Run again to check", {
+    afterRun: (page) => getConsoleButton(page, "Add semicolon").click(),
+  }),
   createScene("several-errors", SEVERAL_ERRORS_SOURCE, "needs an import", {
     afterRun: expandSheet,
   }),

@@ -16,6 +16,7 @@ import { Notice } from "../../ui/Notice";
 import { spacing } from "../../ui/theme";
 import type { RunConsoleProps } from "./actions";
 import { RunList } from "./RunList";
+import { StaleResultHint } from "./StaleResultHint";
 
 const PROGRAM_ERROR_STATUSES: RunStatus[] = ["compileError", "runtimeError", "timedOut"];
 const TIMEOUT_DESCRIPTION = "The program did not finish within the time limit of 10 seconds.";
@@ -27,10 +28,12 @@ export function ConsoleBody({ projectId, actions }: RunConsoleProps): ReactEleme
   if (isBlocked || !record) return <IdleBody projectId={projectId} actions={actions} />;
 
   const { status, diagnostics, output } = record;
+  const hasProgramError = PROGRAM_ERROR_STATUSES.includes(status);
   return (
     <View style={[styles.body(bottom), output.length > 0 && styles.scrollEdge]}>
       <RunList record={record} actions={actions} />
-      {PROGRAM_ERROR_STATUSES.includes(status) && (
+      {hasProgramError && <StaleResultHint record={record} />}
+      {hasProgramError && (
         <Button
           label="Ask AI about this error"
           icon="sparkles"
