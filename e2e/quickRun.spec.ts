@@ -42,6 +42,14 @@ test("wraps bare statements on Run", async ({ page }) => {
   await expect(getConsole(page).getByText("42", { exact: true })).toBeVisible();
 });
 
+test("runs bare statements that use classes without importing them", async ({ page }) => {
+  await setCode(page, "System.out.println(new TreeSet<>(List.of(2, 1)));");
+
+  await runProject(page);
+
+  await expect(getConsole(page).getByText("[1, 2]", { exact: true })).toBeVisible();
+});
+
 test("keeps the snippet across a restart", async ({ page }) => {
   await setCode(page, "int kept;");
 

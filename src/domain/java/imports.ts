@@ -1,6 +1,7 @@
 import type { JavaVersion } from "../javaVersion";
 import type { TextEdit } from "../textEdit";
 import classNames from "./generated/classNames.json";
+import { maskCommentsAndLiterals } from "./mask";
 import { isPackageOrImport, outlineSource, findEndWithComment, type OutlineEntry } from "./outline";
 
 export type LibraryClassName = { packageName: string; simpleName: string };
@@ -26,11 +27,33 @@ export function getImportedName(entry: OutlineEntry): string | undefined {
   return /^import\s+(?!static\s|module\s)([^]*)/.exec(entry.header)?.[1]?.replace(/\s/g, "");
 }
 
+/** Lists the library classes that `source` names but neither imports nor declares. */
+export function listMissingImports(source: string, javaVersion: JavaVersion): string[] {
+  const masked = maskCommentsAndLiterals(source);
+  const importedNames = outlineSource(source).flatMap((entry) => getImportedName(entry) ?? []);
+  const simpleNames = new Set(masked.match(/(?<![\w$.])[A-Z]\w*/g));
+  return [...simpleNames].flatMap((simpleName) => {
+    const candidates = findImportCandidates(simpleName, javaVersion);
+    if (candidates.length === 0) return [];
+    const isImported =
+      importedNames.some((name) => name.endsWith(`.${simpleName}`)) ||
+      candidates.some((name) => importedNames.includes(getWildcard(name)));
+    const isDeclared = new RegExp(
+      String.raw`\b(?:class|interface|enum|record)\s+${simpleName}\b`,
+    ).test(masked);
+    return isImported || isDeclared ? [] : candidates.slice(0, 1);
+  });
+}
+
+function getWildcard(qualifiedName: string): string {
+  return qualifiedName.replace(/[^.]+$/, "*");
+}
+
 /** Returns the edit that imports `qualifiedName` in sorted order, or null if it is imported. */
 export function createImportEdit(source: string, qualifiedName: string): TextEdit | null {
   const preamble = outlineSource(source).filter(isPackageOrImport);
   const importedNames = preamble.map(getImportedName);
-  const wildcard = qualifiedName.replace(/[^.]+$/, "*");
+  const wildcard = getWildcard(qualifiedName);
   if (importedNames.includes(qualifiedName) || importedNames.includes(wildcard)) return null;
 
   const statement = `import ${qualifiedName};`;

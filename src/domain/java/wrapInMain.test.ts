@@ -11,7 +11,7 @@ it.each([
 });
 
 it("keeps imports above the class", () => {
-  expect(wrapInMain("import java.util.*;\n\nint n = 1;\nn++;\n")).toBe(
+  expect(wrapInMain("import java.util.*;\n\nint n = 1;\nn++;\n", "21")).toBe(
     `import java.util.*;
 
 public class Main {
@@ -27,12 +27,12 @@ public class Main {
 it.each(["import java.util.*; // lists", "int n = 1; // one"])(
   "keeps the trailing comment of %s",
   (line) => {
-    expect(wrapInMain(`${line}\nrun();\n`)).toContain(`${line}\n`);
+    expect(wrapInMain(`${line}\nrun();\n`, "21")).toContain(`${line}\n`);
   },
 );
 
 it("turns methods and classes into static members", () => {
-  const wrapped = wrapInMain("int twice(int n) { return 2 * n; }\nclass Box {}\ntwice(2);");
+  const wrapped = wrapInMain("int twice(int n) { return 2 * n; }\nclass Box {}\ntwice(2);", "21");
   expect(wrapped).toContain(
     "  }\n\n  static int twice(int n) { return 2 * n; }\n  static class Box",
   );
@@ -40,5 +40,21 @@ it("turns methods and classes into static members", () => {
 
 it("keeps compound statements intact", () => {
   const source = "for (int i = 0; i < 3; i++) { if (i > 1) {} }\nif (a) {} else if (b) {} else {}";
-  expect(wrapInMain(source).replace(/^ +/gm, "")).toContain(source);
+  expect(wrapInMain(source, "21").replace(/^ +/gm, "")).toContain(source);
+});
+
+it("imports the library classes that the snippet names", () => {
+  expect(wrapInMain("List<String> names = new ArrayList<>();", "21")).toMatch(
+    /^import java.util.ArrayList;\nimport java.util.List;\n\npublic class Main/,
+  );
+});
+
+it.each([
+  ["a class of the snippet", "class Stack {}\nnew Stack();"],
+  ["a class imported by a wildcard", "import java.util.*;\nList.of();"],
+  ["a name imported from another package", "import java.awt.List;\nnew List();"],
+  ["a qualified name", "java.util.List.of();"],
+  ["a name in a string", 'System.out.println("List");'],
+])("adds no import for %s", (_description, source) => {
+  expect(wrapInMain(source, "21")).not.toMatch(/import java\.util\.\w/);
 });

@@ -1,3 +1,5 @@
+import type { JavaVersion } from "../javaVersion";
+import { listMissingImports } from "./imports";
 import { hasMainMethod } from "./mainMethod";
 import {
   getDeclaredType,
@@ -60,10 +62,10 @@ export function needsMainWrapper(source: string): boolean {
 }
 
 /**
- * Moves bare statements into `Main.main`. Imports stay above the class; methods and types become
- * its static members.
+ * Moves bare statements into `Main.main`. Imports stay above the class, with the missing ones added;
+ * methods and types become its static members.
  */
-export function wrapInMain(source: string): string {
+export function wrapInMain(source: string, javaVersion: JavaVersion): string {
   const sections: Record<Section, string> = { preamble: "", members: "", statements: "" };
   const entries = outlineSource(source);
   let offset = 0;
@@ -79,7 +81,10 @@ export function wrapInMain(source: string): string {
   }
   sections.statements += source.slice(offset);
 
-  const preamble = sections.preamble.trim();
+  const addedImports = listMissingImports(source, javaVersion)
+    .sort()
+    .map((name) => `import ${name};`);
+  const preamble = [sections.preamble.trim(), ...addedImports].join("\n").trim();
   const members = indentBlock(sections.members, 1);
   return [
     ...(preamble ? [preamble, ""] : []),

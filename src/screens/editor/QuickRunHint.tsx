@@ -3,13 +3,13 @@ import { type ReactElement, useEffect, useState } from "react";
 import { View } from "react-native";
 import { StyleSheet } from "react-native-unistyles";
 
-import { needsMainWrapper, wrapInMain } from "../../domain/java/wrapInMain";
+import { needsMainWrapper } from "../../domain/java/wrapInMain";
 import { getLoadedFiles, projectSaves } from "../../state/projects/projectStore";
 import { Button } from "../../ui/Button";
 import { runAction, showToast } from "../../ui/overlays/toasts";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
-import { transformSnippet } from "./quickRunCommands";
+import { wrapSnippetInMain } from "./quickRunCommands";
 import type { WorkspaceState } from "./useWorkspace";
 
 function classifySnippet(projectId: string): "empty" | "bareStatements" | "program" {
@@ -30,7 +30,7 @@ export function QuickRunHint({ workspace }: { workspace: WorkspaceState }): Reac
 
   function wrapSnippet(): void {
     setSnippetKind("program");
-    runAction("Could not add the main method", () => transformSnippet(workspace, wrapInMain));
+    runAction("Could not add the main method", () => wrapSnippetInMain(workspace));
   }
 
   async function pasteSnippet(): Promise<void> {

@@ -34,10 +34,15 @@ export async function transformSnippet(
   ]);
 }
 
+export function wrapSnippetInMain(workspace: WorkspaceState): Promise<void> {
+  const { javaVersion } = getProject(workspace.projectId);
+  return transformSnippet(workspace, (snippet) => wrapInMain(snippet, javaVersion));
+}
+
 /** Moves Quick Run's bare statements into a main method. Does nothing for any other code. */
 export async function wrapBareStatements(workspace: WorkspaceState): Promise<void> {
   if (workspace.kind === "quickRun" && needsMainWrapper(getSnippet(workspace))) {
-    await transformSnippet(workspace, wrapInMain);
+    await wrapSnippetInMain(workspace);
   }
 }
 
