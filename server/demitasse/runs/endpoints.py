@@ -39,8 +39,8 @@ async def create_run(
     await rate_limiter.count_request(address_limit, address_id)
     queue_limits = QueueLimits(
         max_queued_count=settings.max_queued_run_count,
-        max_install_count=settings.max_unfinished_runs_per_install,
-        max_address_count=settings.max_unfinished_runs_per_address,
+        max_runs_per_install=settings.max_unfinished_runs_per_install,
+        max_runs_per_address=settings.max_unfinished_runs_per_address,
     )
     run_id = await store.enqueue_run(run, install_id, address_id, queue_limits)
     return RunCreated(run_id=run_id)

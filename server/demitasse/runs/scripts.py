@@ -2,11 +2,12 @@
 
 _KEYS = "local run, events, lease, waiting, queue, worker = unpack(KEYS)"
 
-# Returns the outcome and, with 'created', the number of other unfinished runs of the address.
+# Returns the outcome and, with 'created', the time by which the run is ordered: its arrival plus
+# `delay_ms_per_run` for each unfinished run of its address, and after every one of those.
 CREATE_RUN = f"""{_KEYS}
-local install_leases, address_leases = KEYS[7], KEYS[8]
+local install_leases, address_leases, address_order = KEYS[7], KEYS[8], KEYS[9]
 local run_id, install_id, request, phase, queue_timeout, ttl,
-  max_queued_count, max_install_count, max_address_count = unpack(ARGV)
+  max_queued_count, max_runs_per_install, max_runs_per_address, delay_ms_per_run = unpack(ARGV)
 
 local function count_unfinished_runs(leases)
   for _, other_lease in ipairs(redis.call('SMEMBERS', leases)) do
@@ -17,11 +18,11 @@ end
 
 if redis.call('EXISTS', worker) == 0 then return {{'no_worker'}} end
 local install_count = count_unfinished_runs(install_leases)
-if install_count >= tonumber(max_install_count) then return {{'install_limit'}} end
+if install_count >= tonumber(max_runs_per_install) then return {{'install_limit'}} end
 local address_count = count_unfinished_runs(address_leases)
-if address_count >= tonumber(max_address_count) then return {{'address_limit'}} end
+if address_count >= tonumber(max_runs_per_address) then return {{'address_limit'}} end
 
-local now = redis.call('TIME')[1]
+local now, microseconds = unpack(redis.call('TIME'))
 redis.call('ZREMRANGEBYSCORE', waiting, '-inf', now - queue_timeout)
 if redis.call('ZCARD', waiting) >= tonumber(max_queued_count) then return {{'queue_full'}} end
 
@@ -34,7 +35,12 @@ redis.call('SADD', address_leases, lease)
 for _, key in ipairs({{run, events, waiting, install_leases, address_leases}}) do
   redis.call('EXPIRE', key, ttl)
 end
-return {{'created', address_count}}
+
+local now_ms = now * 1000 + math.floor(microseconds / 1000)
+local previous_order_ms = address_count > 0 and redis.call('GET', address_order) or 0
+local order_ms = math.max(now_ms + address_count * delay_ms_per_run, previous_order_ms + 1)
+redis.call('SET', address_order, order_ms, 'EX', ttl)
+return {{'created', order_ms}}
 """
 
 # arq leaves a job in its queue until the job ends, and examines it again at every poll.

@@ -8,6 +8,7 @@ import secrets
 import time
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC, datetime
 
 from arq import ArqRedis
 
@@ -22,7 +23,7 @@ QUEUE_TIMEOUT_SECONDS = 30
 LEASE_SECONDS = 5
 ACTIVE_RUN_TTL_SECONDS = 60
 FINISHED_RUN_TTL_SECONDS = 30
-PRIORITY_SECONDS_PER_RUN = 1
+ORDER_DELAY_MS_PER_RUN = 1000
 
 Event = tuple[str, Schema]
 
@@ -36,8 +37,8 @@ class QueueFullError(DemitasseError):
 class QueueLimits:
     max_queued_count: int
     # These two count unfinished runs, whether queued or in progress.
-    max_install_count: int
-    max_address_count: int
+    max_runs_per_install: int
+    max_runs_per_address: int
 
 
 @dataclass(frozen=True)
@@ -76,6 +77,7 @@ class RunStore:
                 *self._get_keys(run_id),
                 f"{self._key_prefix}:runs:leases:{install_id}",
                 f"{self._key_prefix}:runs:address_leases:{address_id}",
+                f"{self._key_prefix}:runs:address_order:{address_id}",
             ],
             [
                 run_id,
@@ -85,23 +87,24 @@ class RunStore:
                 QUEUE_TIMEOUT_SECONDS,
                 ACTIVE_RUN_TTL_SECONDS,
                 limits.max_queued_count,
-                limits.max_install_count,
-                limits.max_address_count,
+                limits.max_runs_per_install,
+                limits.max_runs_per_address,
+                ORDER_DELAY_MS_PER_RUN,
             ],
         )
         if outcome != b"created":
             raise _create_rejection_error(outcome, limits)
 
-        # arq starts the job with the earliest due time. Backdating by the address's unused share
-        # puts its run before the backlog of a busier address, and delays no run on an idle worker.
-        (address_run_count,) = details
-        unused_run_count = limits.max_address_count - address_run_count
+        # arq starts the job with the earliest due time. Every job is backdated by the maximum
+        # delay, so that `order_ms` changes the order but holds no job from an idle worker.
+        (order_ms,) = details
+        due_time_ms = order_ms - limits.max_runs_per_address * ORDER_DELAY_MS_PER_RUN
         # The job holds only the id, so no code can reach arq's keys or log lines.
         await self._redis.enqueue_job(
             JOB_NAME,
             _job_id=run_id,
             _queue_name=self.queue_name,
-            _defer_by=-unused_run_count * PRIORITY_SECONDS_PER_RUN,
+            _defer_until=datetime.fromtimestamp(due_time_ms / 1000, UTC),
             _expires=ACTIVE_RUN_TTL_SECONDS,
         )
         return run_id
@@ -176,10 +179,10 @@ def _create_rejection_error(outcome: bytes, limits: QueueLimits) -> DemitasseErr
     errors_by_outcome = {
         b"no_worker": ServiceUnavailableError("no run worker is available"),
         b"install_limit": RateLimitedError(
-            f"this install has {limits.max_install_count} unfinished runs", headers
+            f"this install has {limits.max_runs_per_install} unfinished runs", headers
         ),
         b"address_limit": RateLimitedError(
-            f"this address has {limits.max_address_count} unfinished runs", headers
+            f"this address has {limits.max_runs_per_address} unfinished runs", headers
         ),
         b"queue_full": QueueFullError(f"{limits.max_queued_count} runs are waiting", headers),
     }

@@ -85,6 +85,18 @@ async def test_run_is_queued_before_the_backlog_of_a_busier_address(
     assert queue_index < len(backlog) / 2
 
 
+async def test_run_does_not_pass_an_earlier_run_of_its_address(client, redis, run_store):
+    responses = [await submit_from_new_install(client) for _ in range(100)]
+    *finished_ids, waiting_id = (response.json()["runId"] for response in responses)
+    for run_id in finished_ids:
+        await run_store.abort_run(run_id, await run_store.get_state(run_id), "cancelled")
+
+    later_id = (await submit_from_new_install(client)).json()["runId"]
+
+    waiting_score, later_score = await redis.zmscore(run_store.queue_name, [waiting_id, later_id])
+    assert later_score > waiting_score
+
+
 async def test_install_is_rate_limited(client, settings, run_store):
     settings.runs_per_minute_per_install = 1
     await client.post("/runs", json=RUN_BODY)
