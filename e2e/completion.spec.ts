@@ -47,6 +47,24 @@ test("Escape closes the list", async ({ page }) => {
   await expect(getCompletions(page)).toHaveCount(0);
 });
 
+test("a list does not return with its file", async ({ page }) => {
+  await openCode(page, createMainSource("Math‸"));
+  await addFile(page, "Stats.java", "class Stats {}");
+  await page.getByRole("tab", { name: "Main.java" }).click();
+  await expect(getCodeArea(page)).toContainText("class Main");
+  await getCodeArea(page).focus();
+  await page.keyboard.type(".");
+  await expect(getCompletions(page).first()).toBeVisible();
+
+  // A tap on a phone leaves focus in the code, as this event does.
+  await page.getByRole("tab", { name: "Stats.java" }).dispatchEvent("click");
+  await expect(getCodeArea(page)).toContainText("class Stats");
+  await page.getByRole("tab", { name: "Main.java" }).dispatchEvent("click");
+
+  await expect(getCodeArea(page)).toContainText("class Main");
+  await expect(getCompletions(page)).toHaveCount(0);
+});
+
 test("hiding the keyboard closes the list", async ({ page }) => {
   await openCode(page, createMainSource("Math‸"));
   await page.keyboard.type(".");

@@ -13,6 +13,7 @@ import type { LibraryIndex } from "../src/domain/java/libraryIndex";
 import type { TextEdit } from "../src/domain/textEdit";
 import { postToHost } from "./bridge";
 import { createCompletion, type ProjectCompletion } from "./completion/extension";
+import { closeList } from "./completion/list/state";
 import { editingExtensions } from "./extensions";
 import { javaSupport } from "./javaSupport";
 import { setLineMarkers } from "./lineMarkers";
@@ -79,7 +80,10 @@ export class Workspace {
 
   showFile(fileId: string): void {
     const file = this.getFile(fileId);
-    if (this.activeFile) this.activeFile.scrollEffect = this.view.scrollSnapshot();
+    if (this.activeFile) {
+      this.activeFile.scrollEffect = this.view.scrollSnapshot();
+      this.view.dispatch({ effects: closeList.of(null) });
+    }
     this.reconfigureFile(file);
     this.activeFile = file;
     this.view.setState(file.state);

@@ -42,7 +42,7 @@ export function acceptCompletion(view: EditorView, index?: number): boolean {
 }
 
 /** Lets Enter start a new line when the selected option is what has been typed already. */
-function acceptUnlessTyped(view: EditorView): boolean {
+function acceptCompletionUnlessTyped(view: EditorView): boolean {
   const list = getVisibleList(view.state);
   const option = list?.options[list.selectedIndex];
   const isTyped = option?.name === list?.word.prefix && !option?.template && !option?.importName;
@@ -79,7 +79,7 @@ export const completionKeymap = Prec.highest(
     // Apple's systems use Ctrl+Space to switch the keyboard language.
     { mac: "Alt-i", run: openCompletion },
     { key: "Escape", run: closeCompletion },
-    { key: "Enter", run: acceptUnlessTyped },
+    { key: "Enter", run: acceptCompletionUnlessTyped },
     { key: "ArrowDown", run: createMoveCommand(1) },
     { key: "ArrowUp", run: createMoveCommand(-1) },
     { key: "PageDown", run: createMoveCommand(PAGE_ROW_COUNT) },

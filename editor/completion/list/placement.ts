@@ -1,6 +1,6 @@
 export const ROW_HEIGHT = 44;
 /** The padding and border on each side of the rows. */
-export const FRAME_WIDTH = 5;
+export const POPUP_INSET = 5;
 /** Half a row shows that the list scrolls. */
 export const MAX_VISIBLE_ROW_COUNT = 4.5;
 export const SCREEN_MARGIN = 12;
@@ -26,7 +26,7 @@ export function computePlacement({
   windowWidth,
   windowHeight,
 }: PlacementRequest): Placement {
-  const fullHeight = Math.min(optionCount, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT + 2 * FRAME_WIDTH;
+  const fullHeight = Math.min(optionCount, MAX_VISIBLE_ROW_COUNT) * ROW_HEIGHT + 2 * POPUP_INSET;
   const spaceAbove = anchor.top - LINE_GAP - VERTICAL_MARGIN;
   const spaceBelow = windowHeight - anchor.bottom - LINE_GAP - VERTICAL_MARGIN;
   const isAbove = spaceBelow < fullHeight && spaceAbove > spaceBelow;

@@ -96,17 +96,19 @@ class CompletionPopup implements PluginValue {
     if (this.scrollOffset > 0) this.drawRows(this.scrollOffset / ROW_HEIGHT + SCROLLED_ROW_COUNT);
   }
 
-  /** Returns null if the word has scrolled out of the window. */
+  /** The result is relative to the editor, or null if the word has scrolled out of the window. */
   private measurePlacement(): Placement | null {
     const anchor = this.list && this.view.coordsAtPos(this.list.word.from);
     if (!this.list || !anchor || anchor.bottom < 0 || anchor.top > window.innerHeight) return null;
-    return computePlacement({
+    const placement = computePlacement({
       anchor,
       optionCount: this.list.options.length,
       popupWidth: this.element.offsetWidth,
       windowWidth: window.innerWidth,
       windowHeight: window.innerHeight,
     });
+    const origin = this.view.dom.getBoundingClientRect();
+    return { ...placement, left: placement.left - origin.left, top: placement.top - origin.top };
   }
 
   private applyPlacement(placement: Placement | null): void {

@@ -1,7 +1,7 @@
 import { EditorView } from "@codemirror/view";
 
 import type { CandidateKind } from "../candidate";
-import { FRAME_WIDTH, ROW_HEIGHT, SCREEN_MARGIN } from "./placement";
+import { POPUP_INSET, ROW_HEIGHT, SCREEN_MARGIN } from "./placement";
 
 const ICONS: Record<CandidateKind, { letter: string; color: string }> = {
   method: { letter: "m", color: "--syntax-method" },
@@ -26,14 +26,15 @@ const truncatedText = { overflow: "clip", textOverflow: "ellipsis", whiteSpace: 
 export const popupTheme = EditorView.theme({
   ...iconStyles,
   ".completion-popup": {
-    position: "fixed",
+    // iOS misplaces a fixed element while the keyboard is open.
+    position: "absolute",
     top: "0",
     left: "0",
     zIndex: "500",
     visibility: "hidden",
     boxSizing: "border-box",
     width: `min(25em, 100vw - ${2 * SCREEN_MARGIN}px)`,
-    padding: `${FRAME_WIDTH - 1}px`,
+    padding: `${POPUP_INSET - 1}px`,
     border: "1px solid var(--border)",
     borderRadius: "14px",
     background: "var(--surface)",

@@ -64,6 +64,14 @@ it("closes when the cursor moves", () => {
   expect(listNames(state)).toEqual([]);
 });
 
+it("follows a cursor that an input method moves after its edit", () => {
+  const edited = typeText(createState(), "na").update({
+    changes: { from: 2, insert: "mes" },
+    userEvent: "input.type.compose",
+  }).state;
+  expect(listNames(edited.update({ selection: { anchor: 5 } }).state)).toEqual(["names"]);
+});
+
 it("stays closed after a paste", () => {
   const emptyState = createState();
   const { state } = emptyState.update(emptyState.replaceSelection("na"), {

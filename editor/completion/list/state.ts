@@ -74,7 +74,12 @@ export const completionField = StateField.define<CompletionList | null>({
       if (effect.is(closeList)) return null;
     }
     const { docChanged, newSelection, startState } = transaction;
-    if (!docChanged) return newSelection.eq(startState.selection) ? list : null;
+    if (!docChanged) {
+      if (newSelection.eq(startState.selection)) return list;
+      // Some input methods change the text first and move the cursor to the end of the word afterwards.
+      const isMoveToWordEnd = newSelection.main.empty && newSelection.main.head === list?.word.to;
+      return isMoveToWordEnd ? updateAfterKey(list, transaction) : null;
+    }
     const isBackspaceInWord = transaction.isUserEvent("delete.backward") && list?.word.prefix;
     const isKey = transaction.isUserEvent("input.type") || isBackspaceInWord;
     return isKey ? updateAfterKey(list, transaction) : null;

@@ -27,10 +27,19 @@ export function getImportedName(entry: OutlineEntry): string | undefined {
   return /^import\s+(?!static\s|module\s)([^]*)/.exec(entry.header)?.[1]?.replace(/\s/g, "");
 }
 
+function isUnindexedWildcard(importedName: string): boolean {
+  return (
+    importedName.endsWith("*") &&
+    !classNames.some(({ packageName }) => importedName === `${packageName}.*`)
+  );
+}
+
 /** Lists the library classes that `source` names but neither imports nor declares. */
 export function listMissingImports(source: string, javaVersion: JavaVersion): string[] {
   const masked = maskCommentsAndLiterals(source);
   const importedNames = outlineSource(source).flatMap((entry) => getImportedName(entry) ?? []);
+  // Such a wildcard can provide any name, which a single import would shadow.
+  if (importedNames.some(isUnindexedWildcard)) return [];
   const simpleNames = new Set(masked.match(/(?<![\w$.])[A-Z]\w*/g));
   return [...simpleNames].flatMap((simpleName) => {
     const candidates = findImportCandidates(simpleName, javaVersion);

@@ -35,26 +35,29 @@ function splitList(list: string | undefined): string[] {
 }
 
 function parseRow(row: string): LibraryTypeRow | LibraryMemberRow {
-  const [header = "", first = "", flags = "", third = "", fourth, fifth] = row.split("|");
+  const [header = "", ...fields] = row.split("|");
   const versionBits = Number.parseInt(header.charAt(0), 32);
-  return header.endsWith("T")
-    ? {
-        tag: "type",
-        versionBits,
-        kind: first,
-        flags,
-        typeParameters: splitList(third),
-        supertypes: splitList(fourth),
-      }
-    : {
-        tag: "member",
-        versionBits,
-        name: first,
-        flags,
-        type: third,
-        parameters: fourth === undefined ? null : splitList(fourth),
-        typeParameters: splitList(fifth),
-      };
+  if (header.endsWith("T")) {
+    const [kind = "", flags = "", typeParameters, supertypes] = fields;
+    return {
+      tag: "type",
+      versionBits,
+      kind,
+      flags,
+      typeParameters: splitList(typeParameters),
+      supertypes: splitList(supertypes),
+    };
+  }
+  const [name = "", flags = "", type = "", parameters, typeParameters] = fields;
+  return {
+    tag: "member",
+    versionBits,
+    name,
+    flags,
+    type,
+    parameters: parameters === undefined ? null : splitList(parameters),
+    typeParameters: splitList(typeParameters),
+  };
 }
 
 /** Lists the rows of a type in every Java version; none if the index lacks `qualifiedName`. */

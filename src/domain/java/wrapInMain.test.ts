@@ -53,6 +53,7 @@ it.each([
   ["a class of the snippet", "class Stack {}\nnew Stack();"],
   ["a class imported by a wildcard", "import java.util.*;\nList.of();"],
   ["a name imported from another package", "import java.awt.List;\nnew List();"],
+  ["a name that a wildcard of another package can provide", "import java.sql.*;\nDate day;"],
   ["a qualified name", "java.util.List.of();"],
   ["a name in a string", 'System.out.println("List");'],
 ])("adds no import for %s", (_description, source) => {
