@@ -20,6 +20,7 @@ export function FollowingScrollView({
 }: FollowingScrollViewProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const positionRef = useRef(INITIAL_SCROLL_POSITION);
+  const isDraggingRef = useRef(false);
 
   function handleScroll({
     contentOffset,
@@ -35,10 +36,16 @@ export function FollowingScrollView({
     onPositionChange(positionRef.current);
   }
 
-  function followEnd(): void {
-    if (isFollowingEnabled && positionRef.current.isFollowingEnd) {
+  function scrollToEndIfFollowing(): void {
+    if (isFollowingEnabled && positionRef.current.isFollowingEnd && !isDraggingRef.current) {
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
+  }
+
+  function followEnd(): void {
+    scrollToEndIfFollowing();
+    // Android runs a scroll command before the layout changes of the same frame.
+    requestAnimationFrame(scrollToEndIfFollowing);
   }
 
   return (
@@ -47,6 +54,12 @@ export function FollowingScrollView({
       ref={scrollViewRef}
       scrollEventThrottle={16}
       onScroll={(event) => handleScroll(event.nativeEvent)}
+      onScrollBeginDrag={() => {
+        isDraggingRef.current = true;
+      }}
+      onScrollEndDrag={() => {
+        isDraggingRef.current = false;
+      }}
       onContentSizeChange={followEnd}
       onLayout={followEnd}
     />

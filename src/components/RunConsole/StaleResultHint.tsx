@@ -3,21 +3,17 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native-unistyles";
 
 import type { RunRecord } from "../../domain/run/runRecord";
-import { findLoadedFiles, findProject } from "../../state/projects/projectStore";
+import { findProject } from "../../state/projects/projectStore";
 import { Text } from "../../ui/Text";
 import { spacing } from "../../ui/theme";
 
-function hasProgramChanged({ projectId, javaVersion, startedAt }: RunRecord): boolean {
-  const files = findLoadedFiles(projectId) ?? [];
-  return (
-    findProject(projectId)?.javaVersion !== javaVersion ||
-    files.some(({ updatedAt }) => Date.parse(updatedAt) > Date.parse(startedAt))
-  );
+function hasProjectChanged({ projectId, projectUpdatedAt }: RunRecord): boolean {
+  return projectUpdatedAt !== undefined && projectUpdatedAt !== findProject(projectId)?.updatedAt;
 }
 
 /** Tells the user that the errors on screen may be gone, after a fix or another edit. */
 export function StaleResultHint({ record }: { record: RunRecord }): ReactElement | null {
-  const isStale = useValue(() => hasProgramChanged(record));
+  const isStale = useValue(() => hasProjectChanged(record));
   if (!isStale) return null;
   return (
     <Text variant="captionStrong" color="accent" maxFontSizeMultiplier={1.4} style={styles.hint}>

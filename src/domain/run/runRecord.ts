@@ -44,6 +44,8 @@ export const runRecordSchema = z.object({
   /** Set when `status` is "failed" and the cause is known. */
   failure: runFailureSchema.nullable(),
   startedAt: z.iso.datetime(),
+  /** The project's `updatedAt` when its files were submitted. */
+  projectUpdatedAt: z.iso.datetime().optional(),
 });
 
 export type RunPhase = (typeof RUN_PHASES)[number];
@@ -54,7 +56,7 @@ export type RunDiagnostic = z.infer<typeof runDiagnosticSchema>;
 export type RunRecord = z.infer<typeof runRecordSchema>;
 
 export function createRunRecord(
-  fields: Pick<RunRecord, "id" | "projectId" | "javaVersion" | "startedAt">,
+  fields: Pick<RunRecord, "id" | "projectId" | "javaVersion" | "startedAt" | "projectUpdatedAt">,
 ): RunRecord {
   return {
     ...fields,

@@ -11,6 +11,7 @@ const OUTPUT_UPDATE_INTERVAL_MS = 80;
 
 type ExecuteRunOptions = {
   projectId: string;
+  projectUpdatedAt?: string;
   /** Aborting ends the run as cancelled at once, and asks the server to stop it. */
   signal?: AbortSignal;
   /** Called synchronously with the queued record, then after changes. The last call has the result. */
@@ -23,12 +24,18 @@ type ExecuteRunOptions = {
  */
 export async function executeRun(
   request: Program,
-  { projectId, signal = new AbortController().signal, onUpdate }: ExecuteRunOptions,
+  {
+    projectId,
+    projectUpdatedAt,
+    signal = new AbortController().signal,
+    onUpdate,
+  }: ExecuteRunOptions,
 ): Promise<RunRecord> {
   const startedAt = new Date();
   let record = createRunRecord({
     id: randomUUID(),
     projectId,
+    projectUpdatedAt,
     javaVersion: request.javaVersion,
     startedAt: startedAt.toISOString(),
   });

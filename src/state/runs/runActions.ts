@@ -81,6 +81,7 @@ async function trackRun(projectId: string, request: Program): Promise<void> {
 
   const record = await executeRun(request, {
     projectId,
+    projectUpdatedAt: getProject(projectId).updatedAt,
     signal: run.controller.signal,
     onUpdate: (update) => {
       if (isCurrentRun()) setRunRecord(update);

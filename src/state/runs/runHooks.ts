@@ -7,7 +7,7 @@ import type { RunSummary } from "../../domain/run/runSummary";
 import { findLoadedFiles } from "../projects/projectStore";
 import { findRunRecord, loadRunRecord, runSummaries$ } from "./runStore";
 
-function isSameButForOutput(left: RunRecord | undefined, right: RunRecord | undefined): boolean {
+function isEqualIgnoringOutput(left: RunRecord | undefined, right: RunRecord | undefined): boolean {
   if (!left || !right) return false;
   const hasOutput = left.output.length > 0 && right.output.length > 0;
   return hasOutput && left.id === right.id && left.status === right.status;
@@ -30,7 +30,7 @@ export function useRunRecord(projectId: string): RunRecord | undefined {
   const lastRecordRef = useRef<RunRecord>(undefined);
   return useValue(() => {
     const record = findRunRecord(projectId);
-    if (!isSameButForOutput(record, lastRecordRef.current)) lastRecordRef.current = record;
+    if (!isEqualIgnoringOutput(record, lastRecordRef.current)) lastRecordRef.current = record;
     return lastRecordRef.current;
   });
 }
