@@ -74,6 +74,13 @@ it("strips Markdown markers and keeps the words", () => {
   expect(stripMarkdown("## Use `var`\n- **now**\n![](sample:0)").trim()).toBe("Use var\nnow");
 });
 
+it.each([
+  ["A deque *cannot* hold null", "A deque cannot hold null"],
+  ["a * b * c and a*b*c", "a * b * c and a*b*c"],
+])("strips the emphasis of %j", (markdown, expectedText) => {
+  expect(stripMarkdown(markdown)).toBe(expectedText);
+});
+
 it("reads no body for an empty query", () => {
   const readBody = jest.fn(() => "");
 

@@ -86,7 +86,8 @@ export function stripMarkdown(markdown: string): string {
   return markdown
     .replace(/^(```.*|!\[.*\)|\|[-|: ]+)$/gm, "")
     .replace(/^(#+|[-*>]|\d+\.) /gm, "")
-    .replace(/`|\*\*/g, "");
+    .replace(/`|\*\*/g, "")
+    .replace(/\B\*(\w[^*\n]{0,200})\*\B/g, "$1");
 }
 
 function truncateText(text: string): string {

@@ -14,12 +14,12 @@ export type MergeResult = {
   conflictCopy: Manifest | null;
 };
 
-/** Takes the side that changed `key`, or `winner` if both did. */
-function mergeField<T, K extends keyof T>(input: MergeInput<T>, key: K, winner: Side): T[K] {
+/** Takes the side that changed `key`, or `preferredSide` if both did. */
+function mergeField<T, K extends keyof T>(input: MergeInput<T>, key: K, preferredSide: Side): T[K] {
   const { base, local, remote } = input;
   if (base && local[key] === base[key]) return remote[key];
   if (base && remote[key] === base[key]) return local[key];
-  return input[winner][key];
+  return input[preferredSide][key];
 }
 
 function mergeDirectories({ base, local, remote }: MergeInput<ProjectSettings>): string[] {
@@ -33,11 +33,14 @@ function mergeDirectories({ base, local, remote }: MergeInput<ProjectSettings>):
   return [...paths].filter((path) => !removedPaths.has(path));
 }
 
-export function mergeSettings(input: MergeInput<ProjectSettings>, winner: Side): ProjectSettings {
+export function mergeSettings(
+  input: MergeInput<ProjectSettings>,
+  preferredSide: Side,
+): ProjectSettings {
   return {
-    name: mergeField(input, "name", winner),
-    javaVersion: mergeField(input, "javaVersion", winner),
-    mainFile: mergeField(input, "mainFile", winner),
+    name: mergeField(input, "name", preferredSide),
+    javaVersion: mergeField(input, "javaVersion", preferredSide),
+    mainFile: mergeField(input, "mainFile", preferredSide),
     directories: mergeDirectories(input),
   };
 }
@@ -116,11 +119,12 @@ function resolveMainFile(
   { local, remote }: MergeInput<Manifest>,
   files: Manifest["files"],
 ): string {
-  const [winner, loser] = local.project?.mainFile === mainFile ? [local, remote] : [remote, local];
+  const [preferredSide, otherSide] =
+    local.project?.mainFile === mainFile ? [local, remote] : [remote, local];
   const candidates = [
-    findMergedMainPath(winner, files),
+    findMergedMainPath(preferredSide, files),
     mainFile,
-    findMergedMainPath(loser, files),
+    findMergedMainPath(otherSide, files),
   ];
   const hashesByPath = getHashesByPath(files);
   return candidates.find((path) => path?.endsWith(".java") && path in hashesByPath) ?? "";

@@ -26,32 +26,41 @@ export function AssistantScreen(): ReactElement {
     if (!isWideLayout) router.navigate(`/thread/${threadId}`);
   }
 
+  const header = (
+    <TabHeader title="Assistant">
+      <Button
+        label="New"
+        aria-label="New conversation"
+        icon="add"
+        onPress={() => openThread(randomUUID())}
+      />
+    </TabHeader>
+  );
+
+  if (!isWideLayout) {
+    return (
+      <Screen>
+        {header}
+        <StoreLoader stores={STORES}>
+          <ThreadList selectedThreadId={null} onOpenThread={openThread} />
+        </StoreLoader>
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <View style={styles.panes}>
-        <View style={isWideLayout ? styles.listPane : styles.pane}>
-          <TabHeader title="Assistant">
-            <Button
-              label="New"
-              aria-label="New conversation"
-              icon="add"
-              onPress={() => openThread(randomUUID())}
-            />
-          </TabHeader>
-          <StoreLoader stores={STORES}>
-            <ThreadList
-              selectedThreadId={isWideLayout ? selectedThreadId : null}
-              onOpenThread={openThread}
-            />
-          </StoreLoader>
-        </View>
-        {isWideLayout && (
+      <StoreLoader stores={STORES} fallbackHeader={header}>
+        <View style={styles.panes}>
+          <View style={styles.listPane}>
+            {header}
+            <ThreadList selectedThreadId={selectedThreadId} onOpenThread={openThread} />
+          </View>
           <View style={styles.pane}>
             <ThreadPaneHeader threadId={selectedThreadId} />
             <ThreadView key={selectedThreadId} threadId={selectedThreadId} />
           </View>
-        )}
-      </View>
+        </View>
+      </StoreLoader>
     </Screen>
   );
 }
