@@ -53,7 +53,7 @@ test("a list does not return with its file", async ({ page }) => {
   await page.getByRole("tab", { name: "Main.java" }).click();
   await expect(getCodeArea(page)).toContainText("class Main");
   await getCodeArea(page).focus();
-  await page.keyboard.type(".");
+  await getButton(page, "Dot").click();
   await expect(getCompletions(page).first()).toBeVisible();
 
   // A tap on a phone leaves focus in the code, as this event does.
