@@ -47,7 +47,7 @@ test("Escape closes the list", async ({ page }) => {
   await expect(getCompletions(page)).toHaveCount(0);
 });
 
-test("a list does not return with its file", async ({ page }) => {
+test("a file switch closes the list of the previous file", async ({ page }) => {
   await openCode(page, createMainSource("Math‸"));
   await addFile(page, "Stats.java", "class Stats {}");
   await page.getByRole("tab", { name: "Main.java" }).click();

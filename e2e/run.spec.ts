@@ -168,7 +168,7 @@ test("a long output is listed to its end when the run stops", async ({ page }) =
   await expect(getOutputBlocks(page).filter({ hasText: "line 4999" })).toBeInViewport();
 });
 
-test("the lines being read stay in view when a long output ends", async ({ page }) => {
+test("the scroll position is kept when a long output ends", async ({ page }) => {
   await runSource(page, createMainSource(...PRINT_MANY_LINES, INFINITE_LOOP));
   await expect(getConsole(page).getByText("line 4999")).toBeInViewport();
   const block = getOutputBlocks(page).filter({ hasText: "line 325" }).first();

@@ -17,18 +17,31 @@ it("opens above a line near the keyboard", () => {
   expect(top + height).toBe(446);
 });
 
-it("stays inside the window and off the line", () => {
-  const property = fc.property(
+const requestArbitrary = fc
+  .tuple(
     fc.integer({ min: -100, max: 500 }),
     fc.integer({ min: 100, max: 800 }),
     fc.double({ min: 0, max: 1, noNaN: true }),
-    (anchorLeft, windowHeight, ratio) => {
-      const anchor = createAnchor(anchorLeft, Math.round(ratio * (windowHeight - 20)));
-      const { left, top, height } = computePlacement({ ...REQUEST, anchor, windowHeight });
-      expect(left >= 0 && left + REQUEST.popupWidth <= REQUEST.windowWidth).toBe(true);
-      expect(top >= 0 && top + height <= windowHeight).toBe(true);
-      expect(top >= anchor.bottom || top + height <= anchor.top).toBe(true);
-    },
-  );
+  )
+  .map(([anchorLeft, windowHeight, ratio]) => ({
+    ...REQUEST,
+    windowHeight,
+    anchor: createAnchor(anchorLeft, Math.round(ratio * (windowHeight - 20))),
+  }));
+
+it("stays inside the window", () => {
+  const property = fc.property(requestArbitrary, (request) => {
+    const { left, top, height } = computePlacement(request);
+    expect(left >= 0 && left + request.popupWidth <= request.windowWidth).toBe(true);
+    expect(top >= 0 && top + height <= request.windowHeight).toBe(true);
+  });
+  fc.assert(property, { seed: 1 });
+});
+
+it("does not overlap the anchor line", () => {
+  const property = fc.property(requestArbitrary, (request) => {
+    const { top, height } = computePlacement(request);
+    expect(top >= request.anchor.bottom || top + height <= request.anchor.top).toBe(true);
+  });
   fc.assert(property, { seed: 1 });
 });
