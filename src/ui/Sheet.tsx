@@ -5,7 +5,7 @@ import {
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { NavigationContext } from "expo-router/react-navigation";
-import { type ReactElement, type ReactNode, use, useEffect, useRef } from "react";
+import { type ReactElement, type ReactNode, use, useEffect, useRef, useState } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { StyleSheet } from "react-native-unistyles";
@@ -37,10 +37,22 @@ function SheetBackdrop(props: BottomSheetBackdropProps): ReactElement {
  * A modal sheet as tall as its content. The content renders in a portal at the root, so it cannot
  * read the screen's React context: navigate with `router`, not with a hook.
  */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement | null {
+  // A modal ignores present() while it slides out, so each opening mounts a new one.
+  const [openCount, setOpenCount] = useState(0);
+  const [wasOpen, setWasOpen] = useState(false);
+  if (props.isOpen !== wasOpen) {
+    setWasOpen(props.isOpen);
+    if (props.isOpen) setOpenCount(openCount + 1);
+  }
+  return openCount > 0 ? <SheetModal key={openCount} {...props} /> : null;
+}
+
+/** Mounts open and closes once. */
+function SheetModal({ isOpen, title, onClose, children }: SheetProps): ReactElement {
   const modalRef = useRef<BottomSheetModal>(null);
-  // Calling dismiss() on a modal that is not presented makes it ignore the next present().
-  const isPresentedRef = useRef(false);
+  // The modal keeps the callbacks of an earlier render while it slides out.
+  const isOpenRef = useRef(false);
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const navigation = use(NavigationContext);
@@ -53,17 +65,25 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   }, [isOpen, navigation, onClose]);
 
   useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
+    if (!isOpen) return;
+    const modal = modalRef.current;
+    isOpenRef.current = true;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
-    else modalRef.current?.dismiss();
+    modal?.present();
+    return () => {
+      isOpenRef.current = false;
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
   }, [isOpen]);
 
+  // A modal ignores dismiss() until it has been measured, and then slides in.
+  function handleChange(index: number): void {
+    if (index >= 0 && !isOpenRef.current) modalRef.current?.dismiss();
+  }
+
   function handleDismiss(): void {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
+    if (isOpenRef.current) onClose();
   }
 
   return (
@@ -82,6 +102,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_SHEET_WIDTH) / 2) }}
+      onChange={handleChange}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
