@@ -1,9 +1,7 @@
 import { Appearance, TextInput } from "react-native";
 
-/** A browser scrolls a clipped view to reveal an element, such as one in an opening sheet. A phone does not. */
-function undoClippedViewScroll({ target }: Event): void {
-  if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === "hidden")
-    target.scrollTop = 0;
+function addStyleRule(rule: string): void {
+  document.head.insertAdjacentHTML("beforeend", `<style>${rule}</style>`);
 }
 
 /** Adds the React Native functions that the app uses and react-native-web lacks. */
@@ -12,13 +10,11 @@ export function installNativeApiShims(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
   // react-native-web ignores `thumbColor` while a Switch is on.
-  const thumbSelector = "div:has(> input[role=switch]) > div:nth-child(2)";
-  document.head.insertAdjacentHTML(
-    "beforeend",
-    `<style>${thumbSelector} { background: white !important }</style>`,
-  );
+  addStyleRule("div:has(> input[role=switch]) > div:nth-child(2) { background: white !important }");
 
-  document.addEventListener("scroll", undoClippedViewScroll, { capture: true });
+  // A browser scrolls an `overflow: hidden` view to reveal an element, such as one in an opening
+  // sheet. A phone only clips.
+  addStyleRule('div[style*="overflow: hidden;"] { overflow: clip !important }');
 
   Appearance.setColorScheme = (colorScheme) => {
     document.documentElement.style.colorScheme =
