@@ -126,3 +126,24 @@ it("cancels a run that was stopped before the server accepted it", async () => {
 
   expect(server.cancel).toHaveBeenCalledTimes(1);
 });
+
+it.each([
+  ["one line", 1, 80],
+  ["several blocks", 200, 250],
+])("reports %s of a running program after its interval", async (_name, lineCount, intervalMs) => {
+  const outputEvent = ["stdout", { text: "line\n".repeat(lineCount) }];
+  server.events.mockImplementation(
+    createStreamResponse([RUNNING_EVENT, outputEvent], { isOpenEnded: true }),
+  );
+  const controller = new AbortController();
+  const startTime = Date.now();
+  const outputDelaysMs = [];
+  setTimeout(() => controller.abort(), 1000);
+
+  await runToCompletion({
+    signal: controller.signal,
+    onUpdate: ({ output }) => output.length > 0 && outputDelaysMs.push(Date.now() - startTime),
+  });
+
+  expect(outputDelaysMs[0]).toBe(intervalMs);
+});

@@ -8,6 +8,8 @@ import { cancelRun, createRun, followRun } from "../../services/api/runs";
 
 /** Output is reported at most this often, so that many events cost few renders. */
 const OUTPUT_UPDATE_INTERVAL_MS = 80;
+/** Output past its first block scrolls, and updating it less often leaves the frames to that. */
+const LONG_OUTPUT_UPDATE_INTERVAL_MS = 250;
 
 type ExecuteRunOptions = {
   projectId: string;
@@ -52,13 +54,17 @@ export async function executeRun(
     record = applyRunEvent(record, event, request.files);
     if (record.status !== previousRecord.status) publishRecord();
     else if (record !== previousRecord)
-      updateTimer ??= setTimeout(publishRecord, OUTPUT_UPDATE_INTERVAL_MS);
+      updateTimer ??= setTimeout(publishRecord, getUpdateIntervalMs(record));
   }
 
   publishRecord();
   await Promise.race([waitForAbort(signal), streamRun(request, signal, dispatchEvent)]);
   if (signal.aborted) dispatchEvent({ type: "stop", durationMs: Date.now() - startedAt.getTime() });
   return record;
+}
+
+function getUpdateIntervalMs({ output }: RunRecord): number {
+  return output.length > 1 ? LONG_OUTPUT_UPDATE_INTERVAL_MS : OUTPUT_UPDATE_INTERVAL_MS;
 }
 
 function waitForAbort(signal: AbortSignal): Promise<void> {
