@@ -18,7 +18,6 @@ import {
 } from "./entitlements";
 
 jest.mock("../services/api/entitlements");
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
 
 const LIFETIME = createEntitlementFixture({
   plan: "lifetime",

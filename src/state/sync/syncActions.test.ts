@@ -21,7 +21,6 @@ import {
   setUpSyncFixture,
 } from "./testing/syncFixture";
 
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn() }));
 jest.mock("../../services/sync/syncClient");
 jest.mock("../../services/sync/cryptography", () =>
   require("../../domain/sync/testing/nodeCryptography"),

@@ -16,7 +16,7 @@ const FILES = [
 
 /**
  * Registers the hooks that give each test the project "Lab", synced with `otherDevice`. The test
- * file must mock expo-network, `syncClient` and `cryptography`.
+ * file must mock `syncClient` and `cryptography`.
  */
 export function setUpSyncFixture() {
   const fixture = {};
