@@ -8,7 +8,7 @@ import {
   runSource,
   waitForChip,
 } from "./support/console";
-import { getButton } from "./support/controls";
+import { getButton, getDialog } from "./support/controls";
 import {
   createMainSource,
   createProject,
@@ -191,6 +191,15 @@ test("a stack frame leads to its line", async ({ page }) => {
   await expectCursorOnLine(page, 4);
 });
 
+test("an exception's explanation shows its title on a small phone", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  await runSource(page, createMainSource("int[] marks = new int[3];", "marks[3] = 1;"));
+
+  await getConsoleButton(page, "Ask AI about this error").click({ trial: true });
+  await expect(getConsole(page).getByText("Index 3 is outside the array")).toBeInViewport();
+});
+
 test("Add input runs a program that ran out of input again", async ({ page }) => {
   await runSource(
     page,
@@ -199,8 +208,9 @@ test("Add input runs a program that ran out of input again", async ({ page }) =>
   await getButton(page, "Run without input").click();
 
   await getConsoleButton(page, "Add input").click();
-  await page.getByRole("textbox", { name: "Input" }).fill("21");
-  await page.getByRole("dialog").getByRole("button", { name: "Run", exact: true }).click();
+  const sheet = getDialog(page, "Add input");
+  await sheet.getByRole("textbox", { name: "Input" }).fill("21");
+  await sheet.getByRole("button", { name: "Run", exact: true }).click();
 
   await expect(getOutputBlocks(page)).toHaveText("42");
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
 import { type NativeScrollEvent, ScrollView, type ScrollViewProps } from "react-native";
 
 const END_THRESHOLD = 24;
@@ -9,12 +9,15 @@ export const INITIAL_SCROLL_POSITION: ScrollPosition = { offset: 0, isFollowingE
 
 type FollowingScrollViewProps = ScrollViewProps & {
   isFollowingEnabled: boolean;
+  /** Following stops at this offset, if the content is long enough to scroll past it. */
+  maxFollowOffset: number | null;
   onPositionChange: (position: ScrollPosition) => void;
 };
 
 /** Stays at its end as the content grows, unless the user has scrolled away from there. */
 export function FollowingScrollView({
   isFollowingEnabled,
+  maxFollowOffset,
   onPositionChange,
   ...props
 }: FollowingScrollViewProps): ReactElement {
@@ -37,9 +40,9 @@ export function FollowingScrollView({
   }
 
   function scrollToEndIfFollowing(): void {
-    if (isFollowingEnabled && positionRef.current.isFollowingEnd && !isDraggingRef.current) {
-      scrollViewRef.current?.scrollToEnd({ animated: false });
-    }
+    if (!isFollowingEnabled || !positionRef.current.isFollowingEnd || isDraggingRef.current) return;
+    if (maxFollowOffset === null) scrollViewRef.current?.scrollToEnd({ animated: false });
+    else scrollViewRef.current?.scrollTo({ y: maxFollowOffset, animated: false });
   }
 
   function followEnd(): void {
@@ -47,6 +50,11 @@ export function FollowingScrollView({
     // Android runs a scroll command before the layout changes of the same frame.
     requestAnimationFrame(scrollToEndIfFollowing);
   }
+
+  const handleMaxOffsetChange = useEffectEvent(followEnd);
+  useEffect(() => {
+    if (maxFollowOffset !== null) handleMaxOffsetChange();
+  }, [maxFollowOffset]);
 
   return (
     <ScrollView

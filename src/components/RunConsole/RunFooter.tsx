@@ -19,7 +19,7 @@ const PROGRESS_LABELS: Partial<Record<RunStatus, string>> = {
   running: "Your program is running",
 };
 
-type RunFooterProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
+type RunOutcomeProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
 
 /** What follows the output of an active run. */
 export function RunProgress({ status }: { status: RunStatus }): ReactElement {
@@ -34,28 +34,32 @@ export function RunProgress({ status }: { status: RunStatus }): ReactElement {
 }
 
 /** What follows the output of a finished run. */
-export function RunFooter({ record, paths, actions }: RunFooterProps): ReactElement {
+export function RunExitLine({ record }: { record: RunRecord }): ReactElement | null {
   const hasOutput = record.output.length > 0;
   const exitLabel = formatExitLabel(record);
-
+  if (!hasOutput && exitLabel === "") return null;
   return (
-    <View style={styles.footer}>
-      {(hasOutput || exitLabel !== "") && (
-        <View style={[styles.line, hasOutput && styles.separator]}>
-          <Text variant="caption" color="textSecondary" style={styles.label}>
-            {exitLabel}
-          </Text>
-          {hasOutput && (
-            <Button
-              label="Copy"
-              aria-label="Copy output"
-              icon="copy-outline"
-              variant="plain"
-              onPress={() => copyText(getOutputText(record.output), "Output copied")}
-            />
-          )}
-        </View>
+    <View style={[styles.line, hasOutput && styles.separator]}>
+      <Text variant="caption" color="textSecondary" style={styles.label}>
+        {exitLabel}
+      </Text>
+      {hasOutput && (
+        <Button
+          label="Copy"
+          aria-label="Copy output"
+          icon="copy-outline"
+          variant="plain"
+          onPress={() => copyText(getOutputText(record.output), "Output copied")}
+        />
       )}
+    </View>
+  );
+}
+
+/** Explains why a finished run failed or is incomplete. */
+export function RunOutcome({ record, paths, actions }: RunOutcomeProps): ReactElement {
+  return (
+    <View style={styles.outcome}>
       <RunNotices record={record} onRetry={actions.onRun} />
       <ExceptionCard output={record.output} paths={paths} actions={actions} />
     </View>
@@ -71,7 +75,7 @@ function formatExitLabel({ status, exitCode, output }: RunRecord): string {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  footer: { gap: 6 },
+  outcome: { gap: 6, paddingTop: 6 },
   line: { minHeight: MIN_TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 8 },
   separator: { marginTop: 10, borderTopWidth: 1, borderTopColor: theme.colors.border },
   label: { flex: 1 },

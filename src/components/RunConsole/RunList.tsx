@@ -13,7 +13,7 @@ import { LiveOutput } from "./LiveOutput";
 import { OutputBlockView } from "./OutputBlockView";
 import { OutputTail } from "./OutputTail";
 import { ProjectDiagnostic } from "./ProjectDiagnostic";
-import { RunFooter, RunProgress } from "./RunFooter";
+import { RunExitLine, RunOutcome, RunProgress } from "./RunFooter";
 import { RunScroller } from "./RunScroller";
 
 const MAX_UNVIRTUALIZED_ITEM_COUNT = 6;
@@ -84,8 +84,11 @@ export function RunList({ record, actions }: RunListProps): ReactElement {
             <RunProgress status={record.status} />
           </>
         ) : (
-          <RunFooter record={record} paths={paths} actions={actions} />
+          <RunExitLine record={record} />
         )
+      }
+      outcome={
+        isRunActive(record) ? null : <RunOutcome record={record} paths={paths} actions={actions} />
       }
     />
   );

@@ -1,5 +1,6 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { Fragment, type ReactElement, useRef, useState } from "react";
+import { View } from "react-native";
 
 import { spacing } from "../../ui/theme";
 import {
@@ -16,6 +17,8 @@ type RunScrollerProps<Item> = {
   renderItem: (item: Item) => ReactElement;
   header: ReactElement | null;
   footer: ReactElement;
+  /** Comes last. If it is taller than the view, following stops at its start. */
+  outcome: ReactElement | null;
   /** Output is followed to its end; diagnostics alone are read from the start. */
   hasOutput: boolean;
 };
@@ -38,13 +41,15 @@ export function RunScroller<Item extends { type: string }>({
   ...props
 }: RunScrollerProps<Item> & { isVirtualized: boolean }): ReactElement {
   const positionRef = useRef(INITIAL_SCROLL_POSITION);
+  const [outcomeOffset, setOutcomeOffset] = useState<number | null>(null);
   if (isVirtualized)
     return <VirtualizedScroller {...props} getInitialPosition={() => positionRef.current} />;
 
-  const { items, renderItem, header, footer, hasOutput } = props;
+  const { items, renderItem, header, footer, outcome, hasOutput } = props;
   return (
     <FollowingScrollView
       isFollowingEnabled={hasOutput}
+      maxFollowOffset={outcomeOffset}
       onPositionChange={(position) => {
         positionRef.current = position;
       }}
@@ -57,6 +62,9 @@ export function RunScroller<Item extends { type: string }>({
         <Fragment key={index}>{renderItem(item)}</Fragment>
       ))}
       {footer}
+      {outcome && (
+        <View onLayout={(event) => setOutcomeOffset(event.nativeEvent.layout.y)}>{outcome}</View>
+      )}
     </FollowingScrollView>
   );
 }
@@ -66,6 +74,7 @@ function VirtualizedScroller<Item extends { type: string }>({
   renderItem,
   header,
   footer,
+  outcome,
   hasOutput,
   getInitialPosition,
 }: RunScrollerProps<Item> & { getInitialPosition: () => ScrollPosition }): ReactElement {
@@ -92,7 +101,12 @@ function VirtualizedScroller<Item extends { type: string }>({
       onLoad={restoreOffset}
       maintainScrollAtEnd={isAtEnd}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={
+        <>
+          {footer}
+          {outcome}
+        </>
+      }
       tabIndex={0}
       style={LIST_STYLE}
       contentContainerStyle={getContentStyle(hasOutput)}
