@@ -34,3 +34,14 @@ test("a sheet closes before it has slid in", async ({ page }) => {
 
   await expect(getDialog(page, "Files")).toHaveCount(0);
 });
+
+test("a sheet reopens after a tap on its backdrop has closed it", async ({ page }) => {
+  await getButton(page, "Files").click();
+  await getButton(page, "Add file").click({ trial: true });
+  await page.mouse.click(195, 200);
+  await expect(getDialog(page, "Files")).toHaveCount(0);
+
+  await getButton(page, "Files").click();
+
+  await expect(getDialog(page, "Files")).toBeInViewport({ ratio: 1 });
+});
