@@ -9,17 +9,12 @@ import { copyText } from "../../ui/copyText";
 import { Spinner } from "../../ui/Spinner";
 import { Text } from "../../ui/Text";
 import { MIN_TOUCH_TARGET } from "../../ui/theme";
-import type { RunConsoleActions } from "./actions";
-import { ExceptionCard } from "./ExceptionCard";
-import { RunNotices } from "./RunNotices";
 
 const PROGRESS_LABELS: Partial<Record<RunStatus, string>> = {
   queued: "Waiting for the server",
   compiling: "Compiling your code",
   running: "Your program is running",
 };
-
-type RunOutcomeProps = { record: RunRecord; paths: string[]; actions: RunConsoleActions };
 
 /** What follows the output of an active run. */
 export function RunProgress({ status }: { status: RunStatus }): ReactElement {
@@ -56,16 +51,6 @@ export function RunExitLine({ record }: { record: RunRecord }): ReactElement | n
   );
 }
 
-/** Explains why a finished run failed or is incomplete. */
-export function RunOutcome({ record, paths, actions }: RunOutcomeProps): ReactElement {
-  return (
-    <View style={styles.outcome}>
-      <RunNotices record={record} onRetry={actions.onRun} />
-      <ExceptionCard output={record.output} paths={paths} actions={actions} />
-    </View>
-  );
-}
-
 function formatExitLabel({ status, exitCode, output }: RunRecord): string {
   if (status === "cancelled") return "You stopped this run";
   if (status === "compileError" || exitCode === null) return "";
@@ -75,7 +60,6 @@ function formatExitLabel({ status, exitCode, output }: RunRecord): string {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  outcome: { gap: 6, paddingTop: 6 },
   line: { minHeight: MIN_TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 8 },
   separator: { marginTop: 10, borderTopWidth: 1, borderTopColor: theme.colors.border },
   label: { flex: 1 },

@@ -13,7 +13,8 @@ import { LiveOutput } from "./LiveOutput";
 import { OutputBlockView } from "./OutputBlockView";
 import { OutputTail } from "./OutputTail";
 import { ProjectDiagnostic } from "./ProjectDiagnostic";
-import { RunExitLine, RunOutcome, RunProgress } from "./RunFooter";
+import { RunExitLine, RunProgress } from "./RunFooter";
+import { RunOutcome } from "./RunOutcome";
 import { RunScroller } from "./RunScroller";
 
 const MAX_UNVIRTUALIZED_ITEM_COUNT = 6;

@@ -17,7 +17,7 @@ type RunScrollerProps<Item> = {
   renderItem: (item: Item) => ReactElement;
   header: ReactElement | null;
   footer: ReactElement;
-  /** Comes last. If it is taller than the view, following stops at its start. */
+  /** Comes last. The plain scroll view follows no further than its start. */
   outcome: ReactElement | null;
   /** Output is followed to its end; diagnostics alone are read from the start. */
   hasOutput: boolean;
